@@ -1,1 +1,4 @@
-export {};
+export * from './publishedContent';
+export * from './publishFaults';
+export * from './publishRefusal';
+export * from './statusMoves';
