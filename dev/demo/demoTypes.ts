@@ -30,6 +30,9 @@ export type DemoStop = {
 
 export type DemoReview = { authorName: string; stars: number; text: string; ageDays: number };
 
+/** `slt` and `rms` speak English; `lp` speaks Italian. */
+export type DemoNarrator = 'slt' | 'rms' | 'lp';
+
 export type DemoExperience = {
   id: string;
   slug: string;
@@ -43,6 +46,9 @@ export type DemoExperience = {
   coverFile: string;
   creator: DemoCreator;
   exclusive: boolean;
+  narrator: DemoNarrator;
+  /** Respellings of whole words, given to the speech synthesiser in place of the transcript's. */
+  pronunciations?: Record<string, string>;
   stops: DemoStop[];
   reviews: DemoReview[];
 };
