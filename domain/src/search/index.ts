@@ -1,1 +1,4 @@
-export {};
+export * from './foldText';
+export * from './localSearch';
+export * from './ratingScore';
+export * from './searchWords';
