@@ -1,0 +1,56 @@
+import { RefusalError } from '@cobbletale/domain';
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+
+import { createCatalogueHandlers, createCatalogueRouter } from './catalogue';
+import type { ServerContext } from './context';
+import { createApiRouter } from './http/apiRouter';
+import { createErrorHandler } from './http/refusals';
+import { createRequestLog } from './http/requestLog';
+
+const SELF = ["'self'"];
+const NONE = ["'none'"];
+
+const securityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: NONE,
+      baseUri: NONE,
+      frameAncestors: NONE,
+      formAction: SELF,
+      styleSrc: SELF,
+      fontSrc: SELF,
+      imgSrc: SELF,
+      mediaSrc: SELF,
+    },
+  },
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+});
+
+// Any origin may call: sessions are bearer tokens, so a browser attaches no credentials by itself.
+const crossOriginHeaders = cors({
+  maxAge: 24 * 60 * 60,
+  exposedHeaders: ['ETag', 'Retry-After', 'Content-Range', 'Accept-Ranges', 'Content-Disposition'],
+});
+
+export function createApp(context: ServerContext): Express {
+  const app = express();
+  app.set('trust proxy', context.settings.trustProxy ?? 0);
+  app.use(createRequestLog(context.logger), securityHeaders, crossOriginHeaders, compression());
+
+  app.use(createCatalogueRouter(context));
+  app.use(createApiRouter(context, { ...createCatalogueHandlers(context) }));
+
+  app.use((request) => {
+    throw new RefusalError('not_found', `No ${request.method} route matches this path`);
+  });
+  app.use(
+    createErrorHandler(context.logger, (refusal, _request, response) => {
+      response.type('json').json(refusal.toBody());
+    }),
+  );
+  return app;
+}

@@ -1,0 +1,5 @@
+export { grantModerator } from './accounts/staffRoles';
+export { users } from './accounts/tables';
+export type { Database } from './database/connection';
+export type { Settings } from './settings';
+export { startServer, type RunningServer } from './startServer';
