@@ -4,11 +4,19 @@ import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 
+import { createAccountHandlers } from './accounts/handlers';
 import { createCatalogueHandlers, createCatalogueRouter } from './catalogue';
 import type { ServerContext } from './context';
+import { createDiagnosticHandlers } from './diagnostics/handlers';
+import { createLayoutAssetRouter } from './html/staticRouter';
 import { createApiRouter } from './http/apiRouter';
 import { createErrorHandler } from './http/refusals';
 import { createRequestLog } from './http/requestLog';
+import { createInstitutionHandlers } from './institutions/handlers';
+import { createLibraryHandlers } from './library/handlers';
+import { createLinkPageRouter } from './linkPages/router';
+import { createReportHandlers } from './reports/handlers';
+import { createReviewHandlers } from './reviews/handlers';
 
 const SELF = ["'self'"];
 const NONE = ["'none'"];
@@ -42,7 +50,18 @@ export function createApp(context: ServerContext): Express {
   app.use(createRequestLog(context.logger), securityHeaders, crossOriginHeaders, compression());
 
   app.use(createCatalogueRouter(context));
-  app.use(createApiRouter(context, { ...createCatalogueHandlers(context) }));
+  app.use(
+    createApiRouter(context, {
+      ...createAccountHandlers(context),
+      ...createCatalogueHandlers(context),
+      ...createReviewHandlers(context),
+      ...createLibraryHandlers(context),
+      ...createReportHandlers(context),
+      ...createInstitutionHandlers(context),
+      ...createDiagnosticHandlers(context),
+    }),
+  );
+  app.use(createLayoutAssetRouter(), createLinkPageRouter(context));
 
   app.use((request) => {
     throw new RefusalError('not_found', `No ${request.method} route matches this path`);

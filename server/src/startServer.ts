@@ -8,8 +8,10 @@ import type { ServerContext } from './context';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { openListener } from './http/listener';
+import { createExpiryJob } from './jobs/expiryJob';
 import { createJobQueue } from './jobs/jobQueue';
 import { createLogger } from './logger';
+import { createMailJobs } from './mail/mailJobs';
 import { createRateLimiter } from './rateLimits/rateLimiter';
 import type { Settings } from './settings';
 
@@ -50,7 +52,11 @@ export async function startServer(
   }
 
   try {
-    const jobs = [...createCatalogueJobs(context)];
+    const jobs = [
+      ...createMailJobs(context),
+      createExpiryJob(context),
+      ...createCatalogueJobs(context),
+    ];
     await migrateDatabase(db, async () => {
       await context.jobs.install(jobs);
       await prepareCatalogue(db);

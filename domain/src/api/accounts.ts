@@ -13,7 +13,7 @@ export type AppLanguage = z.infer<typeof appLanguageSchema>;
 export const roleSchema = z.enum(['listener', 'creator', 'institution', 'moderator']);
 export type Role = z.infer<typeof roleSchema>;
 
-const emailSchema = z.string().trim().toLowerCase().max(LIMITS.email.max).pipe(z.email());
+export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.email.max).pipe(z.email());
 /** Not trimmed: spaces are part of a password. NFC makes accents compare equal across keyboards. */
 const passwordSchema = z.string().normalize('NFC').max(LIMITS.password.max);
 const newPasswordSchema = passwordSchema.min(LIMITS.password.min);

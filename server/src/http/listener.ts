@@ -9,8 +9,9 @@ import type { Settings } from '../settings';
 const LOOPBACK_ADDRESS = '127.0.0.1';
 /** Above the 60 s idle timeout of common proxies, which would otherwise reuse a closed socket. */
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-/** Enough for a 30 MB upload at 20 kB/s. */
-const REQUEST_TIMEOUT_MS = 25 * 60_000;
+/** A slow upload may take hours. A stalled request is ended by the inactivity timeout instead. */
+const REQUEST_TIMEOUT_MS = 6 * 60 * 60_000;
+const INACTIVITY_TIMEOUT_MS = 5 * 60_000;
 const DRAIN_TIMEOUT_MS = 25_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 
@@ -39,6 +40,7 @@ export async function openListener({ port, host = LOOPBACK_ADDRESS }: Settings):
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
     (request, response) => handleRequest(request, response),
   );
+  server.setTimeout(INACTIVITY_TIMEOUT_MS);
   await once(server.listen(port, host), 'listening');
 
   return {

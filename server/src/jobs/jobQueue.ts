@@ -15,7 +15,7 @@ const USER_JOB_OPTIONS = { retryLimit: 16, retryDelay: 1, retryBackoff: true, ex
 /** Runs once per `enqueue`, with retries. The payload is a user id alone, so it holds no secret. */
 type UserJob = { name: string; runForUser: (userId: string) => Promise<void> };
 /** Runs once per `intervalSec`, which is at most 12 hours, on one of the server's copies. */
-type PeriodicJob = { name: string; intervalSec: number; run: () => Promise<void> };
+export type PeriodicJob = { name: string; intervalSec: number; run: () => Promise<void> };
 export type Job = UserJob | PeriodicJob;
 
 export type JobQueue = {

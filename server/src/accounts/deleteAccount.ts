@@ -1,0 +1,64 @@
+import { RefusalError, type Endpoints, type ParsedEndpointInput } from '@cobbletale/domain';
+import { eq, inArray } from 'drizzle-orm';
+
+import type { ServerContext } from '../context';
+import type { Transaction } from '../database/connection';
+import { removeOwnerContent } from '../experiences/lifecycle';
+import { experiences } from '../experiences/tables';
+import { RATE_LIMITS } from '../rateLimits/limits';
+import { eraseUserFromReports } from '../reports/erasure';
+import { eraseUserReviews } from '../reviews/reviewWrites';
+import { reviews } from '../reviews/tables';
+import { verifyPassword } from './passwords';
+import { users } from './tables';
+import { lockUser } from './userLocks';
+
+type DeletionRequest = ParsedEndpointInput<Endpoints['deleteAccount']>['body'];
+
+async function assertPassword(
+  { db, rateLimiter }: ServerContext,
+  userId: string,
+  password: string,
+): Promise<void> {
+  await rateLimiter.consume(RATE_LIMITS.passwordChecksPerUser, userId);
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  if (!(await verifyPassword(user?.passwordHash, password))) {
+    throw new RefusalError('wrong_password', 'The password is incorrect');
+  }
+}
+
+/** Locks in id order, so that two users who reviewed each other's work can leave concurrently. */
+async function lockAffectedExperiences(tx: Transaction, userId: string): Promise<void> {
+  const ownedIds = tx
+    .select({ id: experiences.id })
+    .from(experiences)
+    .where(eq(experiences.ownerId, userId));
+  const reviewedIds = tx
+    .select({ id: reviews.experienceId })
+    .from(reviews)
+    .where(eq(reviews.userId, userId));
+  await tx
+    .select({ id: experiences.id })
+    .from(experiences)
+    .where(inArray(experiences.id, ownedIds.union(reviewedIds)))
+    .orderBy(experiences.id)
+    .for('no key update');
+}
+
+export async function deleteAccount(
+  context: ServerContext,
+  userId: string,
+  request: DeletionRequest,
+): Promise<void> {
+  await assertPassword(context, userId, request.password);
+  await context.db.transaction(async (tx) => {
+    await lockUser(tx, userId, 'update');
+    await lockAffectedExperiences(tx, userId);
+    await eraseUserFromReports(tx, userId);
+    await eraseUserReviews(tx, userId);
+    await removeOwnerContent(tx, userId, request.experiences);
+    await context.jobs.deleteUserJobs(tx, userId);
+    // Cascades to sessions, mailed codes, favourites, progress and institution requests.
+    await tx.delete(users).where(eq(users.id, userId));
+  });
+}
