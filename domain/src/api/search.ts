@@ -25,6 +25,7 @@ const pointParamSchema = numberListSchema
 /** `west,south,east,north`. `west` is greater than `east` when the box spans the antimeridian. */
 const boundsParamSchema = numberListSchema
   .pipe(z.tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema]))
+  .refine(([, south, , north]) => south <= north, 'south must not exceed north')
   .transform(([west, south, east, north]) => ({ west, south, east, north }));
 export type Bounds = z.output<typeof boundsParamSchema>;
 

@@ -1,0 +1,98 @@
+import {
+  assertEmailVerified,
+  assertPublishable,
+  canMarkOfficial,
+  getRoleAfterPublishing,
+  joinSearchableText,
+  RefusalError,
+  toPublishedContent,
+} from '@cobbletale/domain';
+import { eq } from 'drizzle-orm';
+
+import { users } from '../accounts/tables';
+import type { Transaction } from '../database/connection';
+import { lockExperience, moveExperience } from '../experiences/lifecycle';
+import { publishedVersions, type ExperienceRow } from '../experiences/tables';
+import type { Caller } from '../http/handlers';
+import { toTsvector } from '../search/lexemes';
+import { attachPublishedMedia } from './draftMedia';
+import { assertOwner, assertRevision, getOwnDraft } from './ownDrafts';
+import type { StoredDraft } from './tables';
+
+/** Reads the role under a lock, so that a concurrent promotion to moderator is not overwritten. */
+async function grantCreatorRole(tx: Transaction, userId: string): Promise<void> {
+  const isUser = eq(users.id, userId);
+  const [user] = await tx
+    .select({ role: users.role })
+    .from(users)
+    .where(isUser)
+    .for('no key update');
+  if (user)
+    await tx
+      .update(users)
+      .set({ role: getRoleAfterPublishing(user.role) })
+      .where(isUser);
+}
+
+function getPublishingInstitutionId(caller: Caller, { official }: StoredDraft): string | null {
+  if (!official) return null;
+  if (canMarkOfficial(caller)) return caller.institutionId;
+  throw new RefusalError('institution_unverified', 'official requires a verified institution');
+}
+
+/** Stores the stops and files of `draft`, and returns the matching columns of its experience. */
+async function writePublishedVersion(
+  tx: Transaction,
+  id: string,
+  draft: StoredDraft,
+): Promise<Partial<ExperienceRow>> {
+  const content = toPublishedContent({ ...draft, id });
+  const { stops, coverUrl: coverKey, ...columns } = content;
+  const files = await attachPublishedMedia(tx, id, draft);
+  const stopIds = stops.map((stop) => stop.id);
+  await tx.delete(publishedVersions).where(eq(publishedVersions.experienceId, id));
+  await tx.insert(publishedVersions).values({ experienceId: id, stops, stopIds, files });
+  return {
+    ...columns,
+    coverKey,
+    words: toTsvector(joinSearchableText(content)),
+    venueWords: toTsvector(content.venue),
+  };
+}
+
+/** Makes the draft at `revision` public. `version` rises only if listeners get something new. */
+export async function publishDraft(
+  tx: Transaction,
+  caller: Caller,
+  id: string,
+  revision: number,
+): Promise<void> {
+  // First, because account deletion also locks the user before the experiences. A refusal rolls it back.
+  await grantCreatorRole(tx, caller.id);
+  const experience = await lockExperience(tx, id);
+  assertOwner(caller, experience);
+  assertEmailVerified(caller);
+
+  const draftRow = await getOwnDraft(tx, caller, id);
+  assertRevision(draftRow, revision);
+  const { fields, stops, contentHash } = draftRow;
+  if (contentHash === experience.contentHash) {
+    await moveExperience(tx, experience, { kind: 'publish' });
+    return;
+  }
+
+  const draft = { ...fields, stops };
+  assertPublishable(draft);
+  await moveExperience(
+    tx,
+    experience,
+    { kind: 'publish' },
+    {
+      institutionId: getPublishingInstitutionId(caller, draft),
+      ...(await writePublishedVersion(tx, id, draft)),
+      contentHash,
+      version: experience.version + 1,
+      updatedAt: new Date(),
+    },
+  );
+}

@@ -1,0 +1,44 @@
+import { Piscina } from 'piscina';
+import type { ResizeOptions } from 'sharp';
+
+import { resolveAssetPath } from '../assets';
+
+/** Bounds the CPU and memory that uploads take from other requests. */
+export const MAX_PARALLEL_CONVERSIONS = 2;
+const TASK_TIMEOUT_MS = 120_000;
+
+/** Idle threads exit, which returns the memory that a decoded photo or a long recording took. */
+const pool = new Piscina({
+  filename: resolveAssetPath('media/mediaWorker.mjs'),
+  minThreads: 0,
+  maxThreads: MAX_PARALLEL_CONVERSIONS,
+  idleTimeout: 10_000,
+});
+
+type Paths = { inputPath: string; outputPath: string };
+
+export type Tracks = { container: string; audioCodec: string | null; hasVideo: boolean };
+
+function runTask<Result>(name: string, task: unknown): Promise<Result> {
+  return pool.run(task, { name, signal: AbortSignal.timeout(TASK_TIMEOUT_MS) });
+}
+
+/** Null when the file is in no known audio or video container. */
+export function identifyTracks(path: string): Promise<Tracks | null> {
+  return runTask('identifyTracks', path);
+}
+
+/**
+ * Copies AAC packets into a new M4A, or MP3 frames into a new MP3, without tags or pictures.
+ * `durationSec` is the length of what was copied; copying ends once it passes `maxDurationSec`.
+ */
+export function remuxAudio(
+  task: Paths & { maxDurationSec: number },
+): Promise<{ durationSec: number; declaredSec: number | null }> {
+  return runTask('remuxAudio', task);
+}
+
+/** Writes the HEIC's upright pixels as a PNG. */
+export function decodeHeic(task: Paths & { resizeOptions: ResizeOptions }): Promise<void> {
+  return runTask('decodeHeic', task);
+}

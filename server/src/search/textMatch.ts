@@ -1,0 +1,128 @@
+import { splitQuery } from '@cobbletale/domain';
+import { and, sql } from 'drizzle-orm';
+
+import type { Database } from '../database/connection';
+import { prepareOnce } from '../experiences/preparedStatements';
+import { experiences, isPublished } from '../experiences/tables';
+import { getPrefixUpperBound } from './bytewiseText';
+import { quoteLexeme, quotePrefix } from './lexemes';
+import { searchWords } from './tables';
+import { isWithinOneEdit, selectDeletionVariants } from './typos';
+
+/** GIN skips through the entries of listed words, but reads every entry of a prefix. */
+const MAX_LISTED_COMPLETIONS = 24;
+/** Nearly all shorter words are one edit apart, and a different number is not a typo. */
+const CORRECTABLE_WORD = /^\D{3,}$/u;
+
+export type TextMatch = {
+  tsquery: string;
+  /** An upper bound of the number of experiences that match `tsquery`. */
+  maxMatchCount: number;
+};
+
+/** A word of the query. The last may be half typed. */
+type Term = { text: string; isPrefix: boolean };
+type KnownWord = { termIndex: number; word: string; experienceCount: number };
+
+const knownWordColumns = {
+  termIndex: sql<number>`term.ordinality::int - 1`,
+  word: sql<string>`known.word`,
+  experienceCount: sql<number>`known.experience_count`,
+};
+
+function findTypedWords(db: Database, terms: Term[]): Promise<KnownWord[]> {
+  return prepareOnce(db, 'typed words', () =>
+    db.select(knownWordColumns).from(sql`
+      unnest(${sql.placeholder('firstWords')}::text[], ${sql.placeholder('lastWords')}::text[])
+        with ordinality term (first_word, last_word),
+      lateral (
+        select word, experience_count from ${searchWords}
+        where word between term.first_word and term.last_word
+        order by word limit ${sql.raw(String(MAX_LISTED_COMPLETIONS + 1))}
+      ) known`),
+  ).execute({
+    firstWords: terms.map(({ text }) => text),
+    lastWords: terms.map(({ text, isPrefix }) => (isPrefix ? getPrefixUpperBound(text) : text)),
+  });
+}
+
+async function findCorrections(db: Database, terms: Term[]): Promise<KnownWord[]> {
+  const candidates = await prepareOnce(db, 'corrections', () =>
+    db.select(knownWordColumns).from(sql`
+      unnest(${sql.placeholder('words')}::text[]) with ordinality term (word)
+      join ${searchWords} known on known.variants && ${selectDeletionVariants(sql`term.word`)}`),
+  ).execute({ words: terms.map(({ text }) => (CORRECTABLE_WORD.test(text) ? text : null)) });
+  return candidates.filter(({ termIndex, word }) =>
+    isWithinOneEdit(word, terms[termIndex]?.text ?? ''),
+  );
+}
+
+function toTermMatch(term: Term, words: KnownWord[]): TextMatch {
+  const completions = words.filter(({ word }) => term.isPrefix && word.startsWith(term.text));
+  if (completions.length > MAX_LISTED_COMPLETIONS) {
+    const corrections = words.filter((word) => !completions.includes(word));
+    const alternatives = [
+      quotePrefix(term.text),
+      ...corrections.map(({ word }) => quoteLexeme(word)),
+    ];
+    return { tsquery: alternatives.join(' | '), maxMatchCount: Infinity };
+  }
+  return {
+    tsquery: words.map(({ word }) => quoteLexeme(word)).join(' | '),
+    maxMatchCount: words.reduce((total, { experienceCount }) => total + experienceCount, 0),
+  };
+}
+
+/** Requires one of each term's words. Null when a term has none. */
+function toTextMatch(terms: Term[], words: KnownWord[]): TextMatch | null {
+  const matches = terms.map((term, index) =>
+    toTermMatch(
+      term,
+      words.filter(({ termIndex }) => termIndex === index),
+    ),
+  );
+  const maxMatchCount = Math.min(...matches.map((match) => match.maxMatchCount));
+  if (maxMatchCount === 0) return null;
+  return { tsquery: matches.map(({ tsquery }) => `(${tsquery})`).join(' & '), maxMatchCount };
+}
+
+async function hasAnyMatch(db: Database, { tsquery }: TextMatch): Promise<boolean> {
+  return (
+    (await db.$count(
+      experiences,
+      and(isPublished, sql`${experiences.words} @@ ${tsquery}::tsquery`),
+    )) > 0
+  );
+}
+
+/**
+ * Runs `search` for `query` as typed, or with null for a blank query. Typos are corrected only when
+ * no experience at all matches what was typed, so filters, paging and the map never change what a
+ * query means. Unknown words are corrected, or every word when all are known.
+ */
+export async function searchByText<Result>(
+  db: Database,
+  query: string | undefined,
+  search: (match: TextMatch | null) => Promise<Result[]>,
+): Promise<Result[]> {
+  const terms = splitQuery(query ?? '').map((text, index, texts) => ({
+    text,
+    isPrefix: index === texts.length - 1,
+  }));
+  if (terms.length === 0) return search(null);
+
+  const typedWords = await findTypedWords(db, terms);
+  const typedMatch = toTextMatch(terms, typedWords);
+  if (typedMatch) {
+    const results = await search(typedMatch);
+    if (results.length > 0 || terms.length === 1 || (await hasAnyMatch(db, typedMatch)))
+      return results;
+  }
+
+  const knownTermIndexes = new Set(typedWords.map(({ termIndex }) => termIndex));
+  const corrections = (await findCorrections(db, terms)).filter(
+    ({ termIndex }) => typedMatch || !knownTermIndexes.has(termIndex),
+  );
+  const correctedMatch = toTextMatch(terms, [...typedWords, ...corrections]);
+  return correctedMatch ? search(correctedMatch) : [];
+}
