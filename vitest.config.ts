@@ -19,6 +19,7 @@ export default defineConfig({
           name: 'server',
           setupFiles,
           include: ['server/**/*.test.ts'],
+          globalSetup: ['server/test/globalSetup.ts'],
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },
