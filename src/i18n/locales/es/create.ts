@@ -1,0 +1,3 @@
+import type { create as english } from '../en/create';
+
+export const create: typeof english = {};
