@@ -1,0 +1,3 @@
+export default function ExploreRoute(): null {
+  return null;
+}

@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { applyOpacity, palette, type Tone } from './theme';
+
+type BannerProps = {
+  icon: IconName;
+  title: string;
+  description?: string;
+  tone?: Tone;
+  /** Usually a small button. */
+  action?: ReactNode;
+  /** Spans the screen's width with square corners, instead of sitting within the margins. */
+  isFullWidth?: boolean;
+};
+
+export function Banner({
+  icon,
+  title,
+  description,
+  tone = 'accent',
+  action,
+  isFullWidth = false,
+}: BannerProps): ReactElement {
+  return (
+    <View
+      className={`flex-row flex-wrap items-center justify-end gap-x-3.5 gap-y-2 py-3 ${isFullWidth ? 'px-gutter' : 'rounded-field px-4'}`}
+      style={{ backgroundColor: applyOpacity(palette[tone], 0.14) }}
+    >
+      <Icon name={icon} size={22} tone={tone} />
+      <View role="status" aria-live="polite" className="shrink grow basis-36">
+        <Text variant="label">{title}</Text>
+        {description ? (
+          <Text variant="small" tone="secondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {action}
+    </View>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type Segment<Value> = { value: Value; label: string; icon?: IconName };
+
+type SegmentedControlProps<Value> = {
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+};
+
+/** Tabs in one pill. It scrolls sideways when the labels do not fit. */
+export function SegmentedControl<Value extends string>({
+  segments,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View className="overflow-hidden rounded-full bg-chip">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
+        <View role="tablist" className="grow flex-row">
+          {segments.map((segment) => {
+            const isSelected = segment.value === value;
+            const tone = isSelected ? 'accent-ink' : 'secondary';
+            return (
+              <Touchable
+                key={segment.value}
+                role="tab"
+                aria-selected={isSelected}
+                aria-label={segment.label}
+                onPress={() => onChange(segment.value)}
+                className={`min-h-target grow flex-row items-center justify-center gap-1.5 rounded-full ${segment.icon ? 'px-3.5' : 'px-2'} ${isSelected ? 'bg-accent' : ''}`}
+              >
+                {segment.icon && <Icon name={segment.icon} size={16} tone={tone} />}
+                <Text variant={segments.length > 3 ? 'caption' : 'smallStrong'} tone={tone}>
+                  {segment.label}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
