@@ -1,0 +1,27 @@
+import { showToast } from '@/design-system';
+import type { DeviceService } from '@/services/device';
+
+import { devSettings } from './devSettings';
+
+export function createBrowserDevice(): DeviceService {
+  const liveRegion = document.createElement('div');
+  liveRegion.role = 'log';
+  liveRegion.className = 'dev-announcements';
+  document.body.append(liveRegion);
+
+  return {
+    openSettings() {
+      showToast(
+        'A phone opens its Settings here. In the browser, use the dev panel or the site settings.',
+        { tone: 'info' },
+      );
+    },
+    isScreenReaderEnabled: () => devSettings.getState().isScreenReaderEnabled,
+    async announce(text) {
+      if (!devSettings.getState().isScreenReaderEnabled) return;
+      const line = document.createElement('p');
+      line.textContent = text;
+      liveRegion.append(line);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { LocationAccess } from '@cobbletale/domain';
+import { persist } from 'zustand/middleware';
+import { createStore } from 'zustand/vanilla';
+
+export type DevSettings = {
+  /** Overrides `EXPO_PUBLIC_API_URL`, so that one web export can be tested against any server. */
+  apiUrl: string | null;
+  locationSource: 'walker' | 'browser';
+  /** The permission that the walker source reports. */
+  locationAccess: LocationAccess;
+  gpsQuality: 'good' | 'poor' | 'none';
+  /** The walker's speed as a multiple of walking speed. */
+  paceFactor: number;
+  isScreenReaderEnabled: boolean;
+  isPanelHandleVisible: boolean;
+};
+
+export const devSettings = createStore<DevSettings>()(
+  persist(
+    (): DevSettings => ({
+      apiUrl: null,
+      locationSource: 'walker',
+      locationAccess: 'undetermined',
+      gpsQuality: 'good',
+      paceFactor: 10,
+      isScreenReaderEnabled: false,
+      isPanelHandleVisible: true,
+    }),
+    { name: 'dev-settings' },
+  ),
+);

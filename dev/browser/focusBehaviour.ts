@@ -1,0 +1,20 @@
+const FOCUSABLE_SELECTOR = 'button, input, textarea, a[href], [tabindex]';
+
+function syncInertAttribute({ target }: MutationRecord): void {
+  if (!(target instanceof HTMLElement)) return;
+  target.inert = target.ariaHidden === 'true' && target.querySelector(FOCUSABLE_SELECTOR) !== null;
+}
+
+/**
+ * A phone takes covered screens and inactive tabs out of the focus order. A browser only hides
+ * them from screen readers, so this makes them inert as well.
+ */
+export function makeHiddenViewsInert(): void {
+  new MutationObserver((mutations) => mutations.forEach(syncInertAttribute)).observe(
+    document.body,
+    {
+      subtree: true,
+      attributeFilter: ['aria-hidden'],
+    },
+  );
+}

@@ -1,0 +1,37 @@
+import { useState, type ReactElement } from 'react';
+import { createPortal } from 'react-dom';
+
+import type { Runtime } from '@/runtime/createRuntime';
+
+import { devSettings } from '../browser/devSettings';
+import { PANEL_SLOT_ID } from './DesktopStage';
+import { LoginSection } from './LoginSection';
+import { PANEL_THEME } from './panelTheme';
+
+type DevPanelProps = { runtime: Runtime };
+
+/** Beside the phone frame on a wide window; behind an edge handle at phone width. */
+export function DevPanel({ runtime }: DevPanelProps): ReactElement | null {
+  const [isOpen, setIsOpen] = useState(false);
+  const desktopSlot = window.parent.document.getElementById(PANEL_SLOT_ID);
+  const panel = (
+    <aside className="dev-panel" aria-label="Dev panel">
+      <h1>Dev panel</h1>
+      <LoginSection runtime={runtime} />
+    </aside>
+  );
+
+  if (desktopSlot) return createPortal(panel, desktopSlot);
+  if (!devSettings.getState().isPanelHandleVisible) return null;
+  return (
+    <div className="dev-drawer" style={PANEL_THEME}>
+      <button
+        className="dev-handle"
+        aria-label="Dev panel"
+        aria-expanded={isOpen}
+        onClick={() => setIsOpen(!isOpen)}
+      />
+      {isOpen && panel}
+    </div>
+  );
+}

@@ -1,0 +1,22 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+export const REPOSITORY_ROOT = fileURLToPath(new URL('../..', import.meta.url));
+
+/** Keeps Expo from contacting its own services or downloading its DevTools. */
+const OFFLINE_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
+export function spawnExpo(args: string[], environment: Record<string, string> = {}): ChildProcess {
+  const cliPath = createRequire(import.meta.url).resolve('expo/bin/cli');
+  return spawn(process.execPath, [cliPath, ...args], {
+    cwd: REPOSITORY_ROOT,
+    env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+}

@@ -1,0 +1,43 @@
+import { computeDestination, type LatLng } from '@cobbletale/domain';
+import { createStore } from 'zustand/vanilla';
+
+import { devSettings } from '../browser/devSettings';
+import type { PositionSource } from '../browser/geolocationSource';
+
+/** Hayes Street at Fillmore, a block east of Alamo Square. */
+const INITIAL_POSITION: LatLng = { lat: 37.77589, lng: -122.43111 };
+
+const GPS_PROFILES = {
+  good: { accuracyM: { min: 5, max: 9 }, maxErrorM: 1.5 },
+  poor: { accuracyM: { min: 45, max: 90 }, maxErrorM: 25 },
+};
+
+type WalkerState = { position: LatLng; isPaused: boolean };
+
+export const walkerState = createStore<WalkerState>(() => ({
+  position: INITIAL_POSITION,
+  isPaused: false,
+}));
+
+/** The simulated walker's position, with the dev panel's permission and GPS error applied. */
+export const walkerSource: PositionSource = {
+  getAccess: async () => devSettings.getState().locationAccess,
+  async requestAccess() {
+    if (devSettings.getState().locationAccess === 'undetermined')
+      devSettings.setState({ locationAccess: 'granted' });
+    return devSettings.getState().locationAccess;
+  },
+  async readPosition() {
+    const { locationAccess, gpsQuality } = devSettings.getState();
+    if (locationAccess !== 'granted' || gpsQuality === 'none') return null;
+    const { accuracyM, maxErrorM } = GPS_PROFILES[gpsQuality];
+    return {
+      ...computeDestination(
+        walkerState.getState().position,
+        Math.random() * 360,
+        Math.random() * maxErrorM,
+      ),
+      accuracyM: accuracyM.min + Math.random() * (accuracyM.max - accuracyM.min),
+    };
+  },
+};
