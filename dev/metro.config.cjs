@@ -6,6 +6,7 @@ const { withNativeWind } = require('nativewind/metro');
 const repositoryRoot = path.dirname(__dirname);
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
+config.resolver.assetExts.push('mvt');
 
 module.exports = withNativeWind(config, {
   input: path.join(repositoryRoot, 'global.css'),
