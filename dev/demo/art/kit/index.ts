@@ -7,5 +7,7 @@ export * from './people';
 export * from './random';
 export * from './render';
 export * from './sky';
+export * from './solids';
+export * from './stage';
 export * from './svg';
 export * from './trees';
