@@ -19,8 +19,9 @@ export type FileStore = {
   writeText: (path: string, text: string) => Promise<void>;
   /** Copies a picked or recorded file into the store. */
   importFile: (sourceUri: string, path: string) => Promise<void>;
-  /** Rejects on a network failure, a non-2xx status or an abort. */
+  /** Rejects on a network failure, a non-2xx status or an abort, and may leave a partial file. */
   download: (request: FileDownloadRequest) => Promise<void>;
+  /** Replaces any file at `toPath`. */
   move: (fromPath: string, toPath: string) => Promise<void>;
   /** Does nothing when the file does not exist. */
   remove: (path: string) => Promise<void>;
