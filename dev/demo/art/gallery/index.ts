@@ -1,0 +1,5 @@
+export * from './compassRose';
+export * from './dials';
+export * from './displayCase';
+export * from './materials';
+export * from './ship';

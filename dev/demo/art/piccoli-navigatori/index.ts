@@ -1,0 +1,4 @@
+import type { Picture } from '../kit';
+import { drawShipInBottle } from './shipInBottle';
+
+export const pictures: Picture[] = [{ name: 'cover', draw: drawShipInBottle }];
