@@ -18,6 +18,12 @@ export function createElement(tag: string, attributes: Attributes, children: Svg
   return `<${tag} ${pairs.join(' ')}>${toMarkup(children)}</${tag}>`;
 }
 
+/** librsvg allocates a surface for each element with `opacity`; paint opacities need none. */
+function createShape(tag: string, { opacity, ...attributes }: Attributes): string {
+  if (opacity === undefined) return createElement(tag, attributes);
+  return createElement(tag, { 'fill-opacity': opacity, 'stroke-opacity': opacity, ...attributes });
+}
+
 export function formatPoints(points: readonly Point[]): string {
   return points.map(([x, y]) => `${x.toFixed(2)},${y.toFixed(2)}`).join(' ');
 }
@@ -52,7 +58,7 @@ export function drawRect(
   fill: string,
   attributes: Attributes = {},
 ): string {
-  return createElement('rect', { x, y, width, height, fill, ...attributes });
+  return createShape('rect', { x, y, width, height, fill, ...attributes });
 }
 
 export function drawEllipse(
@@ -62,7 +68,7 @@ export function drawEllipse(
   fill: string,
   attributes: Attributes = {},
 ): string {
-  return createElement('ellipse', { cx, cy, rx, ry, fill, ...attributes });
+  return createShape('ellipse', { cx, cy, rx, ry, fill, ...attributes });
 }
 
 export function drawCircle(
@@ -75,7 +81,7 @@ export function drawCircle(
 }
 
 export function drawPath(pathData: string, fill: string, attributes: Attributes = {}): string {
-  return createElement('path', { d: pathData, fill, ...attributes });
+  return createShape('path', { d: pathData, fill, ...attributes });
 }
 
 export function drawStroke(

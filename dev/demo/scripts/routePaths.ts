@@ -9,7 +9,7 @@ import { format } from 'prettier';
 
 import { DEMO_EXPERIENCES } from '../catalogue';
 import type { DemoExperience } from '../demoTypes';
-import { findShortestPath, loadRoadGraph, type RoadGraph } from '../paths/roadGraph.mjs';
+import { findShortestPath, loadRoadGraph, type RoadGraph } from '../paths/roadGraph';
 import { WAYPOINTS } from '../paths/waypoints';
 
 const OUTPUT_PATH = path.resolve(import.meta.dirname, '../paths/legs.json');
