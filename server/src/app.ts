@@ -10,6 +10,7 @@ import type { ServerContext } from './context';
 import { createDiagnosticHandlers } from './diagnostics/handlers';
 import { createLayoutAssetRouter } from './html/staticRouter';
 import { createApiRouter } from './http/apiRouter';
+import { createProxyWarning } from './http/proxyWarning';
 import { createErrorHandler } from './http/refusals';
 import { createRequestLog } from './http/requestLog';
 import { createInstitutionHandlers } from './institutions/handlers';
@@ -47,6 +48,7 @@ const crossOriginHeaders = cors({
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('trust proxy', context.settings.trustProxy ?? 0);
+  if (context.settings.trustProxy === undefined) app.use(createProxyWarning(context.logger));
   app.use(createRequestLog(context.logger), securityHeaders, crossOriginHeaders, compression());
 
   app.use(createCatalogueRouter(context));

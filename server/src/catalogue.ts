@@ -46,5 +46,3 @@ export function createCatalogueJobs(context: ServerContext): Job[] {
     },
   ];
 }
-
-export async function prepareCatalogue(_db: unknown): Promise<void> {}

@@ -26,7 +26,10 @@ function describeError(error: unknown): ErrorDescription {
 }
 
 /** Log errors under the key `error`, always with a message: `logger.error({ error }, 'Job failed')`. */
-export function createLogger(settings: Settings, destination?: DestinationStream): Logger {
+export function createLogger(
+  settings: Pick<Settings, 'logLevel'>,
+  destination?: DestinationStream,
+): Logger {
   return pino(
     {
       level: settings.logLevel ?? 'info',

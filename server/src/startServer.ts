@@ -3,7 +3,7 @@ import { access, constants, mkdir } from 'node:fs/promises';
 import type { DestinationStream } from 'pino';
 
 import { createApp } from './app';
-import { createCatalogueJobs, prepareCatalogue } from './catalogue';
+import { createCatalogueJobs } from './catalogue';
 import type { ServerContext } from './context';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrate';
@@ -57,10 +57,7 @@ export async function startServer(
       createExpiryJob(context),
       ...createCatalogueJobs(context),
     ];
-    await migrateDatabase(db, async () => {
-      await context.jobs.install(jobs);
-      await prepareCatalogue(db);
-    });
+    await migrateDatabase(db, () => context.jobs.install(jobs));
     listener.serve(createApp(context));
     context.jobs.startWorkers(jobs);
   } catch (error) {

@@ -5,6 +5,7 @@ import type { ServerContext } from '../context';
 import type { Transaction } from '../database/connection';
 import { removeOwnerContent } from '../experiences/lifecycle';
 import { experiences } from '../experiences/tables';
+import { deleteOrphanedMedia } from '../media/sweepMedia';
 import { RATE_LIMITS } from '../rateLimits/limits';
 import { eraseUserFromReports } from '../reports/erasure';
 import { eraseUserReviews } from '../reviews/reviewWrites';
@@ -45,14 +46,23 @@ async function lockAffectedExperiences(tx: Transaction, userId: string): Promise
     .for('no key update');
 }
 
+/** A failure must not report the committed deletion as failed. The media sweep removes the file later. */
+async function deleteAvatar(context: ServerContext, avatarKey: string): Promise<void> {
+  try {
+    await deleteOrphanedMedia(context, [avatarKey]);
+  } catch (error) {
+    context.logger.warn({ error }, 'Avatar deletion failed');
+  }
+}
+
 export async function deleteAccount(
   context: ServerContext,
   userId: string,
   request: DeletionRequest,
 ): Promise<void> {
   await assertPassword(context, userId, request.password);
-  await context.db.transaction(async (tx) => {
-    await lockUser(tx, userId, 'update');
+  const { avatarKey } = await context.db.transaction(async (tx) => {
+    const user = await lockUser(tx, userId, 'update');
     await lockAffectedExperiences(tx, userId);
     await eraseUserFromReports(tx, userId);
     await eraseUserReviews(tx, userId);
@@ -60,5 +70,7 @@ export async function deleteAccount(
     await context.jobs.deleteUserJobs(tx, userId);
     // Cascades to sessions, mailed codes, favourites, progress and institution requests.
     await tx.delete(users).where(eq(users.id, userId));
+    return user;
   });
+  if (avatarKey !== null) await deleteAvatar(context, avatarKey);
 }

@@ -19,7 +19,7 @@ async function countListeningEvents(db: Database, events: ListeningEvent[]): Pro
       AS event (experience_id, counter)
     JOIN ${publishedVersions} ON ${publishedVersions.experienceId} = event.experience_id
     WHERE event.counter IN ('started', 'finished')
-      OR ${publishedVersions.stops} @> jsonb_build_array(jsonb_build_object('id', event.counter))
+      OR event.counter = ANY (${publishedVersions.stopIds})
     GROUP BY 1, 2
     ORDER BY 1, 2
     ON CONFLICT (experience_id, counter)

@@ -51,15 +51,11 @@ function createRoute(
 }
 
 /** Serves the `endpoints` table, in its order. */
-export function createApiRouter(
-  { db }: ServerContext,
-  handlers: Partial<Handlers<Endpoints>>,
-): Router {
+export function createApiRouter({ db }: ServerContext, handlers: Handlers<Endpoints>): Router {
   const router = Router();
   const authenticate = createAuthenticator(db);
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     const { method, path } = endpoints[name];
-    if (!handlers[name]) continue;
     // TypeScript cannot correlate `handlers[name]` with `endpoints[name]` across the union of names.
     const handler = handlers[name] as unknown as Handler<Endpoint>;
     router[method.toLowerCase() as Lowercase<HttpMethod>](

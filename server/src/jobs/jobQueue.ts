@@ -8,7 +8,7 @@ import type { Database, Queryable } from '../database/connection';
 
 const BATCH_SIZE = 5;
 const QUEUE_POLL_INTERVAL_MS = 500;
-const PERIODIC_POLL_INTERVAL_MS = 60_000;
+const MAX_PERIODIC_POLL_INTERVAL_MS = 60_000;
 /** Exponential backoff from 1 s; the last attempt is about a day after the first. */
 const USER_JOB_OPTIONS = { retryLimit: 16, retryDelay: 1, retryBackoff: true, expireInSeconds: 90 };
 
@@ -38,7 +38,7 @@ export function createJobQueue(db: Database, logger: Logger): JobQueue {
   const boss = new PgBoss({
     db: toBossDatabase(db),
     schedule: false,
-    maintenanceIntervalSeconds: 30,
+    maintenanceIntervalSeconds: 10,
   });
   boss.on('error', (error) => logger.warn({ error }, 'Job queue maintenance failed'));
   const stopController = new AbortController();
@@ -64,7 +64,10 @@ export function createJobQueue(db: Database, logger: Logger): JobQueue {
   // `boss.work` does not await its own `complete` call, so a lost connection would end the process.
   async function runWorker(job: Job): Promise<void> {
     const { signal } = stopController;
-    const pollIntervalMs = 'run' in job ? PERIODIC_POLL_INTERVAL_MS : QUEUE_POLL_INTERVAL_MS;
+    const pollIntervalMs =
+      'run' in job
+        ? Math.min(job.intervalSec * 1000, MAX_PERIODIC_POLL_INTERVAL_MS)
+        : QUEUE_POLL_INTERVAL_MS;
     while (!signal.aborted) {
       try {
         await delay(pollIntervalMs, undefined, { signal });

@@ -8,23 +8,23 @@ import type { ServerContext } from '../context';
 import { getRequestLanguage } from '../html/render';
 import { createErrorHandler } from '../http/refusals';
 import { getClientNetwork } from '../rateLimits/clientNetwork';
-import { sendNotice } from './sendNotice';
+import { sendNotice, type CodeForm } from './sendNotice';
 
 /** The pages that mailed links open. A GET spends no code, because mail scanners follow links. */
 export function createLinkPageRouter(context: ServerContext): Router {
-  async function readValidCode(
+  async function loadForm(
     purpose: CodePurpose,
     fields: unknown,
-  ): Promise<{ code: string; language: AppLanguage }> {
+  ): Promise<{ form: CodeForm; language: AppLanguage }> {
     const { code } = endpoints.verifyEmail.body.catch({ code: '' }).parse(fields);
-    const { language } = await getCodeOwner(context.db, purpose, code);
-    return { code, language };
+    const { email, language } = await getCodeOwner(context.db, purpose, code);
+    return { form: { purpose, code, email, isInvalid: false }, language };
   }
 
   function createFormHandler(purpose: CodePurpose): RequestHandler {
     return async (request, response) => {
-      const { code, language } = await readValidCode(purpose, request.query);
-      sendNotice(response, language, purpose, { purpose, code, isInvalid: false });
+      const { form, language } = await loadForm(purpose, request.query);
+      sendNotice(response, language, purpose, form);
     };
   }
 
@@ -36,23 +36,19 @@ export function createLinkPageRouter(context: ServerContext): Router {
   }
 
   const submitVerification: RequestHandler = async (request, response) => {
-    const { code, language } = await readValidCode('verify', request.body);
-    await redeemVerificationCode(context, { code, network: getClientNetwork(request) });
+    const { form, language } = await loadForm('verify', request.body);
+    await redeemVerificationCode(context, { code: form.code, network: getClientNetwork(request) });
     sendNotice(response, language, 'verified');
   };
 
   const submitPassword: RequestHandler = async (request, response) => {
-    const { code, language } = await readValidCode('reset', request.body);
-    const { data: form } = endpoints.resetPassword.body.safeParse(request.body);
-    if (!form) {
-      sendNotice(response.status(422), language, 'reset', {
-        purpose: 'reset',
-        code,
-        isInvalid: true,
-      });
+    const { form, language } = await loadForm('reset', request.body);
+    const { data: submission } = endpoints.resetPassword.body.safeParse(request.body);
+    if (!submission) {
+      sendNotice(response.status(422), language, 'reset', { ...form, isInvalid: true });
       return;
     }
-    await redeemResetCode(context, { ...form, network: getClientNetwork(request) });
+    await redeemResetCode(context, { ...submission, network: getClientNetwork(request) });
     sendNotice(response, language, 'passwordChanged');
   };
 

@@ -24,7 +24,7 @@ const ICON_BY_NOTICE: Record<NoticeName, keyof typeof ICON_PATHS> = {
   failed: 'clock',
 };
 
-type CodeForm = { purpose: CodePurpose; code: string; isInvalid: boolean };
+export type CodeForm = { purpose: CodePurpose; code: string; email: string; isInvalid: boolean };
 
 export function sendNotice(
   response: Response,
