@@ -1,16 +1,17 @@
 import type { Bounds, LatLng } from '@cobbletale/domain';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 
 export type MapMarker = {
   id: string;
   position: LatLng;
   /** Drawn in a `width` by `height` box. */
   content: ReactElement;
-  /** Changes whenever `content` looks different, so that a native map redraws its bitmap. */
+  /** Changes whenever `content` looks different, because a map redraws a marker only then. */
   contentKey: string;
   width: number;
   height: number;
-  anchor: 'centre' | 'bottom';
+  /** The point of the box that lies on `position`. A number is a distance from the box's top. */
+  anchor: 'centre' | 'bottom' | number;
   zIndex: number;
   accessibilityLabel: string;
   onPress?: () => void;
@@ -25,10 +26,16 @@ export type MapCamera =
   | { kind: 'fit'; points: LatLng[]; maxZoom?: number }
   | { kind: 'centre'; centre: LatLng; zoom: number };
 
-export type MapViewport = { centre: LatLng; zoom: number; bounds: Bounds };
+/** `centre` is the middle of the area inside the padding. */
+export type MapPose = { centre: LatLng; zoom: number };
+
+/** `bounds` covers the whole map, its padding included. */
+export type MapViewport = MapPose & { bounds: Bounds };
 
 /** The parts of the map that other views cover. The camera and the credit keep clear of them. */
 export type MapPadding = { top: number; right: number; bottom: number; left: number };
+
+export type MapFrame = { width: number; height: number; padding: MapPadding };
 
 /** A map fills its parent. Zoom levels are Web Mercator levels of 256-point tiles. */
 export type MapViewProps = {
@@ -46,3 +53,21 @@ export type MapViewProps = {
   onPress?: (position: LatLng) => void;
   onLongPress?: (position: LatLng) => void;
 };
+
+/** `MapViewProps` after `MapCanvas` has measured the map and resolved its camera. */
+export type MapRendererProps = Pick<
+  MapViewProps,
+  'markers' | 'isInteractive' | 'onPress' | 'onLongPress'
+> & {
+  frame: MapFrame;
+  initialPose: MapPose;
+  /** The map moves to each new value. Null while the user controls the camera. */
+  targetPose: MapPose | null;
+  isMotionReduced: boolean;
+  lines: MapLine[];
+  circles: MapCircle[];
+  onGestureStart: () => void;
+  onMoveEnd: (pose: MapPose) => void;
+};
+
+export type MapRenderer = ComponentType<MapRendererProps>;

@@ -1,1 +1,22 @@
-export const map = {};
+export const map = {
+  yourPosition: 'Your position',
+  scale: 'Map scale: {{distance}}',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  locateMe: 'Show my position',
+  locationDenied: 'Allow location to see what’s near you.',
+  locationOff: 'Location is switched off on this phone.',
+  noPosition: 'We can’t find you yet. Try again outdoors.',
+  cluster: '{{total, number}} experiences',
+  thousands: '{{value, number}}k',
+  sharedStart: '{{total, number}} experiences start here',
+  emptyArea: 'Nothing starts in this area',
+  noMatchInArea: 'No matches in this area',
+  showNearest: 'Show nearest',
+  places: {
+    search: 'Search a city or place',
+    hint: 'Type a city or a museum, in any language.',
+    noMatch: 'No place called “{{query}}”',
+    noMatchHint: 'Check the spelling, or try the nearest city.',
+  },
+};

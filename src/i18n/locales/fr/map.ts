@@ -1,3 +1,24 @@
 import type { map as english } from '../en/map';
 
-export const map: typeof english = {};
+export const map: typeof english = {
+  yourPosition: 'Votre position',
+  scale: 'Échelle de la carte : {{distance}}',
+  zoomIn: 'Zoom avant',
+  zoomOut: 'Zoom arrière',
+  locateMe: 'Afficher ma position',
+  locationDenied: 'Autorisez la localisation pour voir ce qui vous entoure.',
+  locationOff: 'La localisation est désactivée sur ce téléphone.',
+  noPosition: 'Position introuvable. Réessayez à l’extérieur.',
+  cluster: '{{total, number}} visites',
+  thousands: '{{value, number}}k',
+  sharedStart: '{{total, number}} visites commencent ici',
+  emptyArea: 'Aucun départ dans cette zone',
+  noMatchInArea: 'Aucun résultat dans cette zone',
+  showNearest: 'Voir la plus proche',
+  places: {
+    search: 'Rechercher une ville ou un lieu',
+    hint: 'Saisissez une ville ou un musée, dans la langue de votre choix.',
+    noMatch: 'Aucun lieu nommé « {{query}} »',
+    noMatchHint: 'Vérifiez l’orthographe ou essayez la ville la plus proche.',
+  },
+};
