@@ -45,3 +45,25 @@ export function mergeProgress(first: Progress, second: Progress): Progress {
     finishedAt: finishTimes.sort()[0] ?? null,
   };
 }
+
+/** True when merging `other` into `progress` would change nothing. */
+export function includesProgress(progress: Progress, other: Progress): boolean {
+  const merged = mergeProgress(progress, other);
+  return (
+    merged.round === progress.round &&
+    merged.stamp === progress.stamp &&
+    merged.finishedAt === progress.finishedAt &&
+    new Set(merged.completedStopIds).size === new Set(progress.completedStopIds).size &&
+    serialisePlayback(merged) === serialisePlayback(progress)
+  );
+}
+
+/** The records of tours that were begun and not finished, most recently played first. */
+export function listUnfinishedProgress(records: readonly Progress[]): Progress[] {
+  return records
+    .filter(({ finishedAt }) => finishedAt === null)
+    .filter(
+      ({ lastStopId, completedStopIds }) => lastStopId !== null || completedStopIds.length > 0,
+    )
+    .sort((first, second) => second.stamp - first.stamp);
+}

@@ -1,1 +1,66 @@
-export const library = {};
+export const library = {
+  tabs: {
+    downloaded: 'Downloaded',
+    favourites: 'Favourites',
+    progress: 'In progress',
+    creations: 'My creations',
+  },
+  itemCount_one: '{{count, number}} item',
+  itemCount_other: '{{count, number}} items',
+  withdrawn: 'No longer available',
+  downloaded: {
+    heading: 'On this phone',
+    emptyTitle: 'Nothing downloaded yet',
+    emptyBody: 'Download a walk or a museum guide on Wi-Fi, and it plays anywhere with no signal.',
+  },
+  favourites: {
+    heading: 'Saved for later',
+    emptyTitle: 'No favourites yet',
+    emptyBody: 'Tap the heart on any experience to keep it here.',
+    action: 'Favourite',
+    remove: 'Remove {{title}} from favourites',
+    removed: 'Removed from favourites',
+    undo: 'Undo',
+  },
+  progress: {
+    heading: 'Where you left off',
+    emptyTitle: 'Nothing in progress',
+    emptyBody:
+      'Start a tour and stop whenever you like. It waits here, at the very second you left it.',
+    continue: 'Continue',
+    stop: 'Stop {{number}}',
+    heard: '{{heardCount, number}} of {{stopCount, number}} stops heard',
+  },
+  status: {
+    ready: 'Ready offline',
+    withdrawn: 'No longer listed · still plays',
+    outdated: 'Outdated · still plays',
+    queued: 'Queued',
+    waitingForConnection: 'Waiting for a connection',
+    interrupted: 'Interrupted · finished files are kept',
+    disk_full: 'Not enough space on this phone',
+    cancelled: 'Some files are missing',
+    unavailable: 'Incomplete and no longer available',
+    downloading: 'Downloading · {{received}} of {{total}}',
+  },
+  actions: {
+    download: 'Download',
+    downloaded: 'Downloaded',
+    waiting: 'Waiting',
+    update: 'Update',
+    updateHint: 'Fetches only what changed. Your progress stays.',
+    cancel: 'Cancel download',
+    options: 'Options for {{title}}',
+    remove: 'Remove download',
+    removeHint: 'Your progress stays, and you can download it again.',
+    removeWithdrawnHint: 'It is no longer listed, so you can’t download it again.',
+  },
+  offer: 'Keep listening with no signal? It takes {{size}}.',
+  diskFull:
+    'There isn’t enough space for “{{title}}”. Free {{size}} on this phone, then tap Retry.',
+  refused: {
+    review: 'Your review wasn’t saved. {{reason}}',
+    favourite: 'A favourite wasn’t saved to your account. {{reason}}',
+    progress: 'Your progress is saved on this phone only. {{reason}}',
+  },
+};

@@ -1,3 +1,69 @@
 import type { library as english } from '../en/library';
 
-export const library: typeof english = {};
+export const library: typeof english = {
+  tabs: {
+    downloaded: 'Hors ligne',
+    favourites: 'Favoris',
+    progress: 'En cours',
+    creations: 'Mes créations',
+  },
+  itemCount_one: '{{count, number}} visite',
+  itemCount_other: '{{count, number}} visites',
+  withdrawn: 'Plus disponible',
+  downloaded: {
+    heading: 'Sur ce téléphone',
+    emptyTitle: 'Aucun téléchargement',
+    emptyBody:
+      'Téléchargez un parcours ou un guide de musée en Wi-Fi, puis écoutez-le partout, même sans réseau.',
+  },
+  favourites: {
+    heading: 'Pour plus tard',
+    emptyTitle: 'Aucun favori',
+    emptyBody: 'Touchez le cœur d’une visite pour la retrouver ici.',
+    action: 'Favori',
+    remove: 'Retirer {{title}} des favoris',
+    removed: 'Retirée des favoris',
+    undo: 'Annuler',
+  },
+  progress: {
+    heading: 'À reprendre',
+    emptyTitle: 'Aucune visite en cours',
+    emptyBody:
+      'Commencez une visite et arrêtez-vous à votre guise. Elle vous attend ici, à la seconde près.',
+    continue: 'Reprendre',
+    stop: 'Étape {{number}}',
+    heard: 'Étapes écoutées : {{heardCount, number}} sur {{stopCount, number}}',
+  },
+  status: {
+    ready: 'Prête hors ligne',
+    withdrawn: 'Retirée · reste lisible',
+    outdated: 'Ancienne version',
+    queued: 'En attente',
+    waitingForConnection: 'En attente de connexion',
+    interrupted: 'Interrompu · les fichiers reçus sont gardés',
+    disk_full: 'Espace insuffisant sur ce téléphone',
+    cancelled: 'Des fichiers manquent',
+    unavailable: 'Incomplète et plus disponible',
+    downloading: 'En cours · {{received}} sur {{total}}',
+  },
+  actions: {
+    download: 'Télécharger',
+    downloaded: 'Hors ligne',
+    waiting: 'En attente',
+    update: 'Actualiser',
+    updateHint: 'Seuls les changements sont téléchargés. Votre progression est conservée.',
+    cancel: 'Annuler le téléchargement',
+    options: 'Options de {{title}}',
+    remove: 'Supprimer le téléchargement',
+    removeHint: 'Votre progression est conservée et vous pourrez la retélécharger.',
+    removeWithdrawnHint: 'Elle a été retirée : vous ne pourrez plus la télécharger.',
+  },
+  offer: 'Écouter même sans réseau ? Il faut {{size}}.',
+  diskFull:
+    'Espace insuffisant pour « {{title}} ». Libérez {{size}} sur ce téléphone, puis touchez Réessayer.',
+  refused: {
+    review: 'Votre avis n’a pas été enregistré. {{reason}}',
+    favourite: 'Un favori n’a pas été enregistré dans votre compte. {{reason}}',
+    progress: 'Votre progression n’est enregistrée que sur ce téléphone. {{reason}}',
+  },
+};

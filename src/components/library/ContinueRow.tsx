@@ -1,0 +1,75 @@
+import { findResumableStop, listHeardStops } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MediaPicture } from '@/components/common/MediaPicture';
+import { Icon, ProgressBar, showToast, Text, Touchable } from '@/design-system';
+import { useLocalExperience } from '@/hooks/useLocalExperience';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useTourLauncher } from '@/hooks/useTourLauncher';
+import type { UnfinishedTour } from '@/hooks/useUnfinishedTours';
+import { describeError } from '@/i18n/errorMessages';
+import { formatClock } from '@/i18n/formatters';
+
+const SIZES = {
+  compact: { cover: 'h-14 w-14', titleLineCount: 1 },
+  regular: { cover: 'h-[68px] w-[68px]', titleLineCount: 2 },
+};
+
+type ContinueRowProps = { tour: UnfinishedTour; size: keyof typeof SIZES; className?: string };
+
+/** Opens the Player at the saved second. */
+export function ContinueRow({
+  tour: { summary, progress },
+  size,
+  className = '',
+}: ContinueRowProps): ReactElement {
+  const { t } = useTranslation('library');
+  const { offline } = useRuntime();
+  const launchTour = useTourLauncher();
+  const stops = useLocalExperience(summary.id).local?.stops;
+  const heardCount = (stops ? listHeardStops(stops, progress) : progress.completedStopIds).length;
+  const stop = stops && findResumableStop(stops, progress);
+
+  function continueTour(): void {
+    offline.loadExperience(summary.id).then(
+      (experience) => launchTour(experience),
+      (error: unknown) => showToast(describeError(error), { tone: 'danger' }),
+    );
+  }
+
+  return (
+    <Touchable className={`flex-row items-center gap-3.5 ${className}`} onPress={continueTour}>
+      <MediaPicture
+        url={summary.coverUrl}
+        size="small"
+        className={`rounded-thumbnail ${SIZES[size].cover}`}
+      />
+      <View className="flex-1">
+        <Text variant="label" numberOfLines={SIZES[size].titleLineCount}>
+          <Text variant="label" tone="accent">
+            {t('progress.continue')}
+          </Text>{' '}
+          {summary.title}
+        </Text>
+        <View className="mb-2 flex-row gap-1">
+          <Text variant="small" tone="secondary" numberOfLines={1} className="shrink">
+            {stop
+              ? `${t('progress.stop', { number: stop.number ?? stop.order + 1 })} · ${stop.title}`
+              : t('progress.heard', { heardCount, stopCount: summary.stopCount })}
+          </Text>
+          {stop && (
+            <Text variant="small" tone="secondary">
+              · {formatClock(progress.positionSec)}
+            </Text>
+          )}
+        </View>
+        <ProgressBar fraction={heardCount / summary.stopCount} />
+      </View>
+      <View className="h-target w-target items-center justify-center rounded-full bg-chip">
+        <Icon name="play" />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ListRow, Sheet } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+import { isTransferring, type Download } from '@/store/downloadStore';
+
+import { DownloadStatus } from './DownloadStatus';
+
+type DownloadMenuProps = { download: Download; onClose: () => void };
+
+export function DownloadMenu({ download, onClose }: DownloadMenuProps): ReactElement {
+  const { t } = useTranslation(['library', 'common']);
+  const { downloads } = useRuntime().offline;
+  const isOutdated = download.state === 'outdated';
+
+  function runCommand(command: (experienceId: string) => void): void {
+    onClose();
+    command(download.experienceId);
+  }
+
+  return (
+    <Sheet title={download.summary.title} onClose={onClose} className="gap-1">
+      <View className="mb-1 border-b border-line pb-4">
+        <DownloadStatus download={download} />
+      </View>
+      {(isOutdated || download.state === 'failed') && (
+        <ListRow
+          icon="refresh-cw"
+          tone="accent"
+          label={t(isOutdated ? 'actions.update' : 'common:retry')}
+          description={isOutdated ? t('actions.updateHint') : undefined}
+          trailing={null}
+          onPress={() => runCommand(downloads.enqueue)}
+        />
+      )}
+      {isTransferring(download) ? (
+        <ListRow
+          icon="x"
+          label={t('actions.cancel')}
+          trailing={null}
+          onPress={() => runCommand(downloads.cancel)}
+        />
+      ) : (
+        <ListRow
+          icon="trash-2"
+          tone="danger"
+          label={t('actions.remove')}
+          description={t(
+            download.isWithdrawn ? 'actions.removeWithdrawnHint' : 'actions.removeHint',
+          )}
+          trailing={null}
+          onPress={() => runCommand(downloads.remove)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ExperienceSummary } from '@cobbletale/domain';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MediaPicture } from '@/components/common/MediaPicture';
+import { Text, Touchable } from '@/design-system';
+
+type SavedExperienceRowProps = {
+  summary: ExperienceSummary;
+  /** The lines below the title. */
+  children: ReactNode;
+  trailing: ReactNode;
+  /** A button below the text, where one beside it would leave the text too little room. */
+  footer?: ReactNode;
+  onLongPress?: () => void;
+};
+
+/** A cover and a title that open Experience Detail. */
+export function SavedExperienceRow({
+  summary,
+  children,
+  trailing,
+  footer,
+  onLongPress,
+}: SavedExperienceRowProps): ReactElement {
+  return (
+    <View className="py-2">
+      <View className="flex-row items-center gap-2">
+        <Touchable
+          className="flex-1 flex-row gap-3.5"
+          onPress={() => router.push({ pathname: '/experience/[id]', params: { id: summary.id } })}
+          onLongPress={onLongPress}
+        >
+          <MediaPicture
+            url={summary.coverUrl}
+            size="small"
+            className="h-[68px] w-[68px] rounded-thumbnail"
+          />
+          <View className="flex-1 justify-center">
+            <Text variant="label" numberOfLines={2}>
+              {summary.title}
+            </Text>
+            {children}
+          </View>
+        </Touchable>
+        {trailing}
+      </View>
+      {footer ? <View className="ml-[82px] mt-2 items-start">{footer}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { experienceSchema, type Experience } from '@cobbletale/domain';
+
+import type { RecordFormat, RecordStorage } from '@/store/recordStorage';
+
+const FORMAT: RecordFormat<Experience> = { name: 'manifest', version: 1, schema: experienceSchema };
+
+export type ManifestId = Pick<Experience, 'id' | 'version'>;
+
+/** A manifest is one whole version of an experience: its text, its stops and its file list. */
+export type Manifests = {
+  read: (manifestId: ManifestId) => Promise<Experience | undefined>;
+  write: (experience: Experience) => Promise<void>;
+  /** `listKept` is called last, so it sees a manifest that was added during this call. */
+  removeAllExcept: (listKept: () => ManifestId[]) => Promise<void>;
+};
+
+function getKey({ id, version }: ManifestId): string {
+  return `${FORMAT.name}/${id}/${version}`;
+}
+
+export function createManifests(fileStorage: RecordStorage): Manifests {
+  return {
+    read: (manifestId) => fileStorage.read(getKey(manifestId), FORMAT),
+    write: (experience) => fileStorage.write(getKey(experience), FORMAT, experience),
+    async removeAllExcept(listKept) {
+      const keys = await fileStorage.listKeys(`${FORMAT.name}/`);
+      const keptKeys = new Set(listKept().map(getKey));
+      await Promise.all(keys.filter((key) => !keptKeys.has(key)).map(fileStorage.remove));
+    },
+  };
+}
