@@ -1,1 +1,61 @@
-export const auth = {};
+export const auth = {
+  fields: {
+    displayName: 'Display name',
+    displayNameHint: 'Shown with your reviews and experiences.',
+    email: 'E-mail',
+    password: 'Password',
+    newPassword: 'New password',
+    passwordHint: 'At least {{minLength}} characters.',
+    showPassword: 'Show password',
+    hidePassword: 'Hide password',
+  },
+  signIn: {
+    action: 'Sign in',
+    title: 'Welcome back',
+    intro: 'Your walks, favourites and reviews, on any phone.',
+  },
+  signUp: {
+    action: 'Create account',
+    title: 'Join Cobbletale',
+    intro: 'Review what you hear and share walks of your own. It’s free.',
+    consent: 'By creating an account you accept the terms of use.',
+  },
+  expired: {
+    title: 'Sign in again',
+    body: 'Your session has ended. Anything you typed is kept.',
+  },
+  required: {
+    title: 'Sign in to continue',
+    body: 'This needs an account. You’ll come straight back here.',
+  },
+  linkSent: 'We sent a link to {{email}}',
+  continue: 'Continue',
+  invalidLink: 'This link no longer works',
+  banner: {
+    title: 'Verify your e-mail',
+    body: 'Open the link we sent to start publishing your walks.',
+    resend: 'Resend',
+  },
+  verify: {
+    title: 'Verification',
+    pending: 'Verifying your e-mail…',
+    done: 'Your e-mail is verified',
+    doneBody: 'You can now publish walks and guides of your own.',
+  },
+  forgot: {
+    link: 'Forgot your password?',
+    title: 'Forgotten password',
+    intro: 'Enter your e-mail and we’ll send you a link to choose a new password.',
+    action: 'Send the link',
+    sent: 'Check your inbox',
+    sentBody: 'If {{email}} has an account, a link is on its way. It works once, for one hour.',
+    tryAgain: 'Nothing arrived? Try again',
+  },
+  reset: {
+    title: 'Reset password',
+    intro: 'Choose a new password. Every other device will be signed out.',
+    action: 'Save and sign in',
+    done: 'Password changed. You’re signed in.',
+  },
+  requestNewLink: 'Send a new link',
+};

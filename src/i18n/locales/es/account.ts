@@ -1,3 +1,122 @@
 import type { account as english } from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  guest: {
+    title: 'Escuchas sin cuenta',
+    body: 'Inicia sesión para escribir reseñas, publicar tus rutas y tener tus favoritos en cualquier móvil.',
+  },
+  sections: {
+    settings: 'Ajustes',
+    museums: 'Para museos',
+    about: 'Privacidad e información',
+    account: 'Tu cuenta',
+  },
+  version: 'Cobbletale {{version}}',
+  autoPlay: 'Reproducir al llegar',
+  followDevice: 'Igual que el móvil',
+  language: 'Idioma',
+  units: {
+    title: 'Distancias',
+    metric: 'Kilómetros',
+    imperial: 'Millas',
+  },
+  diagnostics: {
+    label: 'Enviar diagnósticos anónimos',
+    hint: 'Fallos y número de escuchas, sin vincularlos a ti',
+  },
+  permissions: {
+    title: 'Permisos',
+    intro:
+      'Todos son opcionales. Siempre puedes elegir las paradas a mano e importar audio en vez de grabar.',
+    allow: 'Permitir',
+    allowNamed: 'Permitir: {{name}}',
+    names: {
+      location: 'Ubicación',
+      microphone: 'Micrófono',
+      notifications: 'Notificaciones',
+    },
+    purposes: {
+      location: 'Encuentra lo que tienes cerca y te ofrece cada historia al llegar.',
+      microphone: 'Graba tu voz cuando creas una parada.',
+      notifications: 'Te avisa de que has llegado a una parada con la pantalla apagada.',
+    },
+    states: {
+      granted: 'Permitido',
+      undetermined: 'Sin solicitar',
+      denied: 'No permitido',
+      approximate: 'Solo aproximada: las paradas necesitan la ubicación exacta',
+      services_off: 'Desactivada en este móvil',
+    },
+  },
+  profile: {
+    title: 'Perfil',
+    edit: 'Editar perfil',
+    addPhoto: 'Añadir foto',
+    changePhoto: 'Cambiar foto',
+    removePhoto: 'Quitar foto',
+    emailHint: 'Tu correo nunca se muestra a nadie.',
+    saved: 'Perfil guardado',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar sesión?',
+    body: 'Las descargas se quedan en este móvil. Tus borradores, tu progreso y lo que falte por enviar volverán cuando inicies sesión aquí.',
+  },
+  deletion: {
+    title: 'Eliminar cuenta',
+    warning: 'No se puede deshacer',
+    warningBody:
+      'Se borran tu perfil, foto, reseñas, favoritos, progreso y borradores, y se cierran todas tus sesiones.',
+    question: 'Experiencias que publicaste',
+    choiceRequired: 'Elige qué pasa con tus experiencias.',
+    choices: {
+      delete: 'Eliminarlas',
+      unpublish: 'Retirarlas',
+    },
+    choiceHints: {
+      delete: 'Se borran, con su audio y sus fotos.',
+      unpublish: 'Salen de Explorar y se guardan sin tu nombre.',
+    },
+    downloadsNote: 'En ambos casos, las copias ya descargadas siguen funcionando.',
+    action: 'Eliminar mi cuenta',
+    done: 'Tu cuenta se ha eliminado',
+  },
+  institution: {
+    title: 'Institución',
+    request: 'Solicitar un perfil de institución',
+    requestHint: 'Crea audioguías oficiales gratis',
+    intro:
+      '¿Trabajas en un museo o una exposición? Cuando un moderador lo verifique, tus guías podrán llevar su nombre y la insignia Oficial, sin coste.',
+    name: 'Nombre de la institución',
+    city: 'Ciudad',
+    kind: 'Tipo',
+    kinds: {
+      museum: 'Museo',
+      exhibition: 'Exposición',
+    },
+    send: 'Enviar solicitud',
+    createGuide: 'Crear una guía',
+    states: {
+      waiting: 'Pendiente de un moderador',
+      verified: 'Verificada',
+      declined: 'Solicitud rechazada',
+    },
+    stateBodies: {
+      waiting:
+        'La decisión aparecerá aquí. Mientras tanto puedes crear tu guía y marcarla como Oficial después.',
+      verified:
+        'Activa Oficial al publicar, también en lo que ya publicaste. Los oyentes verán el nombre de tu institución.',
+      declined: 'Un moderador no pudo verificarla. Revisa los datos y vuelve a pedirlo.',
+    },
+  },
+  unsaved: {
+    title: '¿Salir sin terminar?',
+    body: 'Se perderá lo que has introducido aquí.',
+    leave: 'Salir',
+    stay: 'Seguir editando',
+  },
+  crash: {
+    title: 'Algo ha fallado',
+    body: 'Esta pantalla dejó de funcionar. Tu progreso, tus descargas y tus borradores siguen en este móvil.',
+  },
+};

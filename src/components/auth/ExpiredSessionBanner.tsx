@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner, Button } from '@/design-system';
+import { useSession } from '@/hooks/useSession';
+
+/** The way back to sign-in for a user who closed it after a 401. */
+export function ExpiredSessionBanner(): ReactElement | null {
+  const { t } = useTranslation('auth');
+  if (useSession().status !== 'expired') return null;
+  return (
+    <View className="mb-3">
+      <Banner
+        icon="lock"
+        isFullWidth
+        title={t('expired.title')}
+        description={t('expired.body')}
+        action={
+          <Button label={t('signIn.action')} size="small" onPress={() => router.push('/sign-in')} />
+        }
+      />
+    </View>
+  );
+}
