@@ -1,1 +1,87 @@
-export const moderation = {};
+export const moderation = {
+  title: 'Moderation',
+  reasons: {
+    wrong: 'Wrong or misleading',
+    offensive: 'Offensive',
+    copyright: 'Copyright',
+    other: 'Something else',
+  },
+  reasonHints: {
+    wrong: 'False facts or unsafe directions',
+    offensive: 'Hateful, abusive or explicit',
+    copyright: 'Uses someone’s work without permission',
+    other: 'Spam, or anything else against the rules',
+  },
+  targets: {
+    experience: 'Experience',
+    review: 'Review',
+  },
+  report: {
+    action: 'Report',
+    question: {
+      experience: 'What’s wrong with this experience?',
+      review: 'What’s wrong with this review?',
+    },
+    reasonRequired: 'Choose a reason.',
+    note: 'Details (optional)',
+    noteHint: 'The author won’t see who reported it.',
+    send: 'Send report',
+    sent: 'Thank you. A moderator will take a look.',
+  },
+  queues: {
+    open: 'Open',
+    hidden: 'Hidden',
+    institutions: 'Institutions',
+  },
+  queueLinks: {
+    open: 'Open reports',
+    hidden: 'Hidden content',
+    institutions: 'Institution requests',
+  },
+  emptyTitles: {
+    open: 'No open reports',
+    hidden: 'Nothing is hidden',
+    institutions: 'No requests waiting',
+  },
+  emptyBodies: {
+    open: 'What listeners report will appear here.',
+    hidden: 'What moderators hide is listed here, and can be restored.',
+    institutions: 'Museums and exhibitions that ask for a profile will appear here.',
+  },
+  refresh: 'Check again',
+  reportCount_one: '{{count, number}} report',
+  reportCount_other: '{{count, number}} reports',
+  showMoreReports: 'Show earlier reports',
+  byAuthor: 'By {{name}}',
+  deletedAccount: 'a deleted account',
+  openExperience: 'Open {{title}}',
+  lastAction: 'Last handled by {{name}}, {{timeAgo}}',
+  actions: {
+    hide: 'Hide',
+    dismiss: 'Dismiss',
+    restore: 'Restore',
+    verify: 'Verify',
+    decline: 'Decline',
+  },
+  outcomes: {
+    hide: 'Hidden from listeners',
+    dismiss: 'Dismissed',
+    restore: 'Restored. It’s public again unless its owner withdrew it.',
+    verify: 'Institution verified',
+    decline: 'Request declined',
+  },
+  request: {
+    requestedBy: 'Asked by {{name}}, {{timeAgo}}',
+    confirmTitle: 'Verify this institution?',
+    confirmBody:
+      '{{requester}} will publish official guides in the name of {{institution}}. This can’t be undone.',
+  },
+  tools: {
+    title: 'Moderator tools',
+    exclusiveHint: 'Shows the Exclusive badge',
+    hide: 'Hide this experience',
+    hideHint: 'It leaves Explore, and its owner sees the reason.',
+    restoreHint: 'Restore it from Hidden content',
+  },
+  staffOnly: 'For moderators only',
+};

@@ -1,3 +1,45 @@
 import type { reviews as english } from '../en/reviews';
 
-export const reviews: typeof english = {};
+export const reviews: typeof english = {
+  title: 'Reseñas',
+  newestFirst: 'Más recientes',
+  seeAll: 'Ver todas las reseñas',
+  write: 'Escribir una reseña',
+  edit: 'Editar tu reseña',
+  yours: 'Tu reseña',
+  edited: '{{timeAgo}} · editada',
+  average: 'Valoración de {{rating}} sobre 5, {{reviews}}',
+  histogramRow: '{{stars}}: {{reviews}}',
+  report: 'Denunciar la reseña de {{name}}',
+  empty: {
+    title: 'Aún no hay reseñas',
+    body: '¿La has escuchado? Cuenta antes que nadie qué te pareció.',
+    ownerBody: 'Aquí aparecerá lo que digan los oyentes.',
+  },
+  status: {
+    waiting: 'Pendiente de envío',
+    removing: 'Pendiente de eliminar',
+    refused: 'Tu reseña no se publicó',
+    refusedBody: '{{cause}} Tu texto se conserva.',
+    hidden: 'Un moderador ocultó tu reseña',
+    hiddenBody: 'Motivo: {{reason}}. Los oyentes no la verán aunque la edites o la reescribas.',
+  },
+  form: {
+    question: '¿Qué te pareció?',
+    placeholder: '¿Qué destacarías? ¿Algún consejo para quien venga después? (opcional)',
+    starsRequired: 'Elige de 1 a 5 estrellas.',
+    publicHint: 'Se publica con el nombre {{name}}.',
+    guestHint: 'Lo que escribas se conserva mientras inicias sesión.',
+    post: 'Publicar reseña',
+    save: 'Guardar cambios',
+    signInToPost: 'Inicia sesión y publica',
+    discardChanges: 'Descartar cambios',
+    queued: 'Guardada. La publicaremos cuando tengas conexión.',
+    ownerTitle: 'Esta experiencia es tuya',
+  },
+  deletion: {
+    action: 'Eliminar reseña',
+    title: '¿Eliminar tu reseña?',
+    body: 'Se borrarán tus estrellas y tu texto.',
+  },
+};

@@ -1,3 +1,45 @@
 import type { reviews as english } from '../en/reviews';
 
-export const reviews: typeof english = {};
+export const reviews: typeof english = {
+  title: 'Avis',
+  newestFirst: 'Les plus récents',
+  seeAll: 'Voir tous les avis',
+  write: 'Écrire un avis',
+  edit: 'Modifier votre avis',
+  yours: 'Votre avis',
+  edited: '{{timeAgo}} · modifié',
+  average: 'Note de {{rating}} sur 5, {{reviews}}',
+  histogramRow: '{{stars}} : {{reviews}}',
+  report: 'Signaler l’avis de {{name}}',
+  empty: {
+    title: 'Pas encore d’avis',
+    body: 'Vous l’avez écoutée ? Donnez le tout premier avis.',
+    ownerBody: 'Les avis des auditeurs apparaîtront ici.',
+  },
+  status: {
+    waiting: 'En attente d’envoi',
+    removing: 'Suppression en attente',
+    refused: 'Votre avis n’a pas été publié',
+    refusedBody: '{{cause}} Votre texte est conservé.',
+    hidden: 'Un modérateur a masqué votre avis',
+    hiddenBody: 'Motif : {{reason}}. Les auditeurs ne le verront pas, même modifié ou réécrit.',
+  },
+  form: {
+    question: 'Qu’en avez-vous pensé ?',
+    placeholder: 'Un moment marquant ? Un conseil pour les suivants ? (facultatif)',
+    starsRequired: 'Choisissez de 1 à 5 étoiles.',
+    publicHint: 'Publié sous le nom {{name}}.',
+    guestHint: 'Votre texte est conservé pendant la connexion.',
+    post: 'Publier l’avis',
+    save: 'Enregistrer',
+    signInToPost: 'Se connecter pour publier',
+    discardChanges: 'Annuler les modifications',
+    queued: 'Enregistré. Il sera publié au retour de la connexion.',
+    ownerTitle: 'Cette visite est la vôtre',
+  },
+  deletion: {
+    action: 'Supprimer l’avis',
+    title: 'Supprimer votre avis ?',
+    body: 'Votre note et votre texte seront effacés.',
+  },
+};
