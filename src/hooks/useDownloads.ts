@@ -20,10 +20,10 @@ export function useDownload(experienceId: string): Download | undefined {
   return useStore(useRuntime().offline.downloads.store, (downloads) => downloads[experienceId]);
 }
 
-/** How much of `download` has arrived. Nothing has, unless its state is `downloading`. */
-export function useTransferProgress({ state, bytes }: Download): TransferProgress {
+/** How much of `download` has arrived. Only the download in transfer re-renders as bytes come in. */
+export function useTransferProgress({ state, bytes, storedBytes }: Download): TransferProgress {
   const progress = useStore(useRuntime().offline.downloads.transferStore, (transfer) =>
     state === 'downloading' ? transfer.progress : null,
   );
-  return progress ?? { receivedBytes: 0, totalBytes: bytes };
+  return progress ?? { receivedBytes: storedBytes, totalBytes: bytes };
 }

@@ -59,10 +59,10 @@ export function createOffline(dependencies: OfflineDependencies): Offline {
   );
   const content = createLocalContent(dependencies, fileStorage);
   const downloads = createDownloads(dependencies, content, emitNotice);
-  const streaming = createStreaming(dependencies, content);
+  const monitor = createConnectivityMonitor(dependencies);
+  const streaming = createStreaming(dependencies, content, () => void monitor.probeServer());
   const accountSync = createAccountSync(dependencies, emitNotice);
   const queryPersistence = createQueryPersistence(dependencies, fileStorage);
-  const monitor = createConnectivityMonitor(dependencies);
 
   async function synchronise(): Promise<void> {
     // A probe that succeeds reconnects, which calls this again.

@@ -15,7 +15,7 @@ function describeNotice(notice: OfflineNotice): string {
     return t(`library:refused.${notice.write.kind}`, { reason: describeErrorCode(notice.code) });
   }
   const { formatBytes } = createFormatters(i18next.language, getDeviceUnits());
-  return t('library:diskFull', { title: notice.title, size: formatBytes(notice.missingBytes) });
+  return t('library:diskFull', { title: notice.title, size: formatBytes(notice.shortfallBytes) });
 }
 
 /** Feeds the phone's network and app-state events to a loaded `offline`, and shows its notices. */

@@ -52,11 +52,20 @@ export function createDownloadWorker(
     return manifest;
   }
 
-  async function diagnoseFailure(manifest: Experience | undefined): Promise<Download['failure']> {
-    const missingBytes = manifest ? await media.computeShortfallBytes(manifest.files) : 0;
-    if (!manifest || missingBytes === 0) return 'interrupted';
-    onNotice({ kind: 'disk_full', title: manifest.title, missingBytes });
-    return 'disk_full';
+  async function describeFailure(
+    { experienceId }: Download,
+    manifest: Experience | undefined,
+  ): Promise<Partial<Download>> {
+    if (!manifest) return { state: 'failed', failure: 'interrupted' };
+    const { files, title, version } = manifest;
+    const shortfallBytes = await media.computeShortfallBytes(files);
+    if (shortfallBytes > 0) onNotice({ kind: 'disk_full', title, shortfallBytes });
+    const isUpdate = version !== downloadStore.getState()[experienceId]?.version;
+    return {
+      state: 'failed',
+      failure: shortfallBytes > 0 ? 'disk_full' : 'interrupted',
+      ...(!isUpdate && { storedBytes: sumBytes(files) - sumBytes(media.listMissing(files)) }),
+    };
   }
 
   /** Resolves to the changes that record the outcome. */
@@ -79,11 +88,12 @@ export function createDownloadWorker(
         transferStore.setState({ progress }),
       );
     } catch {
-      return { state: 'failed', failure: await diagnoseFailure(manifest) };
+      return describeFailure(download, manifest);
     }
     const isOutdated = (downloadStore.getState()[id]?.targetVersion ?? 0) > manifest.version;
     return {
       ...describeVersion(manifest),
+      storedBytes: sumBytes(manifest.files),
       isPlayable: true,
       state: isOutdated ? 'outdated' : 'ready',
     };

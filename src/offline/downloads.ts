@@ -110,6 +110,7 @@ export function createDownloads(
       store.add({
         ...describeVersion(experience),
         experienceId: experience.id,
+        storedBytes: 0,
         state: 'queued',
         failure: null,
         targetVersion: experience.version,

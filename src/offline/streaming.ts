@@ -36,6 +36,7 @@ function findFiles(experience: Experience, urls: string[]): MediaFile[] {
 export function createStreaming(
   { api, progress }: Pick<OfflineDependencies, 'api' | 'progress'>,
   content: LocalContent,
+  onFetchFailure: () => void,
 ): Streaming {
   const { manifests, media, retainedStore, streamingStore } = content;
   const urlsInTransfer = new Set<string>();
@@ -45,13 +46,13 @@ export function createStreaming(
     return streamingStore.getState().summaries.filter(({ id }) => id !== experienceId);
   }
 
-  /** A failure is not reported: the file is then streamed when it is needed. */
+  /** The user is not told of a failure: the file is then streamed when it is needed. */
   async function fetchAhead(files: MediaFile[]): Promise<void> {
     if ((await media.computeShortfallBytes(files)) > 0) return;
     for (const file of files) {
       if (urlsInTransfer.has(file.url) || media.findUri(file.url)) continue;
       urlsInTransfer.add(file.url);
-      await media.fetchFile(file).catch(() => undefined);
+      await media.fetchFile(file).catch(onFetchFailure);
       urlsInTransfer.delete(file.url);
     }
   }

@@ -12,6 +12,8 @@ const downloadSchema = z.object({
   version: z.int(),
   bytes: z.int(),
   summary: experienceSummarySchema,
+  /** How much of `bytes` was on the phone when the last transfer ended. */
+  storedBytes: z.int(),
   state: z.enum(['queued', 'downloading', 'ready', 'failed', 'outdated']),
   /** Set while `state` is `failed`. Only `interrupted` resumes by itself. */
   failure: z.enum(['interrupted', 'disk_full', 'cancelled']).nullable(),

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 
 import { useDownloads } from '@/hooks/useDownloads';
 import { useFormatters } from '@/hooks/useFormatters';
-import { sumBytes } from '@/offline/mediaFiles';
 
 import { DownloadMenu } from './DownloadMenu';
 import { DownloadRow } from './DownloadRow';
@@ -13,13 +12,18 @@ export function DownloadList(): ReactElement {
   const downloads = useDownloads();
   const [menuExperienceId, setMenuExperienceId] = useState<string | null>(null);
   const menuDownload = downloads.find(({ experienceId }) => experienceId === menuExperienceId);
+  const usedBytes = downloads.reduce(
+    (total, { state, bytes, storedBytes }) =>
+      total + (state === 'downloading' ? bytes : storedBytes),
+    0,
+  );
 
   return (
     <>
       <LibraryList
         tab="downloaded"
         items={downloads}
-        detail={formatBytes(sumBytes(downloads))}
+        detail={formatBytes(usedBytes)}
         getKey={({ experienceId }) => experienceId}
         renderRow={(download) => (
           <DownloadRow
