@@ -15,7 +15,6 @@ export const map = {
   showNearest: 'Show nearest',
   places: {
     search: 'Search a city or place',
-    hint: 'Type a city or a museum, in any language.',
     noMatch: 'No place called “{{query}}”',
     noMatchHint: 'Check the spelling, or try the nearest city.',
   },

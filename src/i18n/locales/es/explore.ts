@@ -1,3 +1,99 @@
 import type { explore as english } from '../en/explore';
 
-export const explore: typeof english = {};
+export const explore: typeof english = {
+  title: 'Explorar',
+  layouts: {
+    list: 'Lista',
+    map: 'Mapa',
+  },
+  search: 'Busca rutas, museos, lugares',
+  clearSearch: 'Borrar la búsqueda',
+  offline: 'Sin conexión: se muestran tus descargas',
+  heading: {
+    nearYou: 'Cerca de ti',
+    inCity: 'En {{city}}',
+    bestRated: 'Mejor valoradas',
+    downloads: 'En este teléfono',
+  },
+  furtherAway: 'Más lejos',
+  noMatchNearby: 'No hay resultados cerca.',
+  nothingHere: {
+    title: 'Aún no hay experiencias aquí: crea la primera',
+    action: 'Crear una experiencia',
+  },
+  noMatch: {
+    title: 'Sin resultados',
+    body: 'Prueba con otras palabras o menos filtros.',
+  },
+  noDownloads: {
+    title: 'No hay descargas',
+    body: 'Cuando vuelvas a tener conexión, descarga una experiencia para escucharla sin cobertura.',
+  },
+  card: {
+    away: 'a {{distance}}',
+    fromCentre: 'a {{distance}} del centro',
+    new: 'Nueva',
+    ratingCount: '({{total, number}})',
+    rated_one: 'valorada con {{rating}} en {{count, number}} reseña',
+    rated_other: 'valorada con {{rating}} en {{count, number}} reseñas',
+    unrated: 'aún sin reseñas',
+  },
+  filters: {
+    title: 'Filtros',
+    active: 'Filtros, {{total}} en uso',
+    type: 'Tipo',
+    types: {
+      all: 'Todo',
+      route: 'Rutas',
+      guided_tour: 'Visitas',
+      museum_guide: 'Museos',
+    },
+    any: 'Todo',
+    duration: 'Duración máxima',
+    rating: 'Valoración',
+    minRating: '{{rating}}+',
+    source: 'Origen',
+    community: 'Comunidad',
+    language: 'Idioma',
+    reset: 'Quitar',
+    clear: 'Quitar filtros',
+    showResults: 'Ver resultados',
+  },
+  city: {
+    pick: 'Elegir ciudad',
+    change: 'Otra ciudad',
+    search: 'Busca una ciudad',
+    nearMe: 'Cerca de mí',
+    hintTitle: '¿Adónde vas?',
+    hintBody: 'Encuentra las rutas y los museos de una ciudad y descárgalos antes de salir.',
+  },
+  welcome: {
+    skip: 'Omitir',
+    next: 'Siguiente',
+    start: 'Empezar',
+    progress: 'Página {{current}} de {{total}}',
+    arrive: {
+      title: 'Historias allí\ndonde ocurrieron',
+      body: 'Camina a tu ritmo. Al llegar a una parada, su historia te espera.',
+      status: 'Has llegado',
+      caption: 'Las Painted Ladies',
+    },
+    museum: {
+      title: 'Una audioguía\nen el bolsillo',
+      body: 'Marca el número de la cartela y escucha. Las descargas no necesitan cobertura.',
+      status: 'Parada 12',
+      caption: 'Clíper al atardecer',
+    },
+    record: {
+      title: 'Cuenta lo que\nsolo tú sabes',
+      body: 'Marca unas paradas, graba tu voz y comparte tu propia ruta, gratis.',
+      status: 'Grabando',
+      caption: 'El horno de la abuela',
+    },
+    location: {
+      title: 'Escucha lo que\nte rodea',
+      body: 'Tu ubicación sirve para encontrar historias cercanas y saber cuándo llegas. La posición exacta no sale del teléfono.',
+      allow: 'Permitir ubicación',
+    },
+  },
+};

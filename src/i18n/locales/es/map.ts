@@ -17,7 +17,6 @@ export const map: typeof english = {
   showNearest: 'Ver la más cercana',
   places: {
     search: 'Busca una ciudad o un lugar',
-    hint: 'Escribe una ciudad o un museo, en cualquier idioma.',
     noMatch: 'Ningún lugar se llama «{{query}}»',
     noMatchHint: 'Revisa la ortografía o prueba con la ciudad más cercana.',
   },

@@ -1,3 +1,99 @@
 import type { explore as english } from '../en/explore';
 
-export const explore: typeof english = {};
+export const explore: typeof english = {
+  title: 'Explorer',
+  layouts: {
+    list: 'Liste',
+    map: 'Carte',
+  },
+  search: 'Parcours, musées, lieux…',
+  clearSearch: 'Effacer la recherche',
+  offline: 'Vous êtes hors ligne — voici vos téléchargements',
+  heading: {
+    nearYou: 'Près de vous',
+    inCity: '{{city}}',
+    bestRated: 'Les mieux notées',
+    downloads: 'Sur ce téléphone',
+  },
+  furtherAway: 'Plus loin',
+  noMatchNearby: 'Aucun résultat à proximité.',
+  nothingHere: {
+    title: 'Aucune visite ici pour l’instant — créez la première',
+    action: 'Créer une visite',
+  },
+  noMatch: {
+    title: 'Aucun résultat',
+    body: 'Essayez d’autres mots ou moins de filtres.',
+  },
+  noDownloads: {
+    title: 'Aucun téléchargement',
+    body: 'Une fois en ligne, téléchargez une visite pour l’écouter sans réseau.',
+  },
+  card: {
+    away: 'à {{distance}}',
+    fromCentre: 'à {{distance}} du centre',
+    new: 'Nouveau',
+    ratingCount: '({{total, number}})',
+    rated_one: 'notée {{rating}} sur {{count, number}} avis',
+    rated_other: 'notée {{rating}} sur {{count, number}} avis',
+    unrated: 'pas encore d’avis',
+  },
+  filters: {
+    title: 'Filtres',
+    active: 'Filtres, {{total}} en cours',
+    type: 'Type',
+    types: {
+      all: 'Tout',
+      route: 'Parcours',
+      guided_tour: 'Visites guidées',
+      museum_guide: 'Musées',
+    },
+    any: 'Tout',
+    duration: 'Durée maximale',
+    rating: 'Note',
+    minRating: '{{rating}}+',
+    source: 'Origine',
+    community: 'Communauté',
+    language: 'Langue',
+    reset: 'Effacer',
+    clear: 'Effacer les filtres',
+    showResults: 'Voir les résultats',
+  },
+  city: {
+    pick: 'Choisir une ville',
+    change: 'Autre ville',
+    search: 'Rechercher une ville',
+    nearMe: 'Près de moi',
+    hintTitle: 'Où partez-vous ?',
+    hintBody: 'Trouvez les parcours et les musées d’une ville, et téléchargez-les avant de partir.',
+  },
+  welcome: {
+    skip: 'Passer',
+    next: 'Suivant',
+    start: 'Commencer',
+    progress: 'Page {{current}} sur {{total}}',
+    arrive: {
+      title: 'Des histoires, là où\nelles sont nées',
+      body: 'Marchez à votre rythme. À chaque étape, son histoire vous attend.',
+      status: 'Vous y êtes',
+      caption: 'Les Painted Ladies',
+    },
+    museum: {
+      title: 'Un audioguide\ndans la poche',
+      body: 'Tapez le numéro du cartel et écoutez. Téléchargé, tout marche sans réseau.',
+      status: 'Étape 12',
+      caption: 'Clipper au couchant',
+    },
+    record: {
+      title: 'Racontez vos\npropres histoires',
+      body: 'Placez des étapes, enregistrez votre voix et partagez votre parcours, gratuitement.',
+      status: 'Enregistrement',
+      caption: 'Le fournil de mamie',
+    },
+    location: {
+      title: 'Écoutez ce qui\nvous entoure',
+      body: 'Votre position sert à trouver les histoires proches et à les lancer à votre arrivée. Sa valeur exacte reste sur ce téléphone.',
+      allow: 'Autoriser la localisation',
+    },
+  },
+};

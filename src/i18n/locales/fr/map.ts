@@ -17,7 +17,6 @@ export const map: typeof english = {
   showNearest: 'Voir la plus proche',
   places: {
     search: 'Rechercher une ville ou un lieu',
-    hint: 'Saisissez une ville ou un musée, dans la langue de votre choix.',
     noMatch: 'Aucun lieu nommé « {{query}} »',
     noMatchHint: 'Vérifiez l’orthographe ou essayez la ville la plus proche.',
   },

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, SectionHeading } from '@/design-system';
+
+import type { SearchResults } from './searchResults';
+
+type ResultsHeadingProps = { results: SearchResults };
+
+/** Says how the results are ordered, and offers another city. */
+export function ResultsHeading({
+  results: { search, isOffline },
+}: ResultsHeadingProps): ReactElement {
+  const { t } = useTranslation('explore');
+  const { origin } = search;
+
+  function getTitle(): string {
+    if (isOffline) return t('heading.downloads');
+    if (!origin) return t('heading.bestRated');
+    return origin.cityName === null
+      ? t('heading.nearYou')
+      : t('heading.inCity', { city: origin.cityName });
+  }
+
+  return (
+    <View className="min-h-target flex-row items-center">
+      <SectionHeading title={getTitle()} className="flex-1" />
+      {!isOffline && (
+        <Button
+          icon="map-pin"
+          variant="plain"
+          size="small"
+          className="-mr-4"
+          label={t(origin ? 'city.change' : 'city.pick')}
+          onPress={() => router.navigate('/city')}
+        />
+      )}
+    </View>
+  );
+}
