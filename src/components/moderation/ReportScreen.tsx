@@ -17,6 +17,7 @@ import { navigateBack } from '../navigation/navigateBack';
 import { ExperienceByline } from '../reviews/ExperienceByline';
 import { ReviewEntry } from '../reviews/ReviewEntry';
 import { useReviewPages } from '../reviews/useReviewPages';
+import { ReasonPicker } from './ReasonPicker';
 
 const EXCERPT_LINE_COUNT = 3;
 const reportFormSchema = endpoints.createReport.body.pick({ reason: true, note: true });
