@@ -1,10 +1,8 @@
 import type { Experience, ExperienceSummary } from '@cobbletale/domain';
 
 import type { RecordsById } from '@/store/accountCollection';
-import { createFileBackend } from '@/store/fileBackend';
 import type { QueuedWrite } from '@/store/queuedWriteStore';
 import type { ReadonlyStore } from '@/store/readonlyStore';
-import { createRecordStorage } from '@/store/recordStorage';
 
 import { createAccountSync } from './accountSync';
 import { createConnectivityMonitor } from './connectivityMonitor';
@@ -13,7 +11,7 @@ import { createDownloads, type Downloads } from './downloads';
 import { loadExperience } from './experienceSources';
 import type { FavouriteSync } from './favouriteSync';
 import { collectGarbage } from './garbageCollection';
-import { createLocalContent } from './localContent';
+import { createFileStorage, createLocalContent } from './localContent';
 import type { Manifests } from './manifests';
 import type { NoticeListener, OfflineNotice } from './notices';
 import { createQueryPersistence } from './queryPersistence';
@@ -51,12 +49,7 @@ export function createOffline(dependencies: OfflineDependencies): Offline {
   const emitNotice = (notice: OfflineNotice): void =>
     noticeListeners.forEach((listener) => listener(notice));
 
-  // These records are copies of server data. Only a download depends on a write, and it reports
-  // its own failure.
-  const fileStorage = createRecordStorage(
-    createFileBackend(services.files, 'offline'),
-    () => undefined,
-  );
+  const fileStorage = createFileStorage(services.files);
   const content = createLocalContent(dependencies, fileStorage);
   const downloads = createDownloads(dependencies, content, emitNotice);
   const monitor = createConnectivityMonitor(dependencies);

@@ -153,7 +153,7 @@ describe('a download', () => {
   });
 
   it('keeps a file that it shares with a removed download', async () => {
-    const sibling = server.publishExperience(createExperience(original.coverUrl));
+    const sibling = server.publishExperience(createExperience({ coverUrl: original.coverUrl }));
     await phone.startDownload(sibling);
     phone.offline.downloads.remove(sibling.id);
     await advanceTime();

@@ -1,8 +1,10 @@
 import type { Experience } from '@cobbletale/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { FileStore } from '@/services/files';
 import { createDownloadStore, type DownloadStore } from '@/store/downloadStore';
-import type { RecordStorage } from '@/store/recordStorage';
+import { createFileBackend } from '@/store/fileBackend';
+import { createRecordStorage, type RecordStorage } from '@/store/recordStorage';
 import { createStreamingStore, type StreamingStore } from '@/store/streamingStore';
 
 import type { OfflineDependencies } from './dependencies';
@@ -18,6 +20,14 @@ export type LocalContent = {
   /** The experiences of running tours, as they were when each tour started. */
   retainedStore: StoreApi<{ experiences: Experience[] }>;
 };
+
+/**
+ * Storage for copies of server data. A failed write is not reported here: only a download depends
+ * on one, and it reports its own failure.
+ */
+export function createFileStorage(files: FileStore): RecordStorage {
+  return createRecordStorage(createFileBackend(files, 'offline'), () => undefined);
+}
 
 export function createLocalContent(
   { services, storage }: Pick<OfflineDependencies, 'services' | 'storage'>,

@@ -40,10 +40,13 @@ function createStop(experienceId: string, order: number): Stop {
   };
 }
 
-/** Version 1 of a museum guide with three stops and eleven files. */
-export function createExperience(coverUrl = createMediaUrl('webp')): Experience {
+/** Version 1 of a museum guide in which each stop has audio and one photo. */
+export function createExperience({
+  coverUrl = createMediaUrl('webp'),
+  stopCount = 3,
+} = {}): Experience {
   const id = randomUUID();
-  const stops = [0, 1, 2].map((order) => createStop(id, order));
+  const stops = Array.from({ length: stopCount }, (_, order) => createStop(id, order));
   return {
     id,
     type: 'museum_guide',
