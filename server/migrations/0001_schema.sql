@@ -246,7 +246,7 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "users_avatar_key_index" ON "users" USING btree ("avatar_key") WHERE avatar_key IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "users_institution_id_index" ON "users" USING btree ("institution_id") WHERE institution_id IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "experiences_owner_index" ON "experiences" USING btree ("owner_id");--> statement-breakpoint
-CREATE INDEX "experiences_rating_index" ON "experiences" USING btree ("rating_rank","id") WHERE status = 'published';--> statement-breakpoint
+CREATE INDEX "experiences_rating_index" ON "experiences" USING btree ("rating_rank","id","type","language","official","duration_min","rating_avg") WHERE status = 'published';--> statement-breakpoint
 CREATE INDEX "experiences_nearest_index" ON "experiences" USING gist ("start_vector","type","language","official","duration_min","rating_avg") WHERE status = 'published';--> statement-breakpoint
 CREATE INDEX "experiences_start_point_index" ON "experiences" USING gist (point(start_lng, start_lat)) WHERE status = 'published';--> statement-breakpoint
 CREATE INDEX "experiences_words_index" ON "experiences" USING gin ("words") WITH (fastupdate=false) WHERE status = 'published';--> statement-breakpoint

@@ -19,6 +19,8 @@ import { attachPublishedMedia } from './draftMedia';
 import { assertOwner, assertRevision, getOwnDraft } from './ownDrafts';
 import type { StoredDraft } from './tables';
 
+const MIN_COORDINATE_DEG = 1e-9;
+
 /** Reads the role under a lock, so that a concurrent promotion to moderator is not overwritten. */
 async function grantCreatorRole(tx: Transaction, userId: string): Promise<void> {
   const isUser = eq(users.id, userId);
@@ -40,6 +42,11 @@ function getPublishingInstitutionId(caller: Caller, { official }: StoredDraft): 
   throw new RefusalError('institution_unverified', 'official requires a verified institution');
 }
 
+/** PostgreSQL raises an error where arithmetic on a tiny value underflows. */
+function flushToZero(degrees: number | null): number | null {
+  return degrees !== null && Math.abs(degrees) < MIN_COORDINATE_DEG ? 0 : degrees;
+}
+
 /** Stores the stops and files of `draft`, and returns the matching columns of its experience. */
 async function writePublishedVersion(
   tx: Transaction,
@@ -55,6 +62,8 @@ async function writePublishedVersion(
   return {
     ...columns,
     coverKey,
+    startLat: flushToZero(content.startLat),
+    startLng: flushToZero(content.startLng),
     words: toTsvector(joinSearchableText(content)),
     venueWords: toTsvector(content.venue),
   };

@@ -92,7 +92,18 @@ export const experiences = pgTable(
   },
   (table) => [
     index('experiences_owner_index').on(table.ownerId),
-    index('experiences_rating_index').on(table.ratingRank, table.id).where(PUBLISHED_ROWS),
+    // Both order indexes hold the filter columns, so a scan skips a filtered row without reading it.
+    index('experiences_rating_index')
+      .on(
+        table.ratingRank,
+        table.id,
+        table.type,
+        table.language,
+        table.official,
+        table.durationMin,
+        table.ratingAvg,
+      )
+      .where(PUBLISHED_ROWS),
     index('experiences_nearest_index')
       .using(
         'gist',

@@ -10,10 +10,17 @@ const TASK_TIMEOUT_MS = 120_000;
 /** Idle threads exit, which returns the memory that a decoded photo or a long recording took. */
 const pool = new Piscina({
   filename: resolveAssetPath('media/mediaWorker.mjs'),
+  // The worker is plain JavaScript, and starts faster without an inherited TypeScript loader.
+  execArgv: [],
   minThreads: 0,
   maxThreads: MAX_PARALLEL_CONVERSIONS,
+  // V8 collects garbage sooner in a small heap. Pixels and file contents are outside it.
+  resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 160 },
   idleTimeout: 10_000,
 });
+
+// A thread that fails between tasks is replaced. With no listener, its error would end the process.
+pool.on('error', (error: Error) => process.emitWarning(error));
 
 type Paths = { inputPath: string; outputPath: string };
 

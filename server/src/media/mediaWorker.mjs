@@ -22,7 +22,6 @@ import {
   WAVE,
   WEBM,
 } from 'mediabunny';
-import sharp from 'sharp';
 
 /** Not `ALL_FORMATS`: that includes HLS, whose playlists name other files to read. */
 const INPUT_FORMATS = [MP4, QTFF, MATROSKA, WEBM, WAVE, OGG, FLAC, MP3, ADTS];
@@ -83,8 +82,9 @@ export function remuxAudio({ inputPath, outputPath, maxDurationSec }) {
 
     try {
       await output.start();
+      const startSec = await track.getFirstTimestamp();
       // Negative timestamps are the encoder's priming, which players skip.
-      let durationSec = Math.min(0, await track.getFirstTimestamp());
+      let durationSec = Math.min(0, startSec);
       for await (const packet of new EncodedPacketSink(track).packets()) {
         await packetSource.add(packet.clone({ timestamp: durationSec }), { decoderConfig });
         durationSec += packet.duration;
@@ -92,8 +92,8 @@ export function remuxAudio({ inputPath, outputPath, maxDurationSec }) {
       }
       await output.finalize();
       // An MP3's declared duration can be an estimate from its first frame's bit rate.
-      const declaredSec = codec === 'aac' ? await track.getDurationFromMetadata() : null;
-      return { durationSec, declaredSec };
+      const declaredEndSec = codec === 'aac' ? await track.getDurationFromMetadata() : null;
+      return { durationSec, declaredSec: declaredEndSec && declaredEndSec - Math.max(0, startSec) };
     } catch (error) {
       await output.cancel();
       throw error;
@@ -102,7 +102,8 @@ export function remuxAudio({ inputPath, outputPath, maxDurationSec }) {
 }
 
 export async function decodeHeic({ inputPath, outputPath, resizeOptions }) {
-  // Loaded on demand, because it compiles a large WebAssembly module.
+  // Loaded on demand: both are large, and most threads only ever see audio.
+  const { default: sharp } = await import('sharp');
   const { default: decode } = await import('heic-decode');
   const { width, height, data } = await decode({ buffer: await readFile(inputPath) });
   await sharp(data, { raw: { width, height, channels: 4 } })

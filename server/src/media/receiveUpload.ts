@@ -8,7 +8,7 @@ import { LIMITS, UPLOAD_FIELD_NAME } from '@cobbletale/domain';
 import type { Request, Response } from 'express';
 import multer, { MulterError, type StorageEngine } from 'multer';
 
-import { createUploadRefusal, isStorageFailure } from './uploadRefusals';
+import { createUploadRefusal, isServerFailure } from './uploadRefusals';
 
 const MAX_FILE_BYTES = Math.max(LIMITS.audioBytes.max, LIMITS.photoBytes.max);
 /** Up to this size, an oversized file is read so that its refusal can name its format. */
@@ -65,7 +65,7 @@ export async function receiveUpload(
   } catch (error) {
     if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE')
       return { path, bytes: Infinity };
-    throw isStorageFailure(error) ? error : createIncompleteRefusal(request);
+    throw isServerFailure(error) ? error : createIncompleteRefusal(request);
   } finally {
     socket.setTimeout(0);
     fileStream.destroy();

@@ -5,12 +5,12 @@ import {
   type ErrorDetail,
 } from '@cobbletale/domain';
 
-/** Node's error codes and libvips' wording for failures of the server's own disk. */
-const STORAGE_FAILURE =
-  /\b(ENOSPC|EDQUOT|EACCES|EROFS|EMFILE|EIO)\b|No space left|write error|open for write/i;
+/** Node's error codes and libvips' wording for failures of the server's own disk or installation. */
+const SERVER_FAILURE =
+  /\b(ENOSPC|EDQUOT|EACCES|EROFS|EMFILE|EIO)\b|No space left|write error|open for write|Cannot find (module|package)/i;
 
-export function isStorageFailure(error: unknown): boolean {
-  return STORAGE_FAILURE.test(String(error));
+export function isServerFailure(error: unknown): boolean {
+  return SERVER_FAILURE.test(String(error));
 }
 
 export function createUploadRefusal(
@@ -37,6 +37,6 @@ export async function refuseIfDamaged<Result>(
   try {
     return await decoding;
   } catch (error) {
-    throw isStorageFailure(error) ? error : createDamagedRefusal(format);
+    throw isServerFailure(error) ? error : createDamagedRefusal(format);
   }
 }

@@ -1,5 +1,6 @@
 import {
   idSchema,
+  toRadians,
   type EndpointOutput,
   type Endpoints,
   type LatLng,
@@ -26,12 +27,9 @@ const PAGE_LIMIT = sql.raw(String(PAGE_SIZE + 1));
 const SCAN_LIMIT = sql.raw(String(MAX_SCANNED_ROWS));
 const BEFORE_FIRST_ROW = { afterKey: -Infinity, afterId: '00000000-0000-0000-0000-000000000000' };
 
-const LAT = sql.placeholder('lat');
-const LNG = sql.placeholder('lng');
-
 const ORDERS = {
   nearest: {
-    sortKey: sql`start_vector <-> cube(array[cosd(${LAT}) * cosd(${LNG}), cosd(${LAT}) * sind(${LNG}), sind(${LAT})])`,
+    sortKey: sql`start_vector <-> ${sql.placeholder('nearVector')}::cube`,
     // GiST cannot order ties by id, so a scan takes all ties and the outer query sorts them.
     indexOrder: sql`sort_key`,
   },
@@ -53,6 +51,13 @@ type Search = {
 type Plan = 'scan' | 'scanForText' | 'sortMatches';
 
 type ResultRow = { summary: SummaryRow; sortKey: number };
+
+/** A `cube` literal in the space of `experiences.startVector`. */
+function toUnitVector(point: LatLng): string {
+  const lat = toRadians(point.lat);
+  const lng = toRadians(point.lng);
+  return `(${Math.cos(lat) * Math.cos(lng)}, ${Math.cos(lat) * Math.sin(lng)}, ${Math.sin(lat)})`;
+}
 
 /** Selects the `id` and `sort_key` of at least the rows of the page. */
 function selectPageKeys({ order, filters }: Search, plan: Plan): SQL {
@@ -88,7 +93,7 @@ function runPlan(db: Database, search: Search, plan: Plan, tsquery?: string): Pr
         sql`page.id = ${experiences.id}`,
       )
       .orderBy(sql`page.sort_key, page.id`),
-  ).execute({ ...filters, ...near, ...position, tsquery });
+  ).execute({ ...filters, ...position, nearVector: near && toUnitVector(near), tsquery });
 }
 
 async function findPage(

@@ -1,10 +1,11 @@
-import { splitQuery } from '@cobbletale/domain';
+import { isUnspaced, splitQuery } from '@cobbletale/domain';
 import { and, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
 import { prepareOnce } from '../experiences/preparedStatements';
 import { experiences, isPublished } from '../experiences/tables';
 import { getPrefixUpperBound } from './bytewiseText';
+import { matchesText } from './criteria';
 import { quoteLexeme, quotePrefix } from './lexemes';
 import { searchWords } from './tables';
 import { isWithinOneEdit, selectDeletionVariants } from './typos';
@@ -87,12 +88,41 @@ function toTextMatch(terms: Term[], words: KnownWord[]): TextMatch | null {
 }
 
 async function hasAnyMatch(db: Database, { tsquery }: TextMatch): Promise<boolean> {
-  return (
-    (await db.$count(
-      experiences,
-      and(isPublished, sql`${experiences.words} @@ ${tsquery}::tsquery`),
-    )) > 0
-  );
+  const rows = await db
+    .select({ id: experiences.id })
+    .from(experiences)
+    .where(and(isPublished, matchesText))
+    .limit(1)
+    .execute({ tsquery });
+  return rows.length > 0;
+}
+
+function toTerms(query: string): Term[] {
+  // A lone character of an unspaced script is indexed as the start of a pair.
+  return splitQuery(query).map((text, index, texts) => ({
+    text,
+    isPrefix: index === texts.length - 1 || isUnspaced(text),
+  }));
+}
+
+/** Lets each suspect term be a typo or the start of a word. */
+async function findLenientMatch(
+  db: Database,
+  terms: Term[],
+  isSuspect: (termIndex: number) => boolean,
+): Promise<TextMatch | null> {
+  const lenientTerms = terms.map(({ text, isPrefix }, index) => ({
+    text,
+    isPrefix: isPrefix || isSuspect(index),
+  }));
+  const [completions, corrections] = await Promise.all([
+    findTypedWords(db, lenientTerms),
+    findCorrections(db, terms),
+  ]);
+  return toTextMatch(lenientTerms, [
+    ...completions,
+    ...corrections.filter(({ termIndex }) => isSuspect(termIndex)),
+  ]);
 }
 
 /**
@@ -105,24 +135,21 @@ export async function searchByText<Result>(
   query: string | undefined,
   search: (match: TextMatch | null) => Promise<Result[]>,
 ): Promise<Result[]> {
-  const terms = splitQuery(query ?? '').map((text, index, texts) => ({
-    text,
-    isPrefix: index === texts.length - 1,
-  }));
+  const terms = toTerms(query ?? '');
   if (terms.length === 0) return search(null);
 
   const typedWords = await findTypedWords(db, terms);
   const typedMatch = toTextMatch(terms, typedWords);
   if (typedMatch) {
     const results = await search(typedMatch);
-    if (results.length > 0 || terms.length === 1 || (await hasAnyMatch(db, typedMatch)))
+    if (results.length > 0 || terms.length === 1 || (await hasAnyMatch(db, typedMatch))) {
       return results;
+    }
   }
 
   const knownTermIndexes = new Set(typedWords.map(({ termIndex }) => termIndex));
-  const corrections = (await findCorrections(db, terms)).filter(
-    ({ termIndex }) => typedMatch || !knownTermIndexes.has(termIndex),
-  );
-  const correctedMatch = toTextMatch(terms, [...typedWords, ...corrections]);
-  return correctedMatch ? search(correctedMatch) : [];
+  const isSuspect = (termIndex: number): boolean =>
+    typedMatch !== null || !knownTermIndexes.has(termIndex);
+  const lenientMatch = await findLenientMatch(db, terms, isSuspect);
+  return lenientMatch ? search(lenientMatch) : [];
 }
