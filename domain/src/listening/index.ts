@@ -1,1 +1,12 @@
 export * from './fix';
+export { createGeofences, type Geofence, type LocatedStop } from './geofence';
+export * from './guidance';
+export * from './nextStop';
+export { offerHistorySchema, type OfferHistory } from './offerHistory';
+export { getNextQueuedOffer, isOfferBehind } from './offerQueue';
+export * from './signal';
+export * from './stopDetector';
+export type { AudioTarget, TourEffect } from './tourEffects';
+export { findResumableStop, listHeardStops, startNextRound } from './tourProgress';
+export * from './tourReducer';
+export * from './tourState';

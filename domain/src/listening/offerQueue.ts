@@ -1,0 +1,117 @@
+import { computeDistanceM, toLatLng } from '../geo';
+import { recordOffer, wasOffered } from './offerHistory';
+import { pausePlayback, playStop, withdrawOffers } from './playbackTransitions';
+import { findStop, type Offer, type TourContext, type TourState } from './tourState';
+
+/** Beyond its radius by this much, a waiting stop is offered instead of played. */
+const FAR_BEHIND_MARGIN_M = 60;
+/** Beyond its radius by this much, an unanswered offer gives way to a newer one. */
+const LEFT_STOP_MARGIN_M = 15;
+
+function isArrivalWithin(state: TourState, offer: Offer, marginM: number): boolean {
+  const stop = findStop(state.stops, offer.stopId);
+  const centre = stop && toLatLng(stop);
+  const position = state.detector.lastTrackFix;
+  if (offer.kind !== 'arrived' || !stop || !centre || !position) return false;
+  return computeDistanceM(centre, position) <= stop.triggerRadiusM + marginM;
+}
+
+/** The queued arrival that the listener is still near, earliest in route order. */
+function findNearbyOffer(state: TourState): Offer | undefined {
+  const getRouteIndex = (offer: Offer): number =>
+    state.stops.findIndex(({ id }) => id === offer.stopId);
+  return state.queuedOffers
+    .filter((offer) => isArrivalWithin(state, offer, FAR_BEHIND_MARGIN_M))
+    .sort((first, second) => getRouteIndex(first) - getRouteIndex(second))[0];
+}
+
+/** The queued offer that comes next: a nearby arrival, else the most recent. */
+export function getNextQueuedOffer(state: TourState): Offer | undefined {
+  return findNearbyOffer(state) ?? state.queuedOffers.at(-1);
+}
+
+function dropOfferLeftBehind(state: TourState): TourState {
+  if (!state.offer || isArrivalWithin(state, state.offer, LEFT_STOP_MARGIN_M)) return state;
+  return { ...state, offer: null };
+}
+
+/** True when the offer on screen is for a stop that the listener has gone by. */
+export function isOfferBehind(state: TourState): boolean {
+  const { offer } = state;
+  return (
+    offer !== null &&
+    offer.source !== 'listener' &&
+    !isArrivalWithin(state, offer, FAR_BEHIND_MARGIN_M)
+  );
+}
+
+/** Queues a new detection, unless its stop is heard, already offered in this way, or playing. */
+export function enqueueOffer(state: TourState, offer: Offer, nowMs: number): TourState {
+  const { playback, progress, offerHistory } = state;
+  if (progress.completedStopIds.includes(offer.stopId) || wasOffered(offerHistory, offer))
+    return state;
+  if (offerHistory.arrivedStopIds.includes(offer.stopId)) return state;
+  if (playback.kind === 'playing' && playback.stopId === offer.stopId) {
+    return { ...state, offerHistory: recordOffer(offerHistory, offer, nowMs) };
+  }
+  const cleared = dropOfferLeftBehind(withdrawOffers(state, offer.stopId));
+  return { ...cleared, queuedOffers: [...cleared.queuedOffers, offer], quizStopId: null };
+}
+
+/** "I'm here": an arrival that needs no fix and works even for a stop that was offered before. */
+export function arriveManually(
+  state: TourState,
+  stopId: string,
+  { nowMs, autoPlay }: TourContext,
+): TourState {
+  if (!findStop(state.stops, stopId)) return state;
+  const offer: Offer = { stopId, kind: 'arrived', source: 'listener' };
+  const recorded = {
+    ...withdrawOffers(state, stopId),
+    offerHistory: recordOffer(state.offerHistory, offer, nowMs),
+  };
+  if (autoPlay && !state.isReading) return playStop(recorded, stopId, nowMs);
+  return { ...pausePlayback(recorded, 'listener', nowMs), offer, quizStopId: null };
+}
+
+function canAutoPlay(state: TourState, offer: Offer): boolean {
+  const isWaitingForStory = state.playback.kind === 'idle' || state.playback.kind === 'failed';
+  const isListenerBusy = state.isReading || state.quizStopId !== null;
+  return (
+    isWaitingForStory &&
+    !isListenerBusy &&
+    offer.source !== 'delayed_fix' &&
+    isArrivalWithin(state, offer, FAR_BEHIND_MARGIN_M)
+  );
+}
+
+type Presentation = { state: TourState; newOffer: Offer | null };
+
+/**
+ * Shows or auto-plays the next queued offer once nothing plays and the offer on screen has been
+ * answered or left behind. `newOffer` is set the first time that an offer is presented.
+ */
+export function presentNextOffer(
+  current: TourState,
+  { nowMs, autoPlay }: TourContext,
+): Presentation {
+  const offer = current.playback.kind === 'playing' ? undefined : getNextQueuedOffer(current);
+  if (!offer) return { state: current, newOffer: null };
+
+  const state = isArrivalWithin(current, offer, LEFT_STOP_MARGIN_M)
+    ? dropOfferLeftBehind(current)
+    : current;
+  if (state.offer) return { state, newOffer: null };
+
+  const dequeued = {
+    ...withdrawOffers(state, offer.stopId),
+    offerHistory: recordOffer(state.offerHistory, offer, nowMs),
+  };
+  return {
+    state:
+      autoPlay && canAutoPlay(state, offer)
+        ? playStop(dequeued, offer.stopId, nowMs)
+        : { ...dequeued, offer },
+    newOffer: wasOffered(state.offerHistory, offer) ? null : offer,
+  };
+}
