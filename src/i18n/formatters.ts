@@ -6,8 +6,8 @@ import { fr } from 'date-fns/locale/fr';
 import { getFixedT } from 'i18next';
 import languageCodes from 'iso-639-1';
 
-const METRES_PER_FOOT = 0.3048;
-const METRES_PER_MILE = 1609.344;
+export const METRES_PER_FOOT = 0.3048;
+export const METRES_PER_MILE = 1609.344;
 const MS_PER_MINUTE = 60_000;
 const DATE_LOCALES: Record<string, Locale> = { en: enGB, es, fr };
 

@@ -16,6 +16,7 @@ const settingsSchema = z.object({
   playbackRate: z.number().min(0.75).max(2).default(1),
   familyMode: z.boolean().default(false),
   transcriptFontSize: z.number().default(18),
+  chimeOnArrival: z.boolean().default(true),
   notifyOnArrival: z.boolean().default(true),
   notifyOnDownloadUpdate: z.boolean().default(true),
   notifyOnUnfinishedWalk: z.boolean().default(true),

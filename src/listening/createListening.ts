@@ -1,0 +1,166 @@
+import {
+  createEmptyProgress,
+  createTourState,
+  findResumableStop,
+  listHeardStops,
+  mergeProgress,
+  startNextRound,
+  type Experience,
+  type Progress,
+  type TourCommand,
+} from '@cobbletale/domain';
+import { t } from 'i18next';
+import { createStore } from 'zustand/vanilla';
+
+import type { ReadonlyStore } from '@/store/readonlyStore';
+
+import type {
+  ActiveTour,
+  ListeningDependencies,
+  ListeningState,
+  TourMode,
+  TourOptions,
+} from './listeningTypes';
+import { createTourLocation } from './tourLocation';
+import { createTourRecords, type TourRecords } from './tourRecords';
+import { runTour, type TourRunner } from './tourRunner';
+
+export type Listening = Pick<
+  TourRecords,
+  'load' | 'onMilestone' | 'wasReviewRequested' | 'recordReviewRequest'
+> & {
+  store: ReadonlyStore<ListeningState>;
+  /** Starts `experience`, ending any other tour, and plays `stopId` or the stop left unfinished. */
+  startTour: (experience: Experience, options?: TourOptions) => void;
+  send: (command: TourCommand) => void;
+  pause: () => void;
+  /** Ends the tour, leaving a recap if any stop was heard. */
+  endTour: () => void;
+  dismissRecap: () => void;
+  /** Prompts for location, then for arrival notifications. */
+  requestPermissions: () => Promise<void>;
+};
+
+function isComplete({ experience, state }: ActiveTour): boolean {
+  return listHeardStops(experience.stops, state.progress).length === experience.stops.length;
+}
+
+export function createListening(dependencies: ListeningDependencies): Listening {
+  const { services, session, settings, progress, offline, onError } = dependencies;
+  const store = createStore<ListeningState>(() => ({ tour: null, recap: null }));
+  const records = createTourRecords(dependencies);
+  const tourLocation = createTourLocation(services.location, onError);
+  let runner: TourRunner | null = null;
+  let releaseExperience: (() => void) | null = null;
+
+  /** Stops sound and location without saving. */
+  function discardTour(): void {
+    runner?.close();
+    releaseExperience?.();
+    runner = null;
+    releaseExperience = null;
+    store.setState({ tour: null, recap: null });
+  }
+
+  function closeWithRecap(): void {
+    const { tour } = store.getState();
+    if (!tour) return;
+    const { experience, isRehearsal, state } = tour;
+    discardTour();
+    if (listHeardStops(experience.stops, state.progress).length === 0) return;
+    if (!isRehearsal) records.recordRecap(state.progress);
+    store.setState({ recap: { experience, isRehearsal, progress: state.progress } });
+  }
+
+  function loadProgress(experienceId: string, mode: TourMode): Progress {
+    const saved = mode === 'rehearsal' ? undefined : progress.getState()[experienceId];
+    if (!saved) return createEmptyProgress(experienceId);
+    if (mode !== 'restart') return saved;
+    const nextRound = startNextRound(saved, Date.now());
+    void progress.set(experienceId, nextRound);
+    return nextRound;
+  }
+
+  function openTour(experience: Experience, mode: TourMode): void {
+    const isRehearsal = mode === 'rehearsal';
+    const state = createTourState({
+      stops: experience.stops,
+      progress: loadProgress(experience.id, mode),
+      offerHistory: isRehearsal ? undefined : records.getOfferHistory(experience.id),
+      nowMs: Date.now(),
+    });
+    const initialTour: ActiveTour = {
+      experience,
+      isRehearsal,
+      state,
+      signal: 'searching',
+      isAudioLoading: false,
+    };
+    const isReplay = isComplete(initialTour);
+    if (!isRehearsal) {
+      releaseExperience = offline.retainExperience(experience);
+      records.recordStart(state.progress);
+    }
+    runner = runTour(dependencies, {
+      initialTour,
+      tourLocation,
+      onChange: (tour) => store.setState({ tour }),
+      onRecordEffect(effect) {
+        if (!isRehearsal) records.recordEffect(experience.id, effect);
+      },
+      onSettled(tour) {
+        const isIdle = tour.state.playback.kind === 'idle' && tour.state.quizStopId === null;
+        if (isIdle && !isReplay && isComplete(tour)) closeWithRecap();
+      },
+    });
+  }
+
+  async function requestPermissions(): Promise<void> {
+    const access = await services.location.requestAccess();
+    tourLocation.refresh();
+    if (access === 'granted' && settings.getState().notifyOnArrival) {
+      await services.alerts.requestPermission(t('player:alerts.channelName'));
+    }
+  }
+
+  progress.subscribe((recordsById) => {
+    const { tour } = store.getState();
+    const saved = tour && !tour.isRehearsal ? recordsById[tour.experience.id] : undefined;
+    if (tour && saved && saved !== tour.state.progress)
+      runner?.replaceProgress(mergeProgress(tour.state.progress, saved));
+  });
+
+  // A guest's tour continues into their account. An account's tour must not be saved as another's.
+  session.subscribe((current, previous) => {
+    if (previous.user && current.user?.id !== previous.user.id) discardTour();
+  });
+
+  return {
+    ...records,
+    store,
+    startTour(experience, { stopId, mode = 'continue' } = {}) {
+      const { tour } = store.getState();
+      const isAlreadyOpen =
+        mode === 'continue' && tour?.experience.id === experience.id && !tour.isRehearsal;
+      if (!isAlreadyOpen) {
+        runner?.dispatch({ type: 'end' });
+        discardTour();
+        openTour(experience, mode);
+        // Sampling one stop, perhaps from home, is no reason to ask for permissions.
+        if (experience.type !== 'museum_guide' && !stopId) requestPermissions().catch(onError);
+      }
+      runner?.dispatch({ type: 'resume_location' });
+      const state = store.getState().tour?.state;
+      const firstStopId = stopId ?? (state && findResumableStop(state.stops, state.progress)?.id);
+      if (firstStopId) runner?.dispatch({ type: 'play', stopId: firstStopId });
+    },
+    send: (command) => runner?.dispatch(command),
+    pause: () => runner?.dispatch({ type: 'pause' }),
+    endTour() {
+      runner?.dispatch({ type: 'end' });
+      closeWithRecap();
+    },
+    dismissRecap: () => store.setState({ recap: null }),
+    requestPermissions,
+  };
+}
