@@ -38,6 +38,7 @@ export type RecordingSession = ReadonlyStore<RecordingState> & {
   resume: () => void;
   /** Ends the recording, if any, and stores it. Also retries a take that could not be stored. */
   finish: () => Promise<void>;
+  clearNotice: () => void;
 };
 
 type RecordingSessionOptions = {
@@ -152,5 +153,6 @@ export function createRecordingSession({
       store.setState({ phase: 'recording' });
     },
     finish: finishRecording,
+    clearNotice: () => store.setState({ notice: null }),
   };
 }

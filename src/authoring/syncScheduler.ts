@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import { ApiError } from '@/api/apiError';
+import { computeBackoffMs } from '@/offline/backoff';
 import type { ConnectivityStore } from '@/store/connectivityStore';
 import type { SessionStore } from '@/store/sessionStore';
 
@@ -9,8 +10,6 @@ import type { DraftSync } from './draftSync';
 import { hasLocalChanges } from './localDraft';
 
 export const SYNC_DEBOUNCE_MS = 1500;
-const FIRST_RETRY_DELAY_MS = 15_000;
-const MAX_RETRY_DELAY_MS = 300_000;
 
 export type SyncScheduler = {
   /** Pushes whatever is waiting, and from then on after each edit, reconnection and sign-in. */
@@ -85,11 +84,8 @@ export function createSyncScheduler({
       queue.failureCount = 0;
     } catch (error) {
       if (!isRetryable(error)) return;
-      schedulePush(
-        draftId,
-        Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** queue.failureCount),
-      );
       queue.failureCount += 1;
+      schedulePush(draftId, computeBackoffMs(queue.failureCount));
     }
   }
 

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, StateMessage } from '@/design-system';
+
+/** Sign-in opens above the current screen, so the creator comes back to it. */
+export function GuestPrompt(): ReactElement {
+  const { t } = useTranslation('create');
+  return (
+    <StateMessage icon="mic" title={t('guest.title')} description={t('guest.body')}>
+      <Button label={t('guest.action')} onPress={() => router.push('/sign-in')} />
+    </StateMessage>
+  );
+}

@@ -1,0 +1,119 @@
+import { LIMITS } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { findMedia, type DraftMedia, type LocalDraft } from '@/authoring/localDraft';
+import { discardTake, keepTake } from '@/authoring/mediaEdits';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { Button, RoundButton, Text } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+
+import type { StopScreenProps } from '../editor/DraftGate';
+import { pickAudioFile } from '../editor/pickers';
+import { AudioPreview } from './AudioPreview';
+
+type AudioDockProps = Pick<StopScreenProps, 'draft' | 'stop'>;
+type TakeReviewProps = AudioDockProps & { take: DraftMedia };
+
+function TakeReview({ draft, stop, take }: TakeReviewProps): ReactElement {
+  const { t } = useTranslation(['create', 'errors']);
+  const { drafts, recording } = useRuntime().authoring;
+  const isTooShort = (take.audioSec ?? 0) < LIMITS.audioSec.min;
+
+  function settleTake(settle: (current: LocalDraft, stopId: string) => LocalDraft): void {
+    recording.clearNotice();
+    void drafts.update(draft.id, (current) => settle(current, stop.id));
+  }
+
+  return (
+    <>
+      <AudioPreview key={take.id} media={take} label={t('audio.newTake')} tone="accent" />
+      {isTooShort && (
+        <Text role="alert" variant="small" tone="danger">
+          {t('errors:codes.audio_too_short')}
+        </Text>
+      )}
+      {!isTooShort && stop.audioUrl !== null && (
+        <Text variant="small" tone="secondary">
+          {t('audio.replaces')}
+        </Text>
+      )}
+      <View className="flex-row gap-2.5">
+        <Button
+          label={t('audio.discard')}
+          variant="secondary"
+          className="shrink grow"
+          onPress={() => settleTake(discardTake)}
+        />
+        <Button
+          label={t('audio.keep')}
+          icon="check"
+          disabled={isTooShort}
+          className="shrink grow-[3]"
+          onPress={() => settleTake(keepTake)}
+        />
+      </View>
+    </>
+  );
+}
+
+/** A stop's audio while nothing is being recorded. */
+export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
+  const { t } = useTranslation(['create', 'common']);
+  const { importer, recording } = useRuntime().authoring;
+  const isStarting = useStore(recording, (state) => state.phase === 'starting');
+  const take = findMedia(draft, draft.takes[stop.id]);
+  const audio = findMedia(draft, stop.audioUrl);
+
+  function startRecording(): void {
+    void recording.start({ draftId: draft.id, stopId: stop.id });
+  }
+
+  async function importAudio(): Promise<void> {
+    recording.clearNotice();
+    await importer.importIntoSlot(
+      draft.id,
+      { kind: 'audio', stopId: stop.id },
+      await pickAudioFile(),
+    );
+  }
+
+  if (take) return <TakeReview draft={draft} stop={stop} take={take} />;
+  // The preview unmounts before the microphone opens, so it is never recorded.
+  if (!audio || isStarting) {
+    return (
+      <View className="flex-row gap-2.5">
+        <Button
+          label={t('audio.import')}
+          variant="secondary"
+          disabled={isStarting}
+          className="shrink grow"
+          onPress={importAudio}
+        />
+        <Button
+          label={t('audio.record')}
+          icon="mic"
+          isBusy={isStarting}
+          className="shrink grow-[3]"
+          onPress={startRecording}
+        />
+      </View>
+    );
+  }
+  return (
+    <>
+      <AudioPreview
+        key={audio.id}
+        media={audio}
+        label={t(audio.url ? 'audio.ready' : 'notChecked')}
+        tone={audio.url ? 'success' : 'secondary'}
+      >
+        <RoundButton icon="upload" label={t('audio.importAnother')} onPress={importAudio} />
+        <RoundButton icon="mic" label={t('audio.recordAgain')} onPress={startRecording} />
+      </AudioPreview>
+      <Button label={t('common:done')} onPress={navigateBack} />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { LEVEL_HISTORY_LENGTH } from '@/authoring/recordingSession';
+import { palette, Text } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+
+const FLOOR_DB = -55;
+const QUIET_DB = -35;
+const LOUD_DB = -1;
+/** About a second and a half, so that a breath between words does not read as too quiet. */
+const VERDICT_SAMPLE_COUNT = 15;
+const SEGMENT_COUNT = 16;
+const MIN_BAR_HEIGHT = 4;
+
+const TONE_BY_VERDICT = { quiet: 'accent', good: 'success', loud: 'danger' } as const;
+
+function toFraction(levelDb = FLOOR_DB): number {
+  return Math.min(1, Math.max(0, 1 - levelDb / FLOOR_DB));
+}
+
+function judgeLevel(levelsDb: number[]): keyof typeof TONE_BY_VERDICT {
+  const peakDb = Math.max(...levelsDb.slice(-VERDICT_SAMPLE_COUNT));
+  if (peakDb < QUIET_DB) return 'quiet';
+  return peakDb > LOUD_DB ? 'loud' : 'good';
+}
+
+type LevelMeterProps = { waveformHeight: number };
+
+export function LevelMeter({ waveformHeight }: LevelMeterProps): ReactElement {
+  const { t } = useTranslation('create');
+  const levelsDb = useStore(useRuntime().authoring.recording, (state) => state.levelsDb);
+  const verdict = judgeLevel(levelsDb);
+  const tone = TONE_BY_VERDICT[verdict];
+  const litCount = Math.round(toFraction(levelsDb.at(-1)) * SEGMENT_COUNT);
+
+  return (
+    <>
+      <View
+        aria-hidden
+        className="flex-row items-center justify-between"
+        style={{ height: waveformHeight }}
+      >
+        {Array.from({ length: LEVEL_HISTORY_LENGTH }, (_, index) => (
+          <View
+            key={index}
+            className={`w-1 rounded-full ${index < levelsDb.length ? 'bg-accent' : 'bg-track'}`}
+            style={{
+              height: Math.max(MIN_BAR_HEIGHT, toFraction(levelsDb[index]) * waveformHeight),
+            }}
+          />
+        ))}
+      </View>
+      <View accessible className="flex-row items-center gap-2.5">
+        <Text variant="caption" tone="secondary">
+          {t('audio.level')}
+        </Text>
+        <View className="flex-1 flex-row gap-[3px]">
+          {Array.from({ length: SEGMENT_COUNT }, (_, index) => (
+            <View
+              key={index}
+              className="h-2 flex-1 rounded-sm"
+              style={{ backgroundColor: index < litCount ? palette[tone] : palette.track }}
+            />
+          ))}
+        </View>
+        <Text variant="caption" tone={tone} className="min-w-[40px] text-right">
+          {t(`audio.levels.${verdict}`)}
+        </Text>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,124 @@
+import {
+  canMarkOfficial,
+  EXPERIENCE_TYPES,
+  fillStopNumbers,
+  LIMITS,
+  type DraftContent,
+} from '@cobbletale/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  Button,
+  ChoiceRow,
+  ListRow,
+  Page,
+  PageBody,
+  SectionHeading,
+  TextField,
+} from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSession } from '@/hooks/useSession';
+import { formatLanguageName } from '@/i18n/formatters';
+
+import type { DraftScreenProps } from '../editor/DraftGate';
+import { EditorFooter } from '../editor/EditorFooter';
+import { StepHeader } from '../editor/StepHeader';
+import { getDraftHref } from '../editorRoutes';
+import { CoverPicker } from './CoverPicker';
+import { OfficialSwitch } from './OfficialSwitch';
+import { TYPE_ICONS } from '../typeIcons';
+
+export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
+  const { t } = useTranslation(['create', 'common']);
+  const { authoring } = useRuntime();
+  const { user } = useSession();
+  const { id, content } = draft;
+  const isMuseumGuide = content.type === 'museum_guide';
+
+  function changeFields(changes: Partial<DraftContent>): void {
+    authoring.editContent(id, (current) => ({ ...current, ...changes }));
+  }
+
+  return (
+    <Page>
+      <StepHeader draft={draft} currentStep="details" />
+      <PageBody className="gap-4">
+        <CoverPicker draft={draft} />
+        <TextField
+          label={t('fields.title')}
+          value={content.title}
+          characterLimit={LIMITS.title.max}
+          onChangeText={(title) => changeFields({ title })}
+        />
+        <TextField
+          multiline
+          label={t('fields.description')}
+          placeholder={t('details.descriptionPlaceholder')}
+          value={content.description}
+          characterLimit={LIMITS.description.max}
+          onChangeText={(description) => changeFields({ description })}
+        />
+        <TextField
+          label={t('fields.city')}
+          autoCapitalize="words"
+          value={content.city}
+          characterLimit={LIMITS.placeName.max}
+          onChangeText={(city) => changeFields({ city })}
+        />
+        {isMuseumGuide && (
+          <TextField
+            label={t('fields.venue')}
+            placeholder={t('details.venuePlaceholder')}
+            autoCapitalize="words"
+            value={content.venue}
+            characterLimit={LIMITS.placeName.max}
+            onChangeText={(venue) => changeFields({ venue })}
+          />
+        )}
+        <View>
+          {isMuseumGuide && (
+            <ListRow
+              icon="map-pin"
+              label={t('details.venuePosition')}
+              value={t(content.startLat === null ? 'notSet' : 'added')}
+              onPress={() => router.push(getDraftHref(id, 'venue'))}
+            />
+          )}
+          <ListRow
+            icon="globe"
+            label={t('details.language')}
+            value={formatLanguageName(content.language)}
+            onPress={() => router.push(getDraftHref(id, 'language'))}
+          />
+          {(canMarkOfficial(user) || content.official) && (
+            <OfficialSwitch
+              isOn={content.official}
+              onChange={(official) => changeFields({ official })}
+            />
+          )}
+        </View>
+        <SectionHeading title={t('details.type')} />
+        <View role="radiogroup" aria-label={t('details.type')} className="-mt-3 gap-1">
+          {EXPERIENCE_TYPES.map((type) => (
+            <ChoiceRow
+              key={type}
+              icon={TYPE_ICONS[type]}
+              label={t(`common:types.${type}`)}
+              description={t(`typeHints.${type}`)}
+              isSelected={content.type === type}
+              onPress={() =>
+                authoring.editContent(id, (current) => fillStopNumbers({ ...current, type }))
+              }
+            />
+          ))}
+        </View>
+      </PageBody>
+      <EditorFooter draft={draft}>
+        <Button label={t('details.next')} onPress={() => router.push(getDraftHref(id, 'stops'))} />
+      </EditorFooter>
+    </Page>
+  );
+}

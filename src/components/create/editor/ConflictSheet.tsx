@@ -1,0 +1,55 @@
+import type { Draft, DraftContent } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ConflictChoice } from '@/authoring/draftSync';
+import type { LocalDraft } from '@/authoring/localDraft';
+import { ListRow, Sheet, Text } from '@/design-system';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useRuntime } from '@/hooks/useRuntime';
+
+type ConflictSheetProps = { draft: LocalDraft; serverDraft: Draft; onClose: () => void };
+
+export function ConflictSheet({ draft, serverDraft, onClose }: ConflictSheetProps): ReactElement {
+  const { t } = useTranslation(['create', 'common']);
+  const { formatTimeAgo } = useFormatters();
+  const { authoring } = useRuntime();
+
+  function describeVersion({ title, stops }: DraftContent, updatedAt: string): string {
+    return [
+      title.trim() || t('untitled'),
+      t('common:stopCount', { count: stops.length }),
+      formatTimeAgo(updatedAt),
+    ].join(' · ');
+  }
+
+  async function chooseVersion(choice: ConflictChoice): Promise<void> {
+    onClose();
+    await authoring.sync.resolveConflict(draft.id, choice);
+    await authoring.retrySync(draft.id);
+  }
+
+  return (
+    <Sheet title={t('conflict.question')} className="gap-1.5" onClose={onClose}>
+      <Text tone="secondary">{t('conflict.body')}</Text>
+      <ListRow
+        icon="smartphone"
+        label={t('conflict.keepLocal')}
+        description={describeVersion(draft.content, draft.updatedAt)}
+        onPress={() => chooseVersion('local')}
+      />
+      <ListRow
+        icon="cloud"
+        label={t('conflict.keepServer')}
+        description={describeVersion(serverDraft, serverDraft.updatedAt)}
+        onPress={() => chooseVersion('server')}
+      />
+      <ListRow
+        icon="copy"
+        label={t('conflict.keepBoth')}
+        description={t('conflict.keepBothHint')}
+        onPress={() => chooseVersion('both')}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+
+import { PageFooter } from '@/design-system';
+
+import type { DraftScreenProps } from './DraftGate';
+import { RefusalNotice } from './RefusalNotice';
+import { SyncNotice } from './SyncNotice';
+import { UploadNotice } from './UploadNotice';
+
+function subscribeToKeyboard(listener: () => void): () => void {
+  const subscriptions = [
+    Keyboard.addListener('keyboardDidShow', listener),
+    Keyboard.addListener('keyboardDidHide', listener),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
+type EditorFooterProps = DraftScreenProps & { className?: string; children: ReactNode };
+
+/** The draft's notices above the screen's main action. It gives its room to the form while the keyboard is open. */
+export function EditorFooter({ draft, className, children }: EditorFooterProps): ReactElement {
+  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  return (
+    <PageFooter className={isKeyboardVisible ? 'hidden' : className}>
+      <SyncNotice draft={draft} />
+      <RefusalNotice draft={draft} />
+      <UploadNotice draft={draft} />
+      {children}
+    </PageFooter>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Href } from 'expo-router';
+
+const DRAFT_PATHS = {
+  details: '/create/[id]',
+  stops: '/create/[id]/stops',
+  preview: '/create/[id]/preview',
+  language: '/create/[id]/language',
+  venue: '/create/[id]/venue',
+  map: '/create/[id]/map',
+  counts: '/create/[id]/counts',
+} as const;
+
+const STOP_PATHS = {
+  editor: '/create/[id]/stop/[stopId]',
+  pin: '/create/[id]/stop/[stopId]/pin',
+  directions: '/create/[id]/stop/[stopId]/directions',
+  photos: '/create/[id]/stop/[stopId]/photos',
+  callouts: '/create/[id]/stop/[stopId]/callouts',
+  quiz: '/create/[id]/stop/[stopId]/quiz',
+} as const;
+
+export type StopPage = keyof typeof STOP_PATHS;
+
+export const MY_CREATIONS_HREF: Href = { pathname: '/library', params: { tab: 'creations' } };
+
+export function getDraftHref(id: string, page: keyof typeof DRAFT_PATHS): Href {
+  return { pathname: DRAFT_PATHS[page], params: { id } };
+}
+
+export function getStopHref(id: string, stopId: string, page: StopPage = 'editor'): Href {
+  return { pathname: STOP_PATHS[page], params: { id, stopId } };
+}

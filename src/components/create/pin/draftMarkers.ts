@@ -1,0 +1,40 @@
+import {
+  createGeofences,
+  toLatLng,
+  type DraftContent,
+  type DraftStopContent,
+} from '@cobbletale/domain';
+
+import { createStopMarker } from '@/components/map/mapMarkers';
+import type { MapCircle, MapMarker } from '@/services/map';
+
+import { formatStopOrdinal } from '../editor/stopLabels';
+
+type MarkerOptions = { selectedStopId?: string; onPress?: (stopId: string) => void };
+
+/** A marker for each pinned stop. With `selectedStopId`, the other stops are dimmed. */
+export function createDraftMarkers(
+  content: DraftContent,
+  { selectedStopId, onPress }: MarkerOptions,
+): MapMarker[] {
+  return content.stops.flatMap((stop, index) => {
+    const position = toLatLng(stop);
+    if (!position) return [];
+    return createStopMarker({
+      id: stop.id,
+      position,
+      label: String(index + 1),
+      accessibilityLabel: formatStopOrdinal(content, index),
+      state: selectedStopId === undefined || selectedStopId === stop.id ? 'next' : 'later',
+      onPress: onPress && (() => onPress(stop.id)),
+    });
+  });
+}
+
+export function createRadiusCircles(stops: readonly DraftStopContent[]): MapCircle[] {
+  return createGeofences(stops).map(({ stopId, centre, radiusM }) => ({
+    id: stopId,
+    centre,
+    radiusM,
+  }));
+}

@@ -1,0 +1,68 @@
+import { toPublishedContent } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { toMeasuredDraft, toRehearsalExperience } from '@/authoring/draftConversion';
+import { findMedia } from '@/authoring/localDraft';
+import { getMediaUri } from '@/authoring/mediaFiles';
+import { Button, showToast, Text, useIsCompact } from '@/design-system';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSession } from '@/hooks/useSession';
+import { useTourLauncher } from '@/hooks/useTourLauncher';
+
+import { DraftPicture } from '../DraftPicture';
+import type { DraftScreenProps } from '../editor/DraftGate';
+
+export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
+  const { t } = useTranslation(['create', 'common']);
+  const { formatDistance, formatDuration } = useFormatters();
+  const { files } = useRuntime().services;
+  const { user } = useSession();
+  const launchTour = useTourLauncher();
+  const isCompact = useIsCompact();
+  const { type, title, stopCount, distanceM, durationMin } = toPublishedContent(
+    toMeasuredDraft(draft),
+  );
+  const facts = [t(`common:types.${type}`), t('common:stopCount', { count: stopCount })];
+  if (distanceM > 0) facts.push(formatDistance(distanceM));
+  if (durationMin > 0) facts.push(formatDuration(durationMin));
+
+  function startRehearsal(): void {
+    if (!user) return;
+    const experience = toRehearsalExperience(draft, user, (media) => getMediaUri(files, media));
+    if (experience.stops.length === 0)
+      return showToast(t('preview.nothingToTry'), { tone: 'info' });
+    const omittedCount = stopCount - experience.stops.length;
+    if (omittedCount > 0)
+      showToast(t('preview.omitted', { count: omittedCount }), { tone: 'info' });
+    launchTour(experience, { mode: 'rehearsal' });
+  }
+
+  return (
+    <View className="overflow-hidden rounded-card border border-line bg-raised">
+      <DraftPicture
+        media={findMedia(draft, draft.content.coverUrl)}
+        size="full"
+        className={`items-end justify-end p-3 ${isCompact ? 'h-[116px]' : 'h-[160px]'}`}
+      >
+        <Button
+          label={t('preview.tryIt')}
+          icon="play"
+          variant="overlay"
+          size="small"
+          onPress={startRehearsal}
+        />
+      </DraftPicture>
+      <View className="px-4 py-3">
+        <Text variant="section" numberOfLines={3}>
+          {title.trim() || t('untitled')}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {facts.join(' · ')}
+        </Text>
+      </View>
+    </View>
+  );
+}

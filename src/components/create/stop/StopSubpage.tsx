@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { Button, Page, PageBody, Text } from '@/design-system';
+
+import type { DraftScreenProps } from '../editor/DraftGate';
+import { EditorFooter } from '../editor/EditorFooter';
+import { EditorTitleBar } from '../editor/EditorTitleBar';
+
+type StopSubpageProps = DraftScreenProps & {
+  title: string;
+  introduction: string;
+  children: ReactNode;
+};
+
+export function StopSubpage({
+  draft,
+  title,
+  introduction,
+  children,
+}: StopSubpageProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <EditorTitleBar title={title} draft={draft} />
+      <PageBody className="gap-5">
+        <Text tone="secondary">{introduction}</Text>
+        {children}
+      </PageBody>
+      <EditorFooter draft={draft}>
+        <Button label={t('done')} onPress={navigateBack} />
+      </EditorFooter>
+    </Page>
+  );
+}

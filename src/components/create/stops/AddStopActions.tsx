@@ -1,0 +1,118 @@
+import type { LatLng } from '@cobbletale/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, ListRow, Sheet, Text, Touchable, type IconName } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+
+import type { DraftScreenProps } from '../editor/DraftGate';
+import { pickAudioAndPhotoFiles } from '../editor/pickers';
+import { StandingSheet } from '../pin/StandingSheet';
+import { useStopActions } from './useStopActions';
+
+type AddRowProps = {
+  icon: IconName;
+  label: string;
+  description: string;
+  isPrimary?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+};
+
+function AddRow({
+  icon,
+  label,
+  description,
+  isPrimary = false,
+  ...props
+}: AddRowProps): ReactElement {
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={description}
+      className="flex-row items-center gap-3 py-[7px]"
+      {...props}
+    >
+      <View
+        className={`h-row w-row items-center justify-center rounded-thumbnail border border-dashed ${isPrimary ? 'border-accent' : 'border-muted'}`}
+      >
+        <Icon name={icon} tone={isPrimary ? 'accent' : 'secondary'} />
+      </View>
+      <View className="flex-1">
+        <Text variant="label" tone={isPrimary ? 'accent' : 'primary'}>
+          {label}
+        </Text>
+        <Text variant="small" tone="secondary">
+          {description}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+export function AddStopActions({ draft }: DraftScreenProps): ReactElement {
+  const { t } = useTranslation('create');
+  const { importer } = useRuntime().authoring;
+  const { addStop } = useStopActions(draft);
+  const [openSheet, setOpenSheet] = useState<'sources' | 'standing' | null>(null);
+  const [copyingCount, setCopyingCount] = useState(0);
+  const isMuseumGuide = draft.content.type === 'museum_guide';
+
+  function addAndClose(position: LatLng | null): void {
+    setOpenSheet(null);
+    addStop(position);
+  }
+
+  async function importFiles(): Promise<void> {
+    const pickedFiles = await pickAudioAndPhotoFiles();
+    if (pickedFiles.length === 0) return;
+    setCopyingCount(pickedFiles.length);
+    await importer.importAsStops(draft.id, pickedFiles);
+    setCopyingCount(0);
+  }
+
+  return (
+    <View className="px-gutter pb-3">
+      <AddRow
+        isPrimary
+        icon="plus"
+        label={t('stops.add')}
+        description={t(isMuseumGuide ? 'stops.addMuseumHint' : 'stops.addRouteHint')}
+        onPress={() => (isMuseumGuide ? addStop(null) : setOpenSheet('sources'))}
+      />
+      <AddRow
+        icon="upload"
+        label={t('stops.import')}
+        description={
+          copyingCount > 0 ? t('stops.copying', { count: copyingCount }) : t('stops.importHint')
+        }
+        disabled={copyingCount > 0}
+        onPress={importFiles}
+      />
+      {openSheet === 'sources' && (
+        <Sheet title={t('stops.add')} className="gap-1" onClose={() => setOpenSheet(null)}>
+          <ListRow
+            icon="crosshair"
+            label={t('pin.standing')}
+            description={t('stops.standingHint')}
+            onPress={() => setOpenSheet('standing')}
+          />
+          <ListRow
+            icon="map"
+            label={t('stops.onMap')}
+            description={t('stops.onMapHint')}
+            onPress={() => addAndClose(null)}
+          />
+        </Sheet>
+      )}
+      {openSheet === 'standing' && (
+        <StandingSheet
+          onPosition={addAndClose}
+          onUseMap={() => addAndClose(null)}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+    </View>
+  );
+}

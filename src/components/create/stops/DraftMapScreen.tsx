@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { Button, Page, PageFooter } from '@/design-system';
+
+import type { DraftScreenProps } from '../editor/DraftGate';
+import { EditorTitleBar } from '../editor/EditorTitleBar';
+import { DraftRouteMap } from './DraftRouteMap';
+
+export function DraftMapScreen({ draft }: DraftScreenProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page>
+      <EditorTitleBar title={t('tabs.map')} draft={draft} />
+      <View className="flex-1">
+        <DraftRouteMap draft={draft} />
+      </View>
+      <PageFooter>
+        <Button label={t('done')} onPress={navigateBack} />
+      </PageFooter>
+    </Page>
+  );
+}
