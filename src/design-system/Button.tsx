@@ -19,6 +19,8 @@ export type ButtonProps = Omit<TouchableProps, 'children'> & {
   size?: keyof typeof SIZES;
   /** Shows that the action is under way, and ignores further presses. */
   isBusy?: boolean;
+  /** Ignores presses for a moment without looking disabled. */
+  isLocked?: boolean;
 };
 
 export function Button({
@@ -27,6 +29,7 @@ export function Button({
   variant = 'primary',
   size = 'large',
   isBusy = false,
+  isLocked = false,
   disabled,
   className = '',
   ...props
@@ -37,7 +40,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={disabled || isBusy}
+      disabled={disabled || isBusy || isLocked}
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${box} ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
       {...props}
     >

@@ -7,6 +7,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 type CaptionedActionProps = Omit<TouchableProps, 'children'> & {
   label: string;
   isActive?: boolean;
+  isCaptionHidden?: boolean;
   /** The icon or short text inside the circle. */
   children: ReactNode;
 };
@@ -15,6 +16,7 @@ type CaptionedActionProps = Omit<TouchableProps, 'children'> & {
 export function CaptionedAction({
   label,
   isActive = false,
+  isCaptionHidden = false,
   children,
   ...props
 }: CaptionedActionProps): ReactElement {
@@ -25,14 +27,16 @@ export function CaptionedAction({
       >
         {children}
       </View>
-      <Text
-        variant="caption"
-        tone={isActive ? 'accent' : 'secondary'}
-        className="text-center"
-        maxFontSizeMultiplier={1.3}
-      >
-        {label}
-      </Text>
+      {!isCaptionHidden && (
+        <Text
+          variant="caption"
+          tone={isActive ? 'accent' : 'secondary'}
+          className="text-center"
+          maxFontSizeMultiplier={1.3}
+        >
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { sizes } from './theme';
 
 const DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;

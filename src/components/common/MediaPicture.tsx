@@ -1,11 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Picture, type PictureProps } from '@/design-system';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePhotoUri, type PhotoSize } from '@/hooks/usePhotoUri';
 
-type MediaPictureProps = Omit<PictureProps, 'source'> & { url: string | null; size: PhotoSize };
+type MediaPictureProps = Omit<PictureProps, 'source' | 'onError'> & {
+  url: string | null;
+  size: PhotoSize;
+};
 
-/** A cover or stop photo, read from the phone when the phone has it. */
+/** A cover or stop photo, read from the phone when the phone has it, and tried again on reconnecting. */
 export function MediaPicture({ url, size, ...props }: MediaPictureProps): ReactElement {
-  return <Picture source={usePhotoUri(url, size)} {...props} />;
+  const uri = usePhotoUri(url, size);
+  const isOnline = useIsOnline();
+  const [failure, setFailure] = useState<{ uri: string | null; isOnline: boolean } | null>(null);
+  const hasFailed = failure?.uri === uri && failure.isOnline === isOnline;
+  return (
+    <Picture
+      source={hasFailed ? null : uri}
+      onError={() => setFailure({ uri, isOnline })}
+      {...props}
+    />
+  );
 }

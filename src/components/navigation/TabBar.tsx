@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { NowPlayingBar } from '@/components/player/bar/NowPlayingBar';
 import { Icon, Text, Touchable, type IconName } from '@/design-system';
 
 import { CREATE_BUTTON_RISE, TAB_ROW_HEIGHT, useTabBarBottomInset } from './useTabBarClearance';
@@ -61,6 +62,9 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   return (
     <View style={styles.overlay}>
+      <View className="mx-3">
+        <NowPlayingBar />
+      </View>
       <View style={styles.bar}>
         <View
           role="tablist"

@@ -1,8 +1,13 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { NOW_PLAYING_BAR_HEIGHT } from '@/components/player/bar/BarFrame';
+import { useRuntime } from '@/hooks/useRuntime';
 
 export const TAB_ROW_HEIGHT = 58;
 /** How far the Create button rises above the tab bar, with its margin. */
 export const CREATE_BUTTON_RISE = 34;
+const NOW_PLAYING_BAR_GAP = 10;
 const MIN_BOTTOM_INSET = 6;
 
 export function useTabBarBottomInset(): number {
@@ -11,5 +16,13 @@ export function useTabBarBottomInset(): number {
 
 /** The height that the tab bar and the now-playing bar cover at the bottom of a tab's screen. */
 export function useTabBarClearance(): number {
-  return useTabBarBottomInset() + TAB_ROW_HEIGHT + CREATE_BUTTON_RISE;
+  const hasNowPlayingBar = useStore(useRuntime().listening.store, ({ tour, recap }) =>
+    Boolean(tour ?? recap),
+  );
+  return (
+    useTabBarBottomInset() +
+    TAB_ROW_HEIGHT +
+    CREATE_BUTTON_RISE +
+    (hasNowPlayingBar ? NOW_PLAYING_BAR_HEIGHT + NOW_PLAYING_BAR_GAP : 0)
+  );
 }

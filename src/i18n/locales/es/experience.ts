@@ -1,3 +1,26 @@
 import type { experience as english } from '../en/experience';
 
-export const experience: typeof english = {};
+export const experience: typeof english = {
+  startTour: 'Empezar visita',
+  startGuide: 'Empezar guía',
+  continue: 'Continuar',
+  continueAt: 'Parada {{number}}, {{position}} · {{title}}',
+  walkAgain: 'Repetir el paseo',
+  visitAgain: 'Repetir la visita',
+  startOver: 'Empezar de nuevo',
+  startOverQuestion: '¿Empezar desde el principio?',
+  startOverWarning: 'Todas las paradas volverán a figurar como no oídas.',
+  withAudio: 'con audio',
+  ofAudio: 'de audio',
+  byNumber: 'con número',
+  unrated: 'Nueva',
+  route: 'La ruta',
+  exhibits: 'Las paradas',
+  startsAway: 'Empieza a {{distance}}',
+  venueAway: 'A {{distance}} de ti',
+  showAllStops: 'Ver las {{total}} paradas',
+  readMore: 'Leer más',
+  readLess: 'Mostrar menos',
+  unavailableTitle: 'Esta experiencia no está disponible',
+  unavailableBody: 'Puede que se haya retirado o que el enlace esté incompleto.',
+};

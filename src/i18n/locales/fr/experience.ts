@@ -1,3 +1,26 @@
 import type { experience as english } from '../en/experience';
 
-export const experience: typeof english = {};
+export const experience: typeof english = {
+  startTour: 'Commencer la visite',
+  startGuide: 'Commencer le guide',
+  continue: 'Continuer',
+  continueAt: 'Étape {{number}} à {{position}} · {{title}}',
+  walkAgain: 'Refaire la balade',
+  visitAgain: 'Refaire la visite',
+  startOver: 'Recommencer',
+  startOverQuestion: 'Reprendre depuis le début ?',
+  startOverWarning: 'Toutes les étapes redeviendront non écoutées.',
+  withAudio: 'audio compris',
+  ofAudio: 'd’audio',
+  byNumber: 'à numéro',
+  unrated: 'Nouveau',
+  route: 'Le parcours',
+  exhibits: 'Les étapes',
+  startsAway: 'Départ à {{distance}}',
+  venueAway: 'À {{distance}} de vous',
+  showAllStops: 'Voir les {{total}} étapes',
+  readMore: 'Lire la suite',
+  readLess: 'Réduire',
+  unavailableTitle: 'Cette visite n’est pas disponible',
+  unavailableBody: 'Elle a peut-être été retirée, ou le lien est incomplet.',
+};

@@ -1,0 +1,82 @@
+import type { Experience } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { MediaPicture } from '@/components/common/MediaPicture';
+import { DownloadAction } from '@/components/library/DownloadAction';
+import { FavouriteAction } from '@/components/library/FavouriteAction';
+import { OfflineBanner } from '@/components/library/OfflineBanner';
+import { ModeratorTools } from '@/components/moderation/ModeratorTools';
+import { ReportAction } from '@/components/moderation/ReportAction';
+import { NowPlayingBar } from '@/components/player/bar/NowPlayingBar';
+import { ReviewSummary } from '@/components/reviews/ReviewSummary';
+import { PageFooter } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+
+import { ExperienceHeading } from './ExperienceHeading';
+import { ExperienceStats } from './ExperienceStats';
+import { LocationSection } from './LocationSection';
+import { StartControls } from './StartControls';
+import { StopsSection } from './StopsSection';
+
+type ExperienceFooterProps = { experience: Experience };
+
+function ExperienceFooter({ experience }: ExperienceFooterProps): ReactElement {
+  const isRunning = useStore(
+    useRuntime().listening.store,
+    ({ tour }) => tour?.experience.id === experience.id && !tour.isRehearsal,
+  );
+  return (
+    <PageFooter>
+      <NowPlayingBar />
+      {!isRunning && <StartControls experience={experience} />}
+    </PageFooter>
+  );
+}
+
+type ExperienceDetailsProps = {
+  experience: Experience;
+  coverHeight: number;
+  onScroll: (offset: number) => void;
+};
+
+export function ExperienceDetails({
+  experience,
+  coverHeight,
+  onScroll,
+}: ExperienceDetailsProps): ReactElement {
+  return (
+    <>
+      <View className="flex-1">
+        <MediaPicture
+          url={experience.coverUrl}
+          size="full"
+          className="absolute inset-x-0 top-0"
+          style={{ height: coverHeight }}
+        />
+        <ScrollView
+          scrollEventThrottle={32}
+          contentContainerStyle={{ paddingTop: coverHeight }}
+          onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+        >
+          <View className="-mt-7 gap-5 rounded-t-sheet bg-ground px-gutter py-5">
+            <OfflineBanner />
+            <ExperienceHeading experience={experience} />
+            <ExperienceStats experience={experience} />
+            <View className="-mx-3 flex-row">
+              <DownloadAction experience={experience} />
+              <FavouriteAction experience={experience} />
+              <ReportAction experience={experience} />
+            </View>
+            <LocationSection experience={experience} />
+            <StopsSection experience={experience} />
+            <ReviewSummary experience={experience} />
+            <ModeratorTools experience={experience} />
+          </View>
+        </ScrollView>
+      </View>
+      <ExperienceFooter experience={experience} />
+    </>
+  );
+}

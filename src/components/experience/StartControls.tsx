@@ -1,0 +1,110 @@
+import {
+  findResumableStop,
+  listHeardStops,
+  type Experience,
+  type Progress,
+} from '@cobbletale/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useDownloadOffer } from '@/components/library/useDownloadOffer';
+import { getStopNumber } from '@/components/player/stopLabels';
+import { TourButton } from '@/components/player/TourButton';
+import { ConfirmSheet, RoundButton, sizes, Text } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useTourLauncher } from '@/hooks/useTourLauncher';
+import { formatClock } from '@/i18n/formatters';
+import type { TourMode } from '@/listening/listeningTypes';
+
+type ContinueControlsProps = {
+  experience: Experience;
+  progress: Progress;
+  onStart: (mode: TourMode) => void;
+};
+
+function ContinueControls({
+  experience: { stops },
+  progress,
+  onStart,
+}: ContinueControlsProps): ReactElement {
+  const { t } = useTranslation(['experience', 'player']);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const stop = findResumableStop(stops, progress);
+
+  return (
+    <>
+      <Text variant="caption" tone="secondary" numberOfLines={1} className="text-center">
+        {stop
+          ? t('continueAt', {
+              number: getStopNumber(stop),
+              title: stop.title,
+              position: formatClock(progress.positionSec),
+            })
+          : t('player:heardCount', {
+              heard: listHeardStops(stops, progress).length,
+              total: stops.length,
+            })}
+      </Text>
+      <View className="flex-row gap-2.5">
+        <RoundButton
+          icon="rotate-ccw"
+          label={t('startOver')}
+          size={sizes.button}
+          onPress={() => setIsConfirming(true)}
+        />
+        <TourButton
+          label={t('continue')}
+          icon="play"
+          className="flex-1"
+          onPress={() => onStart('continue')}
+        />
+      </View>
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('startOverQuestion')}
+          description={t('startOverWarning')}
+          confirmLabel={t('startOver')}
+          onConfirm={() => onStart('restart')}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+type StartControlsProps = { experience: Experience };
+
+/** Start, Continue or Walk again, by the saved progress. */
+export function StartControls({ experience }: StartControlsProps): ReactElement {
+  const { t } = useTranslation('experience');
+  const launchTour = useTourLauncher();
+  const offerDownload = useDownloadOffer();
+  const progress = useStore(useRuntime().progress, (records) => records[experience.id]);
+  const isMuseum = experience.type === 'museum_guide';
+
+  function startTour(mode: TourMode): void {
+    launchTour(experience, { mode });
+    offerDownload(experience);
+  }
+
+  if (!progress?.lastStopId)
+    return (
+      <TourButton
+        label={t(isMuseum ? 'startGuide' : 'startTour')}
+        icon="play"
+        onPress={() => startTour('continue')}
+      />
+    );
+  if (listHeardStops(experience.stops, progress).length === experience.stops.length) {
+    return (
+      <TourButton
+        label={t(isMuseum ? 'visitAgain' : 'walkAgain')}
+        icon="rotate-ccw"
+        onPress={() => startTour('restart')}
+      />
+    );
+  }
+  return <ContinueControls experience={experience} progress={progress} onStart={startTour} />;
+}

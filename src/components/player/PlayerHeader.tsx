@@ -1,0 +1,53 @@
+import { listHeardStops } from '@cobbletale/domain';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { RoundButton, Text } from '@/design-system';
+
+import { useTour } from './useTour';
+
+type PlayerHeaderProps = {
+  /** Defaults to the experience's title. */
+  title?: string;
+  /** Defaults to the count of heard stops. */
+  subtitle?: string;
+  closeLabel?: string;
+  trailing: ReactNode;
+};
+
+export function PlayerHeader({
+  title,
+  subtitle,
+  closeLabel,
+  trailing,
+}: PlayerHeaderProps): ReactElement {
+  const { t } = useTranslation('player');
+  const experience = useTour((tour) => tour.experience);
+  const isRehearsal = useTour((tour) => tour.isRehearsal);
+  const completedStopIds = useTour(({ state }) => state.progress.completedStopIds);
+  const heardCount = listHeardStops(experience.stops, { completedStopIds }).length;
+
+  return (
+    <View className="flex-row items-center gap-3 px-gutter py-3">
+      <RoundButton icon="chevron-down" label={closeLabel ?? t('minimise')} onPress={navigateBack} />
+      <View className="flex-1">
+        <Text role="heading" variant="label" numberOfLines={1} className="text-center">
+          {title ?? experience.title}
+        </Text>
+        <Text
+          variant="caption"
+          tone={isRehearsal ? 'accent' : 'secondary'}
+          numberOfLines={1}
+          className="text-center"
+        >
+          {isRehearsal
+            ? t('rehearsal')
+            : (subtitle ?? t('heardCount', { heard: heardCount, total: experience.stops.length }))}
+        </Text>
+      </View>
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,97 @@
+import { getCurrentStopId, getNextStopId, type Stop } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, PageFooter, RoundButton, SwitchRow } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSetting } from '@/hooks/useSetting';
+
+import { AutoPlaySwitch } from './AutoPlaySwitch';
+import { openTranscript } from './playerNavigation';
+import { StopListSheet } from './StopListSheet';
+import { StopRow, type StopRowState } from './StopRow';
+import { useTour } from './useTour';
+
+function ArrivalSettings(): ReactElement {
+  const { t } = useTranslation('player');
+  const [chimeOnArrival, setChimeOnArrival] = useSetting('chimeOnArrival');
+  return (
+    <View className="mt-2 border-t border-line pt-2">
+      <AutoPlaySwitch />
+      <SwitchRow
+        icon="bell"
+        label={t('chime')}
+        isOn={chimeOnArrival}
+        onChange={setChimeOnArrival}
+      />
+    </View>
+  );
+}
+
+type TourStopsSheetProps = { onPlay: (stopId: string) => void; onClose: () => void };
+
+export function TourStopsSheet({ onPlay, onClose }: TourStopsSheetProps): ReactElement {
+  const { t } = useTranslation('player');
+  const { listening } = useRuntime();
+  const { stops, type } = useTour((tour) => tour.experience);
+  const isWalk = type !== 'museum_guide';
+  const heardStopIds = useTour(({ state }) => state.progress.completedStopIds);
+  const currentStopId = useTour(({ state }) => getCurrentStopId(state));
+  const nextStopId = useTour(({ state }) => (isWalk ? getNextStopId(state) : null));
+
+  function getRowState({ id }: Stop): StopRowState | undefined {
+    if (id === currentStopId) return 'current';
+    if (heardStopIds.includes(id)) return 'heard';
+    return id === nextStopId ? 'next' : undefined;
+  }
+
+  function renderStop(stop: Stop): ReactElement {
+    const { id: stopId, title } = stop;
+    const state = getRowState(stop);
+    return (
+      <StopRow
+        stop={stop}
+        state={state}
+        onPlay={() => {
+          onPlay(stopId);
+          onClose();
+        }}
+      >
+        {isWalk && !state && (
+          <RoundButton
+            icon="navigation"
+            variant="plain"
+            label={t('walkToNamed', { title })}
+            onPress={() => {
+              listening.send({ type: 'choose_next', stopId });
+              onClose();
+            }}
+          />
+        )}
+        <RoundButton
+          icon="file-text"
+          variant="plain"
+          label={t('readNamed', { title })}
+          onPress={() => {
+            onClose();
+            openTranscript(stopId);
+          }}
+        />
+      </StopRow>
+    );
+  }
+
+  return (
+    <StopListSheet
+      stops={stops}
+      renderStop={renderStop}
+      listFooter={isWalk ? <ArrivalSettings /> : undefined}
+      onClose={onClose}
+    >
+      <PageFooter className="border-t border-line">
+        <Button label={t('endTour')} icon="flag" variant="secondary" onPress={listening.endTour} />
+      </PageFooter>
+    </StopListSheet>
+  );
+}

@@ -1,0 +1,99 @@
+import { findStop, isOfferBehind, type Stop } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { RoundButton } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+import { openPlayer } from '@/hooks/useTourLauncher';
+import { getNextStop } from '@/listening/guidanceText';
+
+import { TourScope } from '../TourScope';
+import { useStatusLine } from '../useStatusLine';
+import { useTour } from '../useTour';
+import { BarFrame } from './BarFrame';
+import { StoryBar } from './StoryBar';
+
+type OfferBarProps = { stop: Stop };
+
+function OfferBar({ stop }: OfferBarProps): ReactElement {
+  const { t } = useTranslation('player');
+  const { listening } = useRuntime();
+  const isBehind = useTour(({ state }) => isOfferBehind(state));
+  return (
+    <BarFrame
+      photoUrl={stop.photoUrls[0] ?? null}
+      title={stop.title}
+      subtitle={t(isBehind ? 'behindYou' : 'arrived')}
+      subtitleTone={isBehind ? 'accent' : 'success'}
+      onPress={openPlayer}
+    >
+      <RoundButton
+        icon="play"
+        variant="primary"
+        label={t('play')}
+        onPress={() => listening.send({ type: 'play', stopId: stop.id })}
+      />
+    </BarFrame>
+  );
+}
+
+function BetweenStoriesBar(): ReactElement {
+  const { t } = useTranslation('player');
+  const { listening } = useRuntime();
+  const experience = useTour((tour) => tour.experience);
+  const isMuseum = experience.type === 'museum_guide';
+  const nextStop = useTour((tour) => (isMuseum ? undefined : getNextStop(tour)));
+  const statusLine = useStatusLine(nextStop);
+  return (
+    <BarFrame
+      photoUrl={nextStop?.photoUrls[0] ?? experience.coverUrl}
+      title={nextStop ? t('nextStopNamed', { title: nextStop.title }) : experience.title}
+      subtitle={isMuseum ? t('keypad.prompt') : statusLine.text}
+      onPress={openPlayer}
+    >
+      <RoundButton icon="x" variant="plain" label={t('endTour')} onPress={listening.endTour} />
+    </BarFrame>
+  );
+}
+
+function TourBar(): ReactElement {
+  const offeredStop = useTour(({ experience, state }) =>
+    findStop(experience.stops, state.offer?.stopId),
+  );
+  const hasStory = useTour(({ state }) => state.playback.kind !== 'idle');
+  if (offeredStop) return <OfferBar stop={offeredStop} />;
+  return hasStory ? <StoryBar onPress={openPlayer} /> : <BetweenStoriesBar />;
+}
+
+function RecapBar(): ReactElement | null {
+  const { t } = useTranslation(['player', 'common']);
+  const { listening } = useRuntime();
+  const experience = useStore(listening.store, ({ recap }) => recap?.experience);
+  if (!experience) return null;
+  return (
+    <BarFrame
+      photoUrl={experience.coverUrl}
+      title={experience.title}
+      subtitle={t('recap.open')}
+      subtitleTone="success"
+      onPress={openPlayer}
+    >
+      <RoundButton
+        icon="x"
+        variant="plain"
+        label={t('common:close')}
+        onPress={listening.dismissRecap}
+      />
+    </BarFrame>
+  );
+}
+
+/** The running tour, or the recap of one that has just ended, on screens other than the Player. */
+export function NowPlayingBar(): ReactElement {
+  return (
+    <TourScope fallback={<RecapBar />}>
+      <TourBar />
+    </TourScope>
+  );
+}

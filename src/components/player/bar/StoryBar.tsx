@@ -1,0 +1,49 @@
+import { findStop, getCurrentStopId } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { ProgressBar } from '@/design-system';
+
+import { getStopNumber } from '../stopLabels';
+import { PlayPauseButton, SkipButton } from '../story/transportButtons';
+import { useTour } from '../useTour';
+import { BarFrame } from './BarFrame';
+
+type StoryProgressProps = { durationSec: number };
+
+function StoryProgress({ durationSec }: StoryProgressProps): ReactElement {
+  const positionSec = useTour(({ state }) => Math.floor(state.positionSec));
+  return <ProgressBar fraction={positionSec / durationSec} />;
+}
+
+type StoryBarProps = { onPress: () => void };
+
+/** The story in the player, with its main controls. It renders nothing between stories. */
+export function StoryBar({ onPress }: StoryBarProps): ReactElement | null {
+  const { t } = useTranslation('player');
+  const experience = useTour((tour) => tour.experience);
+  const stop = useTour(({ state }) => findStop(experience.stops, getCurrentStopId(state)));
+  const hasFailed = useTour(({ state }) => state.playback.kind === 'failed');
+  if (!stop) return null;
+
+  return (
+    <BarFrame
+      photoUrl={stop.photoUrls[0] ?? experience.coverUrl}
+      title={stop.title}
+      subtitle={
+        hasFailed
+          ? t('audioFailed')
+          : `${t('stopNumber', { number: getStopNumber(stop) })} · ${experience.title}`
+      }
+      subtitleTone={hasFailed ? 'danger' : 'secondary'}
+      onPress={onPress}
+    >
+      <SkipButton direction={-1} />
+      <PlayPauseButton stopId={stop.id} />
+      <View className="pointer-events-none absolute inset-x-5 bottom-0">
+        <StoryProgress durationSec={stop.audioSec} />
+      </View>
+    </BarFrame>
+  );
+}

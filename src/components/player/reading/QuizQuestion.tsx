@@ -1,0 +1,66 @@
+import type { Quiz } from '@cobbletale/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, SectionHeading, Text, Touchable } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+
+const OPTION_STYLES = {
+  unchosen: { surface: 'bg-chip', tone: 'primary', icon: null },
+  right: { surface: 'bg-success', tone: 'accent-ink', icon: 'check' },
+  wrong: { surface: 'bg-danger/15', tone: 'danger', icon: 'x' },
+} as const;
+
+type QuizQuestionProps = { quiz: Quiz };
+
+export function QuizQuestion({ quiz }: QuizQuestionProps): ReactElement {
+  const { t } = useTranslation('player');
+  const { device } = useRuntime().services;
+  const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const verdict = chosenIndex === quiz.answerIndex ? 'right' : 'wrong';
+
+  function chooseOption(index: number): void {
+    setChosenIndex(index);
+    void device.announce(
+      index === quiz.answerIndex ? `${t('quiz.right')} ${quiz.explanation}` : t('quiz.wrong'),
+    );
+  }
+
+  return (
+    <View className="gap-1">
+      <SectionHeading title={t('quiz.title')} />
+      <Text variant="heading">{quiz.question}</Text>
+      <View role="radiogroup" aria-label={quiz.question} className="my-2 flex-row flex-wrap gap-2">
+        {quiz.options.map((option, index) => {
+          const { surface, tone, icon } =
+            OPTION_STYLES[index === chosenIndex ? verdict : 'unchosen'];
+          return (
+            <Touchable
+              key={index}
+              role="radio"
+              aria-checked={index === chosenIndex}
+              className={`min-h-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-1.5 ${quiz.options.length === 3 ? '' : 'min-w-[45%]'} ${surface}`}
+              onPress={() => chooseOption(index)}
+            >
+              {icon && <Icon name={icon} size={16} tone={tone} />}
+              <Text variant="smallStrong" tone={tone} className="shrink text-center">
+                {option}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+      <View className="min-h-10">
+        {chosenIndex !== null && (
+          <Text variant="small" tone="secondary">
+            <Text variant="smallStrong" tone={verdict === 'right' ? 'success' : 'danger'}>
+              {t(`quiz.${verdict}`)}
+            </Text>
+            {verdict === 'right' && ` ${quiz.explanation}`}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

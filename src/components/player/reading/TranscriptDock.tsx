@@ -1,0 +1,24 @@
+import type { Stop } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { FamilyModeAction, SpeedAction } from '../story/playbackActions';
+import { Scrubber } from '../story/Scrubber';
+import { PlayPauseButton, SkipButton } from '../story/transportButtons';
+
+type TranscriptDockProps = { stop: Stop };
+
+export function TranscriptDock({ stop }: TranscriptDockProps): ReactElement {
+  return (
+    <View className="-mt-2">
+      <Scrubber durationSec={stop.audioSec} isInline />
+      <View className="-mx-3 flex-row items-center gap-3">
+        <SpeedAction isCaptionHidden />
+        <SkipButton direction={-1} />
+        <PlayPauseButton stopId={stop.id} size={56} />
+        <SkipButton direction={1} />
+        <FamilyModeAction isCaptionHidden />
+      </View>
+    </View>
+  );
+}

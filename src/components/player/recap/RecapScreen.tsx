@@ -1,0 +1,117 @@
+import { router } from 'expo-router';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MediaPicture } from '@/components/common/MediaPicture';
+import { BackRedirect } from '@/components/navigation/BackRedirect';
+import { navigateBack } from '@/components/navigation/navigateBack';
+import { useOwnReview } from '@/components/reviews/useOwnReview';
+import {
+  Page,
+  PageBody,
+  PageFooter,
+  RoundButton,
+  Scrim,
+  StarPicker,
+  Text,
+  useIsCompact,
+} from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+import { useSession } from '@/hooks/useSession';
+import type { Recap } from '@/listening/listeningTypes';
+
+import { TourButton } from '../TourButton';
+import { RecapSummary } from './RecapSummary';
+
+/** A listener is asked once per experience, and never about their own or one that they reviewed. */
+function useShouldAskForReview({ experience, isRehearsal }: Recap): boolean {
+  const { listening } = useRuntime();
+  const { user } = useSession();
+  const { content: review } = useOwnReview(experience.id);
+  const [isFirstRequest] = useState(!isRehearsal && !listening.wasReviewRequested(experience.id));
+
+  useEffect(() => {
+    if (isFirstRequest) listening.recordReviewRequest(experience.id);
+  }, [listening, experience.id, isFirstRequest]);
+
+  return isFirstRequest && !review && user?.id !== experience.ownerId;
+}
+
+type RecapViewProps = { recap: Recap };
+
+function RecapView({ recap }: RecapViewProps): ReactElement {
+  const { t } = useTranslation(['player', 'common']);
+  const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const shouldAskForReview = useShouldAskForReview(recap);
+  const [stars, setStars] = useState(0);
+  const { experience, progress, isRehearsal } = recap;
+
+  function openReviewForm(): void {
+    router.replace({
+      pathname: '/experience/[id]/review',
+      params: { id: experience.id, ...(stars > 0 && { stars }) },
+    });
+  }
+
+  return (
+    <Page isEdgeToEdge>
+      <PageBody className={isCompact ? 'gap-3' : 'gap-5'} bottomClearance={8}>
+        <MediaPicture
+          url={experience.coverUrl}
+          size="full"
+          className="-mx-gutter -mb-16 min-h-36 flex-1"
+        >
+          <Scrim edge="top" height={insets.top + 60} opacity={0.5} />
+          <Scrim edge="bottom" height="35%" opacity={1} />
+        </MediaPicture>
+        <RecapSummary recap={recap} />
+        {shouldAskForReview && (
+          <View className={`border-t border-line ${isCompact ? 'pt-3' : 'gap-1 pt-5'}`}>
+            <Text role="heading" variant="section" tone="accent" className="text-center">
+              {t(experience.type === 'museum_guide' ? 'recap.visitQuestion' : 'recap.walkQuestion')}
+            </Text>
+            <StarPicker value={stars} onChange={setStars} />
+          </View>
+        )}
+        {!shouldAskForReview && !progress.finishedAt && !isRehearsal && (
+          <Text tone="secondary" className="text-center">
+            {t('recap.saved')}
+          </Text>
+        )}
+      </PageBody>
+      <View className="absolute left-gutter mt-3" style={{ top: insets.top }}>
+        <RoundButton icon="x" variant="overlay" label={t('common:close')} onPress={navigateBack} />
+      </View>
+      <PageFooter className="flex-row">
+        {shouldAskForReview ? (
+          <>
+            <TourButton label={t('common:notNow')} variant="secondary" onPress={navigateBack} />
+            <TourButton
+              label={t('recap.write')}
+              icon={isCompact ? undefined : 'edit-3'}
+              className="flex-1"
+              onPress={openReviewForm}
+            />
+          </>
+        ) : (
+          <TourButton label={t('common:done')} className="flex-1" onPress={navigateBack} />
+        )}
+      </PageFooter>
+    </Page>
+  );
+}
+
+/** Shows the recap of the tour that has just ended. It is taken from the store, so it shows once. */
+export function RecapScreen(): ReactElement {
+  const { listening } = useRuntime();
+  const [recap] = useState(listening.store.getState().recap);
+
+  useEffect(() => {
+    listening.dismissRecap();
+  }, [listening]);
+
+  return recap ? <RecapView recap={recap} /> : <BackRedirect />;
+}

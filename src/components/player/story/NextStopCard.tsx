@@ -1,0 +1,46 @@
+import { findStop, getNextQueuedOffer } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, Text, Touchable } from '@/design-system';
+import { getNextStop } from '@/listening/guidanceText';
+
+import { StopThumbnail } from '../StopThumbnail';
+import { useStatusLine } from '../useStatusLine';
+import { useTour } from '../useTour';
+
+type NextStopCardProps = { onPress: () => void };
+
+/** The stop that waits for this story to end, else the next one to walk to. */
+export function NextStopCard({ onPress }: NextStopCardProps): ReactElement | null {
+  const { t } = useTranslation('player');
+  const waitingStop = useTour(({ experience, state }) =>
+    findStop(experience.stops, getNextQueuedOffer(state)?.stopId),
+  );
+  const nextStop = useTour(getNextStop);
+  const stop = waitingStop ?? nextStop;
+  const statusLine = useStatusLine(stop);
+  if (!stop) return null;
+
+  return (
+    <Touchable
+      className="flex-row items-center gap-3.5 rounded-card border border-line bg-raised p-2.5"
+      onPress={onPress}
+    >
+      <StopThumbnail stop={stop} className="h-16 w-20" />
+      <View className="flex-1">
+        <Text variant="caption" tone={waitingStop ? 'success' : 'secondary'} numberOfLines={1}>
+          {t(waitingStop ? 'afterThisStory' : 'nextStop')}
+        </Text>
+        <Text variant="label" numberOfLines={1}>
+          {stop.title}
+        </Text>
+        <Text variant="small" tone="secondary" numberOfLines={1}>
+          {statusLine.text}
+        </Text>
+      </View>
+      <Icon name="chevron-right" tone="muted" />
+    </Touchable>
+  );
+}

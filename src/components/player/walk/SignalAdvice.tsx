@@ -1,0 +1,39 @@
+import type { Signal } from '@cobbletale/domain';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button, Text } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+
+import { useTour } from '../useTour';
+
+/** How to mend whatever keeps arrivals from being detected. */
+export function SignalAdvice(): ReactElement | null {
+  const { t } = useTranslation(['player', 'common']);
+  const { listening, services } = useRuntime();
+  const signal = useTour((tour) => tour.signal);
+  if (signal === 'good' || signal === 'searching') return null;
+
+  const settingsAction = { label: t('common:openSettings'), onPress: services.device.openSettings };
+  const actions: Partial<Record<Signal, typeof settingsAction>> = {
+    denied: settingsAction,
+    approximate: settingsAction,
+    services_off: settingsAction,
+    undetermined: { label: t('signal.allow'), onPress: listening.requestPermissions },
+    suspended: {
+      label: t('signal.resume'),
+      onPress: () => listening.send({ type: 'resume_location' }),
+    },
+  };
+  const action = actions[signal];
+
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-field bg-accent-surface px-3.5 py-2.5">
+      <Text variant="small" className="shrink grow basis-28">
+        {t(`signal.${signal}.advice`)}
+      </Text>
+      {action && <Button size="small" variant="outline" {...action} />}
+    </View>
+  );
+}

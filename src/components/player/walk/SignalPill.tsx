@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text, useIsCompact } from '@/design-system';
+import { useFormatters } from '@/hooks/useFormatters';
+
+import { useTour } from '../useTour';
+
+/** The GPS accuracy, where the map has room for it. The walking panel explains every problem. */
+export function SignalPill(): ReactElement | null {
+  const { t } = useTranslation('player');
+  const { formatDistance } = useFormatters();
+  const isCompact = useIsCompact();
+  const signal = useTour((tour) => tour.signal);
+  const hasOffer = useTour(({ state }) => state.offer !== null);
+  const accuracyM = useTour(({ state }) => Math.round(state.detector.lastFix?.accuracyM ?? 0));
+
+  if (isCompact || hasOffer || accuracyM <= 0 || (signal !== 'good' && signal !== 'weak'))
+    return null;
+  return (
+    <View className="flex-row items-center gap-2 rounded-full border border-line bg-ground/90 px-3 py-1.5">
+      <View className={`h-2 w-2 rounded-full ${signal === 'good' ? 'bg-success' : 'bg-accent'}`} />
+      <Text variant="caption">
+        {t('signal.accuracy', {
+          title: t(`signal.${signal}.title`),
+          distance: formatDistance(accuracyM),
+        })}
+      </Text>
+    </View>
+  );
+}

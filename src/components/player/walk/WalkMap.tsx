@@ -1,0 +1,116 @@
+import { computeDestination, computeDistanceM, type LatLng, type Stop } from '@cobbletale/domain';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import {
+  createRouteMarker,
+  listRoutePoints,
+  type RoutePoint,
+} from '@/components/experience/routeOverlays';
+import { MapCanvas } from '@/components/map/MapCanvas';
+import { createUserMarker } from '@/components/map/mapMarkers';
+import { RoundButton } from '@/design-system';
+import { getListenerPosition } from '@/listening/guidanceText';
+import type { MapCamera } from '@/services/map';
+
+import { useTour } from '../useTour';
+import { SignalPill } from './SignalPill';
+import { createWalkLines } from './walkLines';
+
+const MAX_ZOOM = 18;
+/** From further away, the map shows the route instead of the way to it. */
+const MAX_FOLLOW_DISTANCE_M = 3000;
+const CARDINAL_BEARINGS_DEG = [0, 90, 180, 270];
+/** Keeps the controls above the map's credit. */
+const CONTROL_OFFSET = 28;
+
+function createFollowCamera({ stop, position }: RoutePoint, listenerPosition: LatLng): MapCamera {
+  const circleEdges = CARDINAL_BEARINGS_DEG.map((bearingDeg) =>
+    computeDestination(position, bearingDeg, stop.triggerRadiusM),
+  );
+  return { kind: 'fit', points: [listenerPosition, ...circleEdges], maxZoom: MAX_ZOOM };
+}
+
+type WalkMapProps = {
+  /** The offered stop, else the next one. */
+  focusedStop: Stop | undefined;
+  /** A covered map ignores fixes, so that it does not redraw. */
+  isCovered: boolean;
+  topInset: number;
+  bottomInset: number;
+  onSelectStop: (stop: Stop) => void;
+};
+
+export function WalkMap({
+  focusedStop,
+  isCovered,
+  topInset,
+  bottomInset,
+  onSelectStop,
+}: WalkMapProps): ReactElement {
+  const { t } = useTranslation('player');
+  const stops = useTour(({ experience }) => experience.stops);
+  const heardStopIds = useTour(({ state }) => state.progress.completedStopIds);
+  const position = useTour((tour) => (isCovered ? null : getListenerPosition(tour)));
+  const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
+
+  const points = useMemo(
+    () => listRoutePoints(stops, heardStopIds, focusedStop?.id),
+    [stops, heardStopIds, focusedStop],
+  );
+  const focus = points.find(({ state }) => state === 'next');
+  const nearbyPosition =
+    position && focus && computeDistanceM(position, focus.position) <= MAX_FOLLOW_DISTANCE_M
+      ? position
+      : null;
+
+  // Clearing `frozenCamera` yields a new object, which is what makes the map move back.
+  const camera = useMemo((): MapCamera => {
+    if (frozenCamera) return frozenCamera;
+    if (focus && nearbyPosition) return createFollowCamera(focus, nearbyPosition);
+    return { kind: 'fit', points: points.map((point) => point.position), maxZoom: MAX_ZOOM };
+  }, [frozenCamera, focus, nearbyPosition, points]);
+
+  const stopMarkers = useMemo(
+    () =>
+      points.map((point) =>
+        createRouteMarker(point, {
+          title: point.state === 'next' ? point.stop.title : undefined,
+          onPress: () => onSelectStop(point.stop),
+        }),
+      ),
+    [points, onSelectStop],
+  );
+
+  return (
+    <>
+      <MapCanvas
+        isInteractive
+        camera={camera}
+        padding={{ top: topInset, right: 0, bottom: bottomInset, left: 0 }}
+        markers={position ? [...stopMarkers, createUserMarker(position)] : stopMarkers}
+        lines={createWalkLines(points, nearbyPosition)}
+        circles={
+          focus
+            ? [{ id: focus.stop.id, centre: focus.position, radiusM: focus.stop.triggerRadiusM }]
+            : []
+        }
+        onUserPan={() => setFrozenCamera(camera)}
+      />
+      <View className="absolute left-gutter" style={{ bottom: bottomInset + CONTROL_OFFSET }}>
+        <SignalPill />
+      </View>
+      {frozenCamera && (
+        <View className="absolute right-gutter" style={{ bottom: bottomInset + CONTROL_OFFSET }}>
+          <RoundButton
+            icon="crosshair"
+            variant="overlay"
+            label={t(nearbyPosition ? 'recentre' : 'showRoute')}
+            onPress={() => setFrozenCamera(null)}
+          />
+        </View>
+      )}
+    </>
+  );
+}
