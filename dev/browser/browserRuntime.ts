@@ -1,5 +1,6 @@
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 
+import { startWalker } from '../walker/walkerMotion';
 import { createBrowserServices } from './browserServices';
 import { devSettings } from './devSettings';
 import { makeHiddenViewsInert } from './focusBehaviour';
@@ -10,5 +11,7 @@ export async function createBrowserRuntime(): Promise<Runtime> {
   const apiUrl =
     devSettings.getState().apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL;
   makeHiddenViewsInert();
-  return createRuntime(await createBrowserServices(), apiUrl);
+  const runtime = createRuntime(await createBrowserServices(), apiUrl);
+  startWalker(runtime.listening);
+  return runtime;
 }

@@ -22,7 +22,7 @@ export const devSettings = createStore<DevSettings>()(
       locationSource: 'walker',
       locationAccess: 'undetermined',
       gpsQuality: 'good',
-      paceFactor: 10,
+      paceFactor: 15,
       isScreenReaderEnabled: false,
       isPanelHandleVisible: true,
     }),

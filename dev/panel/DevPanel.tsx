@@ -4,9 +4,11 @@ import { createPortal } from 'react-dom';
 import type { Runtime } from '@/runtime/createRuntime';
 
 import { devSettings } from '../browser/devSettings';
+import { PushSection } from '../push/PushSection';
 import { PANEL_SLOT_ID } from './DesktopStage';
 import { LoginSection } from './LoginSection';
 import { PANEL_THEME } from './panelTheme';
+import { WalkerSection } from './WalkerSection';
 
 type DevPanelProps = { runtime: Runtime };
 
@@ -17,7 +19,9 @@ export function DevPanel({ runtime }: DevPanelProps): ReactElement | null {
   const panel = (
     <aside className="dev-panel" aria-label="Dev panel">
       <h1>Dev panel</h1>
+      <WalkerSection runtime={runtime} />
       <LoginSection runtime={runtime} />
+      <PushSection />
     </aside>
   );
 

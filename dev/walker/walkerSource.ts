@@ -12,12 +12,20 @@ const GPS_PROFILES = {
   poor: { accuracyM: { min: 45, max: 90 }, maxErrorM: 25 },
 };
 
-type WalkerState = { position: LatLng; isPaused: boolean };
+type WalkerState = { position: LatLng; isPaused: boolean; restUntilMs: number };
 
 export const walkerState = createStore<WalkerState>(() => ({
   position: INITIAL_POSITION,
   isPaused: false,
+  restUntilMs: 0,
 }));
+
+/** Long enough for the two fixes of an arrival. */
+const JUMP_REST_MS = 3000;
+
+export function moveWalkerTo(position: LatLng): void {
+  walkerState.setState({ position, restUntilMs: Date.now() + JUMP_REST_MS });
+}
 
 /** The simulated walker's position, with the dev panel's permission and GPS error applied. */
 export const walkerSource: PositionSource = {
