@@ -1,0 +1,5 @@
+export * from './blocks';
+export * from './lighting';
+export * from './skyline';
+export * from './train';
+export * from './water';
