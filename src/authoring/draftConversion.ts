@@ -17,9 +17,14 @@ import {
   type LocalDraft,
 } from './localDraft';
 
-/** The content for the server. Media that is not uploaded yet is left out. */
+function findUploadedUrl(draft: LocalDraft, mediaId: string | null): string | null {
+  const media = findMedia(draft, mediaId);
+  return media && (media.url ?? findUploadedUrl(draft, media.replacedId));
+}
+
+/** The content for the server. Until a file is uploaded, the one that it replaced takes its place. */
 export function toServerContent(draft: LocalDraft): DraftContent {
-  return mapDraftMedia(draft.content, (mediaId) => findMedia(draft, mediaId)?.url ?? null);
+  return mapDraftMedia(draft.content, (mediaId) => findUploadedUrl(draft, mediaId));
 }
 
 /** Media known only from the server uses its URL as its id. */

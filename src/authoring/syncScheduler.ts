@@ -7,7 +7,7 @@ import type { SessionStore } from '@/store/sessionStore';
 
 import type { DraftStore } from './draftStore';
 import type { DraftSync } from './draftSync';
-import { hasLocalChanges } from './localDraft';
+import { hasLocalChanges, type LocalDraft } from './localDraft';
 
 export const SYNC_DEBOUNCE_MS = 1500;
 
@@ -44,6 +44,14 @@ function isRetryable(error: unknown): boolean {
     !(error instanceof ApiError) ||
     error.status >= 500 ||
     ['rate_limited', 'upload_interrupted'].includes(error.code)
+  );
+}
+
+/** False for the updates that a failing push itself makes, which must not trigger another push. */
+function hasNewChanges(draft: LocalDraft, previous: LocalDraft | undefined): boolean {
+  if (!draft.isDirty) return false;
+  return (
+    !previous?.isDirty || draft.content !== previous.content || draft.revision !== previous.revision
   );
 }
 
@@ -110,9 +118,8 @@ export function createSyncScheduler({
     start() {
       const listDraftIds = (): string[] => Object.keys(drafts.getState());
       drafts.subscribe((state, previous) => {
-        for (const { id, content, isDirty } of Object.values(state)) {
-          const isEdited = content !== previous[id]?.content || !previous[id]?.isDirty;
-          if (isDirty && isEdited) schedulePush(id, SYNC_DEBOUNCE_MS);
+        for (const draft of Object.values(state)) {
+          if (hasNewChanges(draft, previous[draft.id])) schedulePush(draft.id, SYNC_DEBOUNCE_MS);
         }
       });
       connectivity.subscribe(({ isOnline }) => {

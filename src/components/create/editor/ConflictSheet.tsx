@@ -23,10 +23,9 @@ export function ConflictSheet({ draft, serverDraft, onClose }: ConflictSheetProp
     ].join(' · ');
   }
 
-  async function chooseVersion(choice: ConflictChoice): Promise<void> {
+  function chooseVersion(choice: ConflictChoice): void {
     onClose();
-    await authoring.sync.resolveConflict(draft.id, choice);
-    await authoring.retrySync(draft.id);
+    void authoring.sync.resolveConflict(draft.id, choice);
   }
 
   return (

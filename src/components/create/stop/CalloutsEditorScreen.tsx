@@ -18,7 +18,7 @@ import { StopSubpage } from './StopSubpage';
 const BLANK_CALLOUT: Callout = { kind: 'fun_fact', text: '' };
 
 export function CalloutsEditorScreen({ draft, stop, onChange }: StopScreenProps): ReactElement {
-  const { t } = useTranslation('create');
+  const { t } = useTranslation(['create', 'player']);
   const [removalIndex, setRemovalIndex] = useState<number | null>(null);
   const callouts = stop.callouts.length > 0 ? stop.callouts : [BLANK_CALLOUT];
 
@@ -67,7 +67,7 @@ export function CalloutsEditorScreen({ draft, stop, onChange }: StopScreenProps)
               {CALLOUT_KINDS.map((kind) => (
                 <Pill
                   key={kind}
-                  label={t(`callouts.kinds.${kind}`)}
+                  label={t(`player:callouts.${kind}`)}
                   isSelected={callout.kind === kind}
                   onPress={() => changeCallout(index, { kind })}
                 />

@@ -180,13 +180,6 @@ export const create = {
     remove: 'Remove call-out {{position}}',
     removeQuestion: 'Remove this call-out?',
     removeBody: 'Its text will be deleted.',
-    kinds: {
-      fun_fact: 'Fun fact',
-      history: 'History',
-      anecdote: 'Anecdote',
-      hidden_story: 'Hidden story',
-      look_for: 'Look for',
-    },
   },
   quiz: {
     introduction: 'In family mode, listeners get this question after the story.',

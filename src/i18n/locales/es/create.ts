@@ -179,13 +179,6 @@ export const create: typeof english = {
     remove: 'Quitar el apunte {{position}}',
     removeQuestion: '¿Quitar este apunte?',
     removeBody: 'Se eliminará su texto.',
-    kinds: {
-      fun_fact: 'Curiosidad',
-      history: 'Historia',
-      anecdote: 'Anécdota',
-      hidden_story: 'Historia oculta',
-      look_for: 'Fíjate',
-    },
   },
   quiz: {
     introduction: 'En el modo familia, esta pregunta sale tras la historia.',

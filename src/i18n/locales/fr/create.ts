@@ -182,13 +182,6 @@ export const create: typeof english = {
     remove: 'Retirer l’encadré {{position}}',
     removeQuestion: 'Retirer cet encadré ?',
     removeBody: 'Son texte sera supprimé.',
-    kinds: {
-      fun_fact: 'Le saviez-vous ?',
-      history: 'Histoire',
-      anecdote: 'Anecdote',
-      hidden_story: 'Histoire cachée',
-      look_for: 'À repérer',
-    },
   },
   quiz: {
     introduction: 'En mode famille, cette question est posée après le récit.',

@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { applyBulkImport } from './bulkImport';
+import { appendStop, createBlankContent } from './draftEdits';
+import { listDraftMedia } from './draftMedia';
+import { hasPhotoExtension, parseFileName } from './fileNames';
+
+function importNames(names: string[], content = createBlankContent('museum_guide', 'en')) {
+  const files = names.map((name) => ({
+    name,
+    reference: name,
+    kind: hasPhotoExtension(name) ? ('photo' as const) : ('audio' as const),
+  }));
+  return applyBulkImport(content, files, randomUUID);
+}
+
+describe('parseFileName', () => {
+  it.each([
+    '12 - Astrolabe.mp3',
+    '12 – Astrolabe .MP3',
+    '012_astrolabe.m4a',
+    '0012. Astrolabe.aac',
+    '12.Astrolabe.mp3',
+    '12) Astrolabe',
+    '[12] Astrolabe.mp3',
+    '12Astrolabe.mp3',
+    'Stop 12 - Astrolabe.mp3',
+    'Étape 12 : Astrolabe.mp3',
+    'Nº12 Astrolabe.mp3',
+    '#12 Astrolabe.mp3.mp3',
+    '１２　Astrolabe.mp3',
+    '12%20-%20Astrolabe.mp3',
+  ])('reads %j', (name) => {
+    expect(parseFileName(name)).toEqual({ number: 12, title: 'Astrolabe' });
+  });
+
+  it.each([
+    ['4-brass-ring-dial.mp3', 4, 'Brass ring dial'],
+    ['4 - Saint-Denis.mp3', 4, 'Saint-Denis'],
+    ['4 - 1906 earthquake.mp3', 4, '1906 earthquake'],
+    ['4 Cafe\u0301 de St. Paul.mp3', 4, 'Café de St. Paul'],
+    ['4.mp3', 4, ''],
+    ['4b.jpg', 4, ''],
+    ['1906 Earthquake.mp3', null, '1906 Earthquake'],
+    ['18th-century room.mp3', null, '18th-century room'],
+    ['3D model.mp3', null, '3D model'],
+    ['12-05-2024 Memo.m4a', null, '12-05-2024 Memo'],
+  ])('reads %j as number %j and title %j', (name, number, title) => {
+    expect(parseFileName(name)).toEqual({ number, title });
+  });
+});
+
+describe('applyBulkImport', () => {
+  it('orders stops by number, and gives unnumbered files the next free ones', () => {
+    const { stops } = importNames([
+      'Memo 10.m4a',
+      '10 Lens.mp3',
+      'Memo 2.m4a',
+      '2 Log.mp3',
+    ]).content;
+    expect(stops.map(({ number, title }) => `${number} ${title}`)).toEqual([
+      '2 Log',
+      '10 Lens',
+      '11 Memo 2',
+      '12 Memo 10',
+    ]);
+  });
+
+  it('joins photos to the stop with their number', () => {
+    const { stops } = importNames(['12b.jpg', '1 Log.mp3', '12 Lens.mp3', '012.HEIC']).content;
+    expect(stops.map((stop) => stop.photoUrls)).toEqual([[], ['012.HEIC', '12b.jpg']]);
+  });
+
+  it('fills an existing stop that has no audio', () => {
+    const content = appendStop(createBlankContent('route', 'en'), 'pinned', { lat: 1, lng: 2 });
+    expect(importNames(['1 Log.mp3'], content).content.stops).toMatchObject([
+      { id: 'pinned', title: 'Log', audioUrl: '1 Log.mp3' },
+    ]);
+  });
+
+  it('never replaces existing audio', () => {
+    const { content } = importNames(['1 New.mp3'], importNames(['1 Old.mp3']).content);
+    expect(listDraftMedia(content)).toEqual(['1 Old.mp3', '1 New.mp3']);
+  });
+
+  it('skips a sixth photo', () => {
+    const photos = [1, 2, 3, 4, 5, 6].map((index) => `1-${index}.jpg`);
+    expect(importNames(['1.mp3', ...photos]).skipped).toEqual([
+      { name: '1-6.jpg', code: 'too_many_photos' },
+    ]);
+  });
+
+  it('skips audio past the stop limit of a route', () => {
+    const names = Array.from({ length: 201 }, (_, index) => `${index + 1}.mp3`);
+    expect(importNames(names, createBlankContent('route', 'en')).skipped).toEqual([
+      { name: '201.mp3', code: 'too_many_stops' },
+    ]);
+  });
+
+  it('either attaches or lists every file, exactly once', () => {
+    fc.assert(
+      fc.property(
+        fc.uniqueArray(fc.stringMatching(/^[0-3]?[ a-c]{0,2}\.(mp3|jpg)$/), { maxLength: 30 }),
+        (names) => {
+          const { content, skipped } = importNames(names);
+          expect([...listDraftMedia(content), ...skipped.map(({ name }) => name)].sort()).toEqual(
+            [...names].sort(),
+          );
+        },
+      ),
+    );
+  });
+});
