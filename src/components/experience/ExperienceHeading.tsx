@@ -1,20 +1,15 @@
-import type { Experience, ExperienceType } from '@cobbletale/domain';
+import type { Experience } from '@cobbletale/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Avatar, Badge, Icon, Text, Touchable, useIsCompact, type IconName } from '@/design-system';
+import { TYPE_ICONS } from '@/components/common/typeIcons';
+import { Avatar, Badge, Icon, Text, Touchable, useIsCompact } from '@/design-system';
 import { usePhotoUri } from '@/hooks/usePhotoUri';
 import { formatLanguageName } from '@/i18n/formatters';
 
 const LONG_TITLE_LENGTH = 44;
 const COLLAPSED_DESCRIPTION_LENGTH = 130;
-
-const TYPE_ICONS: Record<ExperienceType, IconName> = {
-  route: 'map',
-  guided_tour: 'headphones',
-  museum_guide: 'hash',
-};
 
 type DescriptionProps = { text: string };
 

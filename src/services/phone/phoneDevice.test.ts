@@ -1,0 +1,44 @@
+import { AccessibilityInfo, AppState } from 'react-native';
+import { beforeEach, expect, it, vi } from 'vitest';
+
+import { createPhoneDevice } from './phoneDevice';
+
+const listenersByEvent = vi.hoisted(() => new Map<string, (event: unknown) => void>());
+
+vi.mock('expo-linking', () => ({ openSettings: vi.fn() }));
+vi.mock('react-native', () => {
+  function addEventListener(name: string, listener: (event: unknown) => void) {
+    listenersByEvent.set(name, listener);
+    return { remove: () => listenersByEvent.delete(name) };
+  }
+  return {
+    AppState: { addEventListener },
+    AccessibilityInfo: {
+      addEventListener,
+      isScreenReaderEnabled: async () => true,
+      announceForAccessibilityWithOptions: vi.fn(),
+    },
+  };
+});
+
+const device = createPhoneDevice();
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  vi.clearAllMocks();
+  AppState.currentState = 'active';
+});
+
+it('resolves an announcement when the screen reader has finished it', async () => {
+  const announcement = device.announce('Arrived');
+  listenersByEvent.get('announcementFinished')!({ announcement: 'Arrived' });
+  await announcement;
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith('Arrived', {
+    queue: true,
+  });
+});
+
+it('does not wait for a timer in the background', async () => {
+  AppState.currentState = 'background';
+  await expect(device.announce('Arrived')).resolves.toBeUndefined();
+});
