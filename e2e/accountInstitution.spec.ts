@@ -1,0 +1,60 @@
+import { endpoints } from '@cobbletale/domain';
+
+import { navigationMuseum } from '../dev/demo/experiences/navigationMuseum';
+import { createListener, getEntry, getField, signInModerator } from './community/steps';
+import { getButton, getText, openApp } from './support/app';
+import { createAccount, fetchExperience, publishCopy } from './support/backend';
+import { expect, test } from './support/fixtures';
+
+test('a request is verified, and an earlier guide becomes official', async ({ page, browser }) => {
+  const [account, moderator] = await Promise.all([createAccount(), signInModerator()]);
+  const guide = await publishCopy(account, navigationMuseum);
+  const institutionName = `Lantern Museum ${guide.id.slice(0, 8)}`;
+  await openApp(page, '/account', { account });
+  await getButton(page, /^Request an institution profile/).click();
+  await getField(page, 'Institution name').fill(institutionName);
+  await getField(page, 'City').fill('Lyon');
+  await getButton(page, 'Send request').click();
+  await expect(getText(page, /^The decision will appear here/)).toBeVisible();
+
+  const moderatorPage = await browser.newPage();
+  await openApp(moderatorPage, '/moderation?queue=institutions', { account: moderator });
+  await getButton(getEntry(moderatorPage, institutionName), 'Verify').click();
+  await getButton(moderatorPage.getByRole('dialog'), 'Verify').click();
+  await expect(getText(moderatorPage, 'Institution verified')).toBeVisible();
+  await moderatorPage.close();
+
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, `${institutionName} Verified`)).toBeVisible();
+  await openApp(page, `/create/${guide.id}`);
+  await page.getByRole('switch', { name: institutionName }).click();
+  await getButton(page, 'Next: stops').click();
+  await getButton(page, 'Next: preview').click();
+  await getButton(page, 'Publish changes').click();
+
+  await expect
+    .poll(() => fetchExperience(guide.id))
+    .toMatchObject({ official: true, creatorName: institutionName });
+});
+
+test('a declined request can be corrected and sent again', async ({ page }) => {
+  const [account, moderator] = await Promise.all([createAccount(), signInModerator()]);
+  const { id } = await account.api.call(endpoints.requestInstitution, {
+    body: { name: 'Paper Boats', kind: 'exhibition', city: 'Lyn' },
+  });
+  await moderator.api.call(endpoints.declineInstitution, { params: { id } });
+  await openApp(page, '/account', { account });
+  await getButton(page, 'Paper Boats Request declined').click();
+  await getField(page, 'City').fill('Lyon');
+  await getButton(page, 'Send request').click();
+  await expect(getText(page, 'Exhibition · Lyon')).toBeVisible();
+});
+
+test('an unverified user must verify before requesting', async ({ page }) => {
+  await openApp(page, '/settings/institution', { account: await createListener() });
+  await getField(page, 'Institution name').fill('Paper Boats');
+  await getField(page, 'City').fill('Lyon');
+  await getButton(page, 'Send request').click();
+  await expect(page.getByRole('alert')).toHaveText('Verify your e-mail address first.');
+  await expect(getButton(page, 'Resend')).toBeVisible();
+});
