@@ -13,7 +13,7 @@ export const alamoSquareStops: DemoStop[] = [
       'Hello, and welcome. I’m Cora, and I’m going to walk you from the most famous houses in San Francisco to its most famous street corner. Put your phone in your pocket. I’ll be there at each stop.',
       'Now, look across the street. Six pointed gables, stepping down the hill like sisters in a family photograph. A developer named Matthew Kavanaugh built this row between 1892 and 1896, and lived in the bigger house on the left. They are made of redwood, and much of that lacy trim came out of a steam-powered mill. Builders simply picked it from a catalogue.',
       'Houses like these were not always loved. By the 1950s, thousands had been stripped, plastered over, or coated in grey paint left over from the Navy. Then, in the 1960s, a few artists started painting theirs blue, and green, and gold. The neighbours complained. And then the neighbours copied them. In 1978, a book about the craze gave the houses a name that stuck: Painted Ladies.',
-      'When you’re ready, turn your back on the houses and take any path up into the park. Meet me at the very top of the hill, where the paths come together.',
+      'When you’re ready, walk up the street to the corner of Grove, and take the path on your left, into the park. Meet me at the very top of the hill, where the paths come together.',
     ].join('\n\n'),
     photos: [
       {
@@ -53,7 +53,7 @@ export const alamoSquareStops: DemoStop[] = [
     position: { lat: 37.77636, lng: -122.43462 },
     triggerRadiusM: 30,
     directions:
-      'Turn your back on the houses and follow the paths uphill to the middle of Alamo Square.',
+      'Walk up Steiner to Grove, turn left into the park and follow the path to the top of the hill.',
     audioFile: 'alamo-to-haight/hilltop.m4a',
     text: [
       'Catch your breath, and turn to face downtown. Long before there was a park here, this was a watering place on the trail between Mission Dolores and the Presidio. Alamo is Spanish for a cottonwood tree.',

@@ -67,7 +67,7 @@ export const haightStops: DemoStop[] = [
     callouts: [
       {
         kind: 'hidden_story',
-        text: 'Most of the fragments were laid face down. The few that face up are the only clue to what they were.',
+        text: 'The workers are said to have been told to lay the fragments face down. The few that face up are the only clue to what they were.',
       },
       {
         kind: 'look_for',

@@ -26,7 +26,7 @@ const MAX_SNAP_DISTANCE = 40;
 function readRoads(tilePath: string): LineString[] {
   const tileCoordinate = path.basename(tilePath, '.mvt').split('-').map(Number);
   const extent = createXYZ().getTileCoordExtent(tileCoordinate);
-  return new MVT({ layers: ['road'], featureClass: Feature })
+  return new MVT<Feature>({ layers: ['road'], featureClass: Feature })
     .readFeatures(new Uint8Array(readFileSync(tilePath)).buffer, {
       extent,
       featureProjection: 'EPSG:3857',

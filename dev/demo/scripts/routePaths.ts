@@ -10,7 +10,7 @@ import { format } from 'prettier';
 import { DEMO_EXPERIENCES } from '../catalogue';
 import type { DemoExperience } from '../demoTypes';
 import { findShortestPath, loadRoadGraph, type RoadGraph } from '../paths/roadGraph';
-import { WAYPOINTS } from '../paths/waypoints';
+import { type Waypoint, WAYPOINTS } from '../paths/waypoints';
 
 const OUTPUT_PATH = path.resolve(import.meta.dirname, '../paths/legs.json');
 const SIMPLIFY_TOLERANCE = 2;
@@ -20,14 +20,18 @@ function toPosition(coordinate: Coordinate): LatLng {
   return { lat, lng };
 }
 
-/** A polyline along roads that starts and ends exactly at the first and last of `positions`. */
-function routeLeg(graph: RoadGraph, positions: LatLng[]): LatLng[] {
-  const targets = positions.map(({ lat, lng }) => fromLonLat([lng, lat]));
-  const coordinates = targets.flatMap((target, index) => {
-    const next = targets[index + 1];
-    return next ? findShortestPath(graph, target, next) : [target];
+function toCoordinate({ lat, lng }: LatLng): Coordinate {
+  return fromLonLat([lng, lat]);
+}
+
+/** A polyline along roads that starts and ends exactly at the first and last of `waypoints`. */
+function routeLeg(graph: RoadGraph, waypoints: Waypoint[]): LatLng[] {
+  const coordinates = waypoints.flatMap((from, index) => {
+    const to = waypoints[index + 1];
+    if (!to || from.isUnmapped || to.isUnmapped) return [toCoordinate(from)];
+    return findShortestPath(graph, toCoordinate(from), toCoordinate(to));
   });
-  const line = new LineString([...targets.slice(0, 1), ...coordinates]);
+  const line = new LineString([...waypoints.slice(0, 1).map(toCoordinate), ...coordinates]);
   return (line.simplify(SIMPLIFY_TOLERANCE) as LineString).getCoordinates().map(toPosition);
 }
 

@@ -1,19 +1,27 @@
 import { createLamplight, SUNSET, TWILIGHT } from '../city/lighting';
-import { DARK_FOLIAGE, GOLDEN_FOLIAGE } from '../city/park';
+import { DARK_FOLIAGE, drawWoods, fadeFoliage, GOLDEN_FOLIAGE } from '../city/park';
 import { drawHill } from '../city/skyline';
-import { createLamp, createPerson, createTree, drawProps, drawWetStreet } from '../city/street';
+import {
+  createHedge,
+  createLamp,
+  createPerson,
+  createTree,
+  drawProps,
+  drawWetStreet,
+} from '../city/street';
 import { createHouses, drawTerrace, type VictorianOptions } from '../city/victorian';
 import { createStage, drawBirds, drawSky, SKIES, type Svg, transformStage } from '../kit';
 
 const WESTERFELD_HOUSE: VictorianOptions = {
-  paint: { wall: '#5f8f86', trim: '#ecd9ae', accent: '#7d2f3f' },
+  paint: { wall: '#3f6f6c', trim: '#b8b08c', accent: '#7d2f3f' },
   seed: 4,
-  width: 12,
-  depth: 17,
+  width: 10.6,
+  depth: 14,
+  storeyCount: 3,
   roof: 'cornice',
   bayShape: 'square',
-  bayLefts: [0.4, 7.8],
-  porchLeft: 5,
+  bayLefts: [0.2, 6.6],
+  porchLeft: 4.3,
   tower: 'square',
 };
 
@@ -32,12 +40,11 @@ export function drawWesterfeldHouse(): Svg {
     pointLights: [createLamplight([6, 4, -4], 6)],
   };
   const stage = createStage(
-    { position: [-12, 2.2, -36], yawDeg: 25, focalLength: 1200, horizonY: 665 },
+    { position: [-12, 2.2, -36], yawDeg: 25, focalLength: 1130, horizonY: 690 },
     lighting,
   );
   const props = [
-    createTree([1, 0, 36], 13, { seed: 8, foliage: DARK_FOLIAGE }),
-    createTree([-8, 0, 16], 17, { seed: 3, species: 'cypress', foliage: DARK_FOLIAGE }),
+    createTree([-10, 0, 6], 15, { seed: 3, species: 'cypress', foliage: DARK_FOLIAGE }),
     createTree([21, 0, -5], 8, { seed: 5, foliage: GOLDEN_FOLIAGE }),
     createLamp([-3, 0, -5.5]),
     createLamp([13, 0, -5.5]),
@@ -48,9 +55,11 @@ export function drawWesterfeldHouse(): Svg {
   ];
   return [
     drawSky({ palette: SKIES.dusk, horizonY: 665, seed: 21, glowX: 250, moon: [880, 150] }),
-    drawHill([60, 560], 670, SKIES.dusk, 2),
+    drawHill([60, 560], 695, SKIES.dusk, 2),
+    drawWoods(705, 110, fadeFoliage(DARK_FOLIAGE, SKIES.dusk.upper, 0.5), 4),
     drawBirds([380, 220], 6, 5),
     drawWetStreet(stage, (view) => [
+      drawProps(view, createHedge([-18, 0, 9], 20)),
       drawTerrace(view, [WESTERFELD_HOUSE, ...createHouses(4, 2)]),
       drawProps(view, props),
     ]),

@@ -24,7 +24,7 @@ const LAMP_BASES = [8, 23.3, 38.9, 54.5].map((x): Vector => [x, x * GRADE, -6]);
 const POSTCARD_ROW: VictorianOptions[] = [
   { paint: PAINTS.lilac, seed: 9, roof: 'mansard', bayShape: 'square' },
   ...[PAINTS.cream, PAINTS.sage, PAINTS.rose, PAINTS.butter, PAINTS.sky, PAINTS.coral].map(
-    (paint, index) => ({ paint, seed: 3 + index * 5, depth: 11 }),
+    (paint, index) => ({ paint, seed: 3 + index * 5, depth: 11, litFraction: 0.75 }),
   ),
 ];
 
@@ -60,6 +60,7 @@ export function drawPostcardView(): Svg {
     drawDowntown([680, 482], 1.2, SKIES.dusk),
     drawBirds([300, 190], 5, 3),
     drawPostcardRow({ position: [50, 6, -58], yawDeg: -17, focalLength: 1460, horizonY: 480 }),
+    drawTree({ base: [1225, 730], height: 340, seed: 9, foliage: DARK_FOLIAGE }),
     drawLawn(640, 722),
     drawTree({
       base: [-70, 800],

@@ -59,6 +59,15 @@ export function drawPanhandle(): Svg {
     drawWoods(596, 170, fadeFoliage(GOLDEN_FOLIAGE, '#f59a7a', 0.8), 3),
     drawGlow(sun, 300, 260, '#fff0b8', 1),
     drawLawn(600, 600, { shadow: '#0d1432', light: '#8a8a4e' }),
+    drawPolygon(
+      [
+        [0, 752],
+        [WIDTH, 744],
+        [WIDTH, 790],
+        [0, 800],
+      ],
+      '#5e4268',
+    ),
     drawFootpath([620, 585], 620, -70),
     mapRange(7, (index, nearness) =>
       [-1, 1].map((side) => {
@@ -90,11 +99,11 @@ export function drawPanhandle(): Svg {
     ),
     drawLamp([640, 622], 90),
     drawLamp([440, 680], 180),
-    drawLamp([850, 790], 340),
-    drawPicnic([190, 800], 44, 4),
+    drawLamp([890, 815], 360),
+    drawPicnic([930, 690], 30, 4),
     drawPerson([585, 624], 40, 2),
     drawPerson([600, 625], 43, 5),
-    drawAt([545, 690], 0.46, drawCyclist('#2b7f86')),
+    drawAt([410, 768], 0.7, drawCyclist('#2b7f86')),
     drawAt([620, 775], 0.82, drawCyclist('#e8566c')),
   ];
 }

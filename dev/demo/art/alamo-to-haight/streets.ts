@@ -69,7 +69,7 @@ export function drawHaightAshbury(): Svg {
     ...[-36, -20, -5].map((x) => createLamp([x, 0, -5.6])),
     ...createCrowd([-22, 0, -5], [11, 0, -2], 16, 4),
     { position: [0.5, 0, -9.5], artwork: drawCamperVan() },
-    { position: [17.1, 0, -18.3], artwork: drawStreetSign(['HAIGHT', 'ASHBURY']) },
+    { position: [16.35, 0, -17.9], artwork: drawStreetSign(['HAIGHT', 'ASHBURY']) },
   ];
   return [
     drawSky({ palette: SKIES.ember, horizonY: 620, seed: 17, glowX: 60 }),

@@ -3,6 +3,7 @@ import { DARK_FOLIAGE, GOLDEN_FOLIAGE } from '../city/park';
 import { SIGN_FONT } from '../city/signs';
 import { drawDowntown, drawHill, drawSutroTower } from '../city/skyline';
 import {
+  createHedge,
   createLamp,
   createPerson,
   createTree,
@@ -92,6 +93,7 @@ export function drawArrival(): Svg {
     drawSky({ palette: SKIES.dusk, horizonY: 440, seed: 14, glowX: 900, moon: [390, 150] }),
     drawDowntown([860, 458], 0.5, SKIES.dusk),
     drawWetStreet(stage, (view) => [
+      drawProps(view, createHedge([9, 0, 5], 16)),
       drawTerrace(transformStage(view, [-39, 0, 0]), houses),
       drawTriggerRings(transformStage(view, listener)),
       drawProps(view, props),

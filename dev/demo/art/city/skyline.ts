@@ -45,49 +45,44 @@ function drawBlock(
 }
 
 /** The Transamerica Pyramid and Salesforce Tower, about the origin. */
-function drawLandmarks(colour: string): Svg {
-  const fill = createLinearGradient(
-    [
-      [0, mixColours(colour, '#ffd0a8', 0.6)],
-      [0.55, colour],
-      [1, colour],
-    ],
-    [0, 0],
-    [1, 0],
-  );
+function drawLandmarks(): Svg {
+  const random = createRandom(415);
+  const createFacets = (lit: string, shaded: string): string =>
+    createLinearGradient(
+      [
+        [0.45, lit],
+        [0.47, shaded],
+      ],
+      [0, 0],
+      [1, 0],
+    );
   return [
-    drawPath('M-222 0L-198 -190V-222H-194L-188 -300L-182 -222H-178V-190L-154 0Z', fill),
-    drawPath('M150 0V-190Q151 -280 162 -322Q175 -330 188 -322Q199 -280 200 -190V0Z', fill),
-    mapRange(26, (row) =>
+    drawPath('M-201 -160V-226H-175V-160Z', createFacets('#b890c8', '#6450a4')),
+    drawPath('M-234 0L-188 -290L-142 0Z', createFacets('#ecc4d0', '#8068b8')),
+    mapRange(34, (row) =>
       drawLine(
         [
-          [-219 + row * 0.92, -row * 7.4],
-          [-157 - row * 0.92, -row * 7.4],
+          [-231 + row * 1.04, -row * 6.6],
+          [-145 - row * 1.04, -row * 6.6],
         ],
-        LAMPLIGHT,
-        0.9,
-        { opacity: 0.35 },
+        '#4a3190',
+        1.4,
+        { opacity: 0.4 },
       ),
     ),
-    mapRange(36, (row) =>
-      drawLine(
-        [
-          [155, -row * 7.6],
-          [195, -row * 7.6],
-        ],
-        LAMPLIGHT,
-        0.9,
-        { opacity: 0.3 },
-      ),
-    ),
+    drawCircle([-188, -290], 1.8, '#ffffff'),
     drawPath(
-      'M155 -282L162 -322Q175 -330 188 -322L195 -282Z',
-      createLinearGradient([
-        [0, '#fff3d1', 0.95],
-        [1, LAMPLIGHT, 0],
-      ]),
+      'M150 0V-190L153 -250L159 -300H191L197 -250L200 -190V0Z',
+      createFacets('#7878c8', '#4848a0'),
     ),
-    drawCircle([-188, -300], 2.2, '#ffffff'),
+    mapRange(46, (row) =>
+      mapRange(7, (column) =>
+        drawRect([157 + column * 5.4, -row * 6], 3.6, 2.6, LAMPLIGHT, {
+          opacity: random.getNumber(0.2, 0.95) ** 3,
+        }),
+      ),
+    ),
+    mapRange(5, (row) => drawRect([159, -298 + row * 5], 32, 2.6, '#bfe4ff', { opacity: 0.75 })),
   ];
 }
 
@@ -103,10 +98,7 @@ export function drawDowntown(centre: Point, scale: number, palette: SkyPalette):
       return drawBlock(random, [x, 0], random.getNumber(22, 46), height, colour);
     });
     return [
-      drawAt(centre, scale, [
-        blocks,
-        layer === 0 ? drawLandmarks(mixColours(colour, palette.upper, 0.3)) : '',
-      ]),
+      drawAt(centre, scale, [blocks, layer === 0 ? drawLandmarks() : '']),
       drawHaze(
         centre[1] - 220 * scale,
         centre[1],

@@ -4,6 +4,7 @@ import {
   createRandom,
   drawBlurred,
   drawFace,
+  drawFoliage,
   drawGroup,
   drawHaze,
   drawLamp,
@@ -22,6 +23,7 @@ import {
   type Vector,
   WIDTH,
 } from '../kit';
+import { DARK_FOLIAGE } from './park';
 
 /** Flat artwork in centimetres, standing at `position`. */
 export type Prop = { position: Vector; artwork: Svg };
@@ -42,6 +44,15 @@ export function createTree(
   options: Omit<TreeOptions, 'base' | 'height'>,
 ): Prop {
   return { position, artwork: drawTree({ base: [0, 0], height: heightM * 100, ...options }) };
+}
+
+/** A row of shrubs along +x, which hides the empty ground behind a subject. */
+export function createHedge([x, y, z]: Vector, lengthM: number): Prop[] {
+  const random = createRandom(lengthM);
+  return mapRange(Math.round(lengthM / 1.6), (_, fraction) => ({
+    position: [x + fraction * lengthM, y, z + random.getNumber(0, 1)],
+    artwork: drawFoliage(random, [0, -110], 150, random.getNumber(125, 170), DARK_FOLIAGE),
+  }));
 }
 
 /** People scattered over the level rectangle with opposite corners `from` and `to`. */

@@ -3,6 +3,7 @@ import {
   createStage,
   drawSky,
   type SkyPalette,
+  type Stage,
   type Svg,
   transformStage,
 } from '../kit';
@@ -12,6 +13,24 @@ import { createCrowd, createLamp, drawProps, drawWetStreet } from './street';
 import { drawTheatre, type Theatre, THEATRE_HALF_WIDTH_M } from './theatre';
 import { createHouses, drawTerrace } from './victorian';
 
+function drawBlock(stage: Stage, theatre: Theatre, seed: number): Svg {
+  const rightShops = createHouses(6, seed, ['RECORDS', 'CAFE', 'BOOKS', 'BAR', 'DELI', 'FLOWERS']);
+  const leftShops = createHouses(2, seed + 3, ['BAKERY', 'BARBER']).map((house) => ({
+    ...house,
+    roof: 'cornice' as const,
+    storeyCount: 1,
+  }));
+  const leftTerrace = drawTerrace(
+    transformStage(stage, [-THEATRE_HALF_WIDTH_M - 15.4, 0, 0.6]),
+    leftShops,
+  );
+  const cinema = drawTheatre(stage, theatre);
+  return [
+    drawTerrace(transformStage(stage, [THEATRE_HALF_WIDTH_M + 0.2, 0, 0]), rightShops),
+    stage.eye[0] < -THEATRE_HALF_WIDTH_M ? [cinema, leftTerrace] : [leftTerrace, cinema],
+  ];
+}
+
 /** A cinema between shops, with its evening queue. */
 export function drawTheatreStreet(
   theatre: Theatre,
@@ -20,7 +39,7 @@ export function drawTheatreStreet(
   seed: number,
 ): Svg {
   const pointLights = [
-    createLamplight([0, 5, -3], 7.5),
+    createLamplight([0, 5, -3], 6),
     { position: [6, 11, -2] as const, colour: theatre.neon, rangeM: 3.2 },
   ];
   const stage = createStage(camera, { ...TWILIGHT, pointLights });
@@ -33,21 +52,6 @@ export function drawTheatreStreet(
   return [
     drawSky({ palette, horizonY: 560, seed, glowX: 1100, moon: [190, 110] }),
     drawHill([1100, 500], camera.horizonY, palette, seed),
-    drawWetStreet(stage, (view) => [
-      drawTerrace(
-        transformStage(view, [THEATRE_HALF_WIDTH_M + 0.2, 0, 0]),
-        createHouses(6, seed, ['RECORDS', 'CAFE', 'BOOKS', 'BAR', 'DELI', 'FLOWERS']),
-      ),
-      drawTheatre(view, theatre),
-      drawTerrace(
-        transformStage(view, [-THEATRE_HALF_WIDTH_M - 15.4, 0, 0.6]),
-        createHouses(2, seed + 3, ['BAKERY', 'BARBER']).map((house) => ({
-          ...house,
-          roof: 'cornice',
-          storeyCount: 1,
-        })),
-      ),
-      drawProps(view, props),
-    ]),
+    drawWetStreet(stage, (view) => [drawBlock(view, theatre, seed), drawProps(view, props)]),
   ];
 }

@@ -39,10 +39,10 @@ export function drawFoliage(
   radiusY: number,
   { shadow, light }: Foliage,
 ): Svg {
-  const leafSize = Math.sqrt(radiusX * radiusY) * 0.13;
+  const leafSize = Math.sqrt(radiusX * radiusY) * 0.095;
   return [
     drawEllipse([x, y], radiusX * 0.86, radiusY * 0.86, mixColours(shadow, light, 0.12)),
-    mapRange(130, () => {
+    mapRange(240, () => {
       const angle = random.getNumber(0, 2 * Math.PI);
       const distance = Math.sqrt(random.getNumber(0.02, 1.1));
       const offsetX = Math.cos(angle) * distance;
