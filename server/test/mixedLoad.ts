@@ -20,7 +20,7 @@ export type Visit = {
   upload?: { url: string; bytes: number };
 };
 
-export type MixedLoad = {
+type MixedLoad = {
   /** Resolves after `visitCount` more visits that got past sign-up. */
   waitForVisits: (visitCount: number) => Promise<void>;
   stop: () => Promise<{ visits: Visit[]; statuses: Set<number> }>;

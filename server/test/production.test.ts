@@ -192,10 +192,9 @@ describe('after SMTP stops, a server is killed and connections are cut under loa
   });
 
   it('every sign-up gets its mail', async () => {
-    // A job whose worker was interrupted is retried after 90 s. Backdating it skips that wait.
-    await runSql(
-      "UPDATE pgboss.job SET started_on = started_on - interval '90 s' WHERE state = 'active'",
-    );
+    // Backdating skips the retry backoff, and the 90 s after which an interrupted job is retried.
+    await runSql(`UPDATE pgboss.job
+      SET start_after = start_after - interval '90 s', started_on = started_on - interval '90 s'`);
     const mails = await Promise.all(visits.map(({ email }) => mail.waitForMail(email)));
     expect(new Set(mails.map(getMailedCode)).size).toBe(visits.length);
   });

@@ -29,9 +29,14 @@ export type ProductionBundle = {
 /** Builds the server into a directory of its own, from which neither sources nor migrations resolve. */
 export async function buildProductionBundle(): Promise<ProductionBundle> {
   const directory = await mkdtemp(join(SERVER_DIRECTORY, '.build-'));
-  await runProgram(process.execPath, ['--import', 'tsx', 'build.ts', directory], {
-    cwd: SERVER_DIRECTORY,
-  });
+  try {
+    await runProgram(process.execPath, ['--import', 'tsx', 'build.ts', directory], {
+      cwd: SERVER_DIRECTORY,
+    });
+  } catch (error) {
+    await rm(directory, { recursive: true });
+    throw error;
+  }
   const stopFunctions: ServerProcess['stop'][] = [];
 
   return {

@@ -12,7 +12,7 @@ import { generateEmail, TEST_PASSWORD, type TestUser } from './testUsers';
 /** A valid input for each route. A function is called once per request. */
 type Examples = Record<EndpointName, RawInput | (() => Promise<RawInput>)>;
 
-export type Scenario = {
+type Scenario = {
   /** Owns the experience, and wrote the review, that the examples refer to. */
   owner: TestUser;
   createInput: (name: EndpointName) => Promise<RawInput>;

@@ -10,7 +10,7 @@ export const APP_LANGUAGES = ['en', 'es', 'fr'] as const;
 export const appLanguageSchema = z.enum(APP_LANGUAGES);
 export type AppLanguage = z.infer<typeof appLanguageSchema>;
 
-export const roleSchema = z.enum(['listener', 'creator', 'institution', 'moderator']);
+const roleSchema = z.enum(['listener', 'creator', 'institution', 'moderator']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const emailSchema = z.string().trim().toLowerCase().max(LIMITS.email.max).pipe(z.email());

@@ -12,7 +12,7 @@ export function summariseRatings(histogram: readonly number[]): RatingSummary {
 }
 
 /** One review's stars before and after a write; null while it is absent or hidden. */
-export type RatingChange = { previousStars: number | null; nextStars: number | null };
+type RatingChange = { previousStars: number | null; nextStars: number | null };
 
 export function applyRatingChange(
   histogram: readonly number[],

@@ -64,6 +64,6 @@ export function createLayoutAssetRouter(): Router {
   return createStaticRouter({
     ...Object.fromEntries(fonts),
     'site.css': buildSiteStylesheet(),
-    'icon.svg': readFileSync(resolveAssetPath('html/icon.svg')),
+    'logo.png': readFileSync(resolveAssetPath('html/logo.png')),
   });
 }

@@ -7,7 +7,7 @@ export type { Caller };
 
 type CallerWith<A extends Access> = A extends 'user' | 'moderator' ? Caller : Caller | null;
 
-export type HandlerInput<E extends Endpoint> = ParsedEndpointInput<E> & {
+type HandlerInput<E extends Endpoint> = ParsedEndpointInput<E> & {
   caller: CallerWith<E['access']>;
   request: Request;
   response: Response;

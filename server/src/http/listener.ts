@@ -15,7 +15,7 @@ const INACTIVITY_TIMEOUT_MS = 5 * 60_000;
 const DRAIN_TIMEOUT_MS = 25_000;
 const IDLE_SWEEP_INTERVAL_MS = 50;
 
-export type Listener = {
+type Listener = {
   url: string;
   /** Until this is called, every request gets a 503. */
   serve: (app: RequestListener) => void;

@@ -84,7 +84,7 @@ describe('the forms', () => {
 describe('the layout', () => {
   it.each([
     ['site.css', 'text/css'],
-    ['icon.svg', 'image/svg+xml'],
+    ['logo.png', 'image/png'],
     ['figtree-bold.ttf', 'font/ttf'],
   ])('is served %s by this server', async (name, contentType) => {
     const response = await fetch(`${server.url}/static/${name}`);
