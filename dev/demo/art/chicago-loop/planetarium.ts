@@ -151,7 +151,7 @@ export function drawPlanetarium(): Svg {
     drawSky({ palette: SKIES.blueHour, horizonY, seed: 43, glowX: 200, cloudCount: 2 }),
     drawAt([170, 20], 0.7, drawConstellations()),
     drawOnWater(stage, SKIES.blueHour, (view) => [
-      drawLakefrontSkyline(transformStage(view, [-260, 0, 1900])),
+      drawLakefrontSkyline(transformStage(view, [-280, 0, 1900])),
       drawBuilding(transformStage(view, [7, 0, 0])),
     ]),
   ];

@@ -23,7 +23,7 @@ import {
   toVectors,
 } from '../kit';
 
-export const STREET_LEVEL_M = 7;
+const STREET_LEVEL_M = 7;
 const ARCADE_BAY_M = 7;
 
 /** The embankment along x from 0 to `lengthM`: a lit arcade, with lamps and trees on the street above. */

@@ -58,7 +58,7 @@ function drawRiverCanyon(stage: Stage): Svg {
     [-24, -9, 6, 21].map((x) => drawSprite(railway, [x, DECK_LEVEL_M + 7.4, 2], drawTrainCar())),
     drawLeaves(stage, ponyTruss),
     [-43, 43].map((x) => drawBridgeHouse(stage, [x, 0, -5])),
-    drawSprite(stage, [-4, 0, -28], drawTourBoat()),
+    drawSprite(stage, [-9, 0, -26], drawYacht()),
   ];
 }
 
@@ -86,26 +86,26 @@ export function drawCover(): Svg {
 }
 
 export function drawBridgeScene(): Svg {
-  const horizonY = 620;
+  const horizonY = 660;
   const pointLights = [-34, 34].map((x) => createFloodlight([x, 8, -14], 18));
   const stage = createStage(
-    { position: [0, 4, -120], focalLength: 1180, horizonY },
+    { position: [-46, 2.5, -96], yawDeg: 21, focalLength: 1040, horizonY },
     { ...AFTERGLOW, sun: '#986050', visibilityM: 1700, pointLights },
   );
   return [
-    drawSky({ palette: SKIES.dusk, horizonY, seed: 19, moon: [610, 170] }),
+    drawSky({ palette: SKIES.dusk, horizonY, seed: 19, glowX: 400 }),
     drawOnWater(stage, SKIES.dusk, (view) => [
-      drawTowerRow(view, { from: [-500, 1100], to: [500, 1100], count: 24, heightM: 170, seed: 5 }),
+      drawTowerRow(view, { from: [-200, 1000], to: [1100, 800], count: 26, heightM: 220, seed: 5 }),
       [[70, 0, 760] as const, [112, 0, 720] as const].map((site, index) =>
         drawMarinaTower(transformStage(view, site), index + 1),
       ),
-      drawTowerRow(view, { from: [-200, 280], to: [-130, 740], count: 7, heightM: 200, seed: 10 }),
-      drawTowerRow(view, { from: [200, 280], to: [170, 600], count: 5, heightM: 250, seed: 16 }),
+      drawTowerRow(view, { from: [-110, 280], to: [-70, 740], count: 7, heightM: 200, seed: 10 }),
+      drawTowerRow(view, { from: [380, 280], to: [330, 480], count: 5, heightM: 240, seed: 16 }),
       [-120, 42].map((x) => drawQuay(transformStage(view, [x, 0, 4]), 78)),
       [-40, 40].map((x) => drawBridgeHouse(view, [x, 0, 26])),
       drawLeaves(view, { halfSpanM: 37, liftDeg: 40, getDepthM: () => 4.6 }),
       [-40, 40].map((x) => drawBridgeHouse(view, [x, 0, -5])),
-      drawSprite(view, [0, 0, -24], drawYacht()),
+      drawSprite(view, [-6, 0, -14], drawYacht()),
     ]),
   ];
 }

@@ -38,6 +38,8 @@ function createRippleFilter(): string {
       yChannelSelector: 'G',
     }),
     createElement('feGaussianBlur', { stdDeviation: '1.4 0.8' }),
+    // Displacement leaves gaps at the canvas edges, which the undisplaced source fills.
+    createElement('feComposite', { in2: 'SourceGraphic', operator: 'over' }),
   ]);
 }
 
@@ -61,7 +63,7 @@ export function drawOnWater(
     drawGroup([drawSheet(reflectedSky), drawSubject(mirrorStage(stage))], {
       filter: createRippleFilter(),
     }),
-    drawSheet('#0c305448'),
+    drawSheet('#14286438'),
     mapRange(520, (index, fraction) => {
       const nearness = fraction ** 1.6;
       const radius = interpolate(5, 44, nearness) * random.getNumber(0.4, 1);

@@ -104,7 +104,7 @@ function drawSwells(): Svg {
   );
 }
 
-export type Room = { colour: string; drawMural: () => Svg };
+type Room = { colour: string; drawMural: () => Svg };
 
 export const ROOMS = {
   deck: { colour: '#1f6f92', drawMural: drawRhumbLines },
@@ -132,9 +132,9 @@ function drawSpotlight(): Svg {
   ];
 }
 
-/** The card with the number that a visitor keys in. */
+/** The card with the stop's number. It lies outside the app's wide and square crops. */
 export function drawLabel(stopNumber: number): string {
-  return drawAt([1062, 790], 1, [
+  return drawAt([1104, 818], 1, [
     drawGlow([6, 4], 80, 12, NIGHT, 0.9),
     drawPath(
       'M-44 -52H40L48 0H-40Z',

@@ -17,7 +17,7 @@ import {
   transformStage,
 } from '../kit';
 import { drawColumn, MARBLE } from './column';
-import { drawFacet, getWallPoint, isNearView, RADIUS_M } from './dome';
+import { drawFacet, getWallPoint, isNearView } from './dome';
 
 export const PORPHYRY = '#8a3050';
 export const YELLOW_MARBLE = '#f0b458';

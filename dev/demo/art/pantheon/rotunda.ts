@@ -85,7 +85,7 @@ function drawSunPatch(
     drawClipped(drawSurface(stage), drawFace(stage, outline, NIGHT)),
     drawFace(stage, outline, '#ffe4b0', { style: 'mix-blend-mode:multiply' }),
     drawBlurred(drawFace(stage, outline, '#ffd98a38'), 4),
-    drawFace(stage, outline, '#b06830', { style: 'mix-blend-mode:screen' }),
+    drawFace(stage, outline, '#e08838', { style: 'mix-blend-mode:screen' }),
   ];
 }
 
@@ -103,8 +103,8 @@ export function drawRotunda(): Svg {
   const camera: TiltedCameraOptions = {
     position: [0, 3.4, -20],
     yawDeg: 0,
-    pitchDeg: 30,
-    focalLength: 540,
+    pitchDeg: 34,
+    focalLength: 500,
     fisheye: 1,
   };
   const traceRay = createDomeTracer([0.5, -0.5, 0.7]);
@@ -112,15 +112,15 @@ export function drawRotunda(): Svg {
   return [
     drawRect([0, 0], WIDTH, HEIGHT, SHADOW_VIOLET),
     drawFloor(stage),
-    drawHaze(770, HEIGHT, NIGHT, 0.6),
+    drawHaze(810, HEIGHT, NIGHT, 0.6),
     drawDome(stage),
     drawDrum(stage),
     drawSunPatch(camera, traceRay, drawDome),
     drawSunbeam(stage, traceRay),
     drawProps(stage, [
       ...createCrowd([-13, 0, -2], [13, 0, 14], 16, 4),
-      createPerson([1.6, 0, -6], 5, '#e8566c'),
-      createPerson([0.8, 0, -6], 2),
+      createPerson([1.6, 0, -2], 5, '#e8566c'),
+      createPerson([0.8, 0, -2], 2),
     ]),
   ];
 }
