@@ -30,7 +30,7 @@ const DESCRIPTION_BY_CODE: Record<PublishFault['code'], { field: string; predica
   stop_quiz_incomplete: { field: 'quiz', predicate: 'has an incomplete quiz' },
 };
 
-export function toPublishFaultDetail(fault: PublishFault): ErrorDetail {
+function toPublishFaultDetail(fault: PublishFault): ErrorDetail {
   const { field, predicate } = DESCRIPTION_BY_CODE[fault.code];
   const cause = {
     code: fault.code,

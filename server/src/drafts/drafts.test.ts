@@ -89,15 +89,13 @@ describe('saving a draft', () => {
 
   it("stops at the account's limit", async () => {
     const user = await server.createUser();
-    await server.db
-      .insert(experiences)
-      .values(
-        Array.from({ length: MAX_EXPERIENCES_PER_ACCOUNT }, () => ({
-          id: randomUUID(),
-          ownerId: user.id,
-          type: 'route' as const,
-        })),
-      );
+    await server.db.insert(experiences).values(
+      Array.from({ length: MAX_EXPERIENCES_PER_ACCOUNT }, () => ({
+        id: randomUUID(),
+        ownerId: user.id,
+        type: 'route' as const,
+      })),
+    );
     expect(await server.getRefusal('saveDraft', createFirstSave(), user)).toMatchObject({
       code: 'quota_exceeded',
     });

@@ -1,12 +1,11 @@
 // Runs on a worker thread, which loads no TypeScript. `mediaTasks.ts` declares the types.
-import { readFile } from 'node:fs/promises';
+import { open, readFile } from 'node:fs/promises';
 
 import {
   ADTS,
   EncodedAudioPacketSource,
   EncodedPacketSink,
   FilePathSource,
-  FilePathTarget,
   FLAC,
   Input,
   Logging,
@@ -19,6 +18,7 @@ import {
   OGG,
   Output,
   QTFF,
+  StreamTarget,
   WAVE,
   WEBM,
 } from 'mediabunny';
@@ -26,6 +26,8 @@ import {
 /** Not `ALL_FORMATS`: that includes HLS, whose playlists name other files to read. */
 const INPUT_FORMATS = [MP4, QTFF, MATROSKA, WEBM, WAVE, OGG, FLAC, MP3, ADTS];
 const BUFFER_BYTES = 2 ** 20;
+/** Over 20 minutes at the highest rate of 100 packets a second. */
+const MAX_AAC_PACKET_COUNT = 125_000;
 /** Indexed by the two layer bits of an MPEG audio frame header. */
 const MPEG_CODECS = [null, 'mp3', 'mp2', 'mp1'];
 
@@ -64,41 +66,48 @@ export function identifyTracks(path) {
   });
 }
 
-export function remuxAudio({ inputPath, outputPath, maxDurationSec }) {
-  return withInput(inputPath, async (input) => {
-    const track = await input.getPrimaryAudioTrack();
-    const codec = await track.getCodec();
-    const decoderConfig = await track.getDecoderConfig();
-    const packetSource = new EncodedAudioPacketSource(codec);
-    const output = new Output({
-      // With the index ahead of the samples, playback starts from the first bytes.
-      format:
-        codec === 'aac' ? new Mp4OutputFormat({ fastStart: 'reserve' }) : new Mp3OutputFormat(),
-      target: new FilePathTarget(outputPath, { chunkSize: BUFFER_BYTES }),
-    });
-    const indexedPacketCount =
-      codec === 'aac' ? (await track.computePacketStats()).packetCount : undefined;
-    output.addAudioTrack(packetSource, { maximumPacketCount: indexedPacketCount });
+async function copyPackets(track, target, maxDurationSec) {
+  const codec = await track.getCodec();
+  const isAac = codec === 'aac';
+  // With the index ahead of the samples, playback starts from the first bytes.
+  const format = isAac ? new Mp4OutputFormat({ fastStart: 'reserve' }) : new Mp3OutputFormat();
+  const output = new Output({ format, target });
+  const packetSource = new EncodedAudioPacketSource(codec);
+  const packetStats = isAac ? await track.computePacketStats(MAX_AAC_PACKET_COUNT) : null;
+  output.addAudioTrack(packetSource, { maximumPacketCount: packetStats?.packetCount });
+  await output.start();
 
-    try {
-      await output.start();
-      const startSec = await track.getFirstTimestamp();
-      // Negative timestamps are the encoder's priming, which players skip.
-      let durationSec = Math.min(0, startSec);
-      for await (const packet of new EncodedPacketSink(track).packets()) {
-        await packetSource.add(packet.clone({ timestamp: durationSec }), { decoderConfig });
-        durationSec += packet.duration;
-        if (durationSec > maxDurationSec) break;
-      }
-      await output.finalize();
-      // An MP3's declared duration can be an estimate from its first frame's bit rate.
-      const declaredEndSec = codec === 'aac' ? await track.getDurationFromMetadata() : null;
-      return { durationSec, declaredSec: declaredEndSec && declaredEndSec - Math.max(0, startSec) };
-    } catch (error) {
-      await output.cancel();
-      throw error;
-    }
-  });
+  const startSec = await track.getFirstTimestamp();
+  // Negative timestamps are the encoder's priming, which players skip.
+  let durationSec = Math.min(0, startSec);
+  let firstPacketMetadata = { decoderConfig: await track.getDecoderConfig() };
+  for await (const packet of new EncodedPacketSink(track).packets()) {
+    await packetSource.add(packet.clone({ timestamp: durationSec }), firstPacketMetadata);
+    firstPacketMetadata = undefined;
+    durationSec += packet.duration;
+    if (durationSec > maxDurationSec) break;
+  }
+  await output.finalize();
+
+  // An MP3's declared duration can be an estimate from its first frame's bit rate.
+  const declaredEndSec = isAac ? await track.getDurationFromMetadata() : null;
+  return { durationSec, declaredSec: declaredEndSec && declaredEndSec - Math.max(0, startSec) };
+}
+
+export async function remuxAudio({ inputPath, outputPath, maxDurationSec }) {
+  // Not `FilePathTarget`, which leaves its file open when finalising fails.
+  const file = await open(outputPath, 'w');
+  try {
+    const stream = new WritableStream({
+      write: ({ data, position }) => file.write(data, 0, data.byteLength, position),
+    });
+    const target = new StreamTarget(stream, { chunked: true, chunkSize: BUFFER_BYTES });
+    return await withInput(inputPath, async (input) =>
+      copyPackets(await input.getPrimaryAudioTrack(), target, maxDurationSec),
+    );
+  } finally {
+    await file.close();
+  }
 }
 
 export async function decodeHeic({ inputPath, outputPath, resizeOptions }) {

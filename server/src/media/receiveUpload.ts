@@ -2,11 +2,13 @@ import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
 import { finished } from 'node:stream/promises';
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import { LIMITS, UPLOAD_FIELD_NAME } from '@cobbletale/domain';
 import type { Request, Response } from 'express';
 import multer, { MulterError, type StorageEngine } from 'multer';
+import pLimit from 'p-limit';
 
 import { createUploadRefusal, isServerFailure } from './uploadRefusals';
 
@@ -18,6 +20,16 @@ const MULTIPART_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, field
 
 /** A file over `MAX_FILE_BYTES` is cut short there, and its `bytes` is `Infinity`. */
 export type ReceivedFile = { path: string; bytes: number };
+
+const limitChunks = pLimit(1);
+
+/** All uploads share one chunk for each event loop iteration, so fast ones cannot delay other requests. */
+async function* paceChunks(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  for await (const chunk of chunks) {
+    await limitChunks(() => setImmediate());
+    yield chunk;
+  }
+}
 
 function assertRequestSize(request: Request): void {
   if (Number(request.get('Content-Length')) > MAX_REQUEST_BYTES) {
@@ -50,7 +62,7 @@ export async function receiveUpload(
   // Multer's disk storage would delete an oversized file before its format is known.
   const storage: StorageEngine = {
     _handleFile(_request, file, callback) {
-      pipeline(file.stream, fileStream, (error) => callback(error));
+      pipeline(file.stream, paceChunks, fileStream, (error) => callback(error));
     },
     _removeFile: (_request, _file, callback) => callback(null),
   };
