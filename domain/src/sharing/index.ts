@@ -1,1 +1,3 @@
-export {};
+export * from './links';
+export * from './printKit';
+export * from './staleLabels';
