@@ -152,7 +152,7 @@ export const alamoSquareStops: DemoStop[] = [
     text: [
       'This is Divisadero. It sounds as if it should mean a dividing line, but it comes from the Spanish for a lookout, a place from which you can see a long way. Locals just say Diviz.',
       'The big building beside you opened in 1926 as the Harding, a neighbourhood cinema, back when films were silent. It has since been a playhouse, a rock venue, and a church. Then it stood empty for years, while neighbours fought off the wrecking ball. In 2017 the lights came back on, this time for pinball.',
-      'But the sound I want you to imagine is a saxophone. During the Second World War, thousands of Black workers came west to the shipyards, and many settled in this district. The nearby Fillmore became known as the Harlem of the West. When the city bulldozed much of it, in the name of renewal, some of the music held on along this street. A few blocks south was a tiny club called the Both And, where you could sit almost close enough to touch Miles Davis.',
+      'But the sound I want you to imagine is a saxophone. During the Second World War, thousands of Black workers came west to the shipyards, and many settled in this district. The nearby Fillmore became known as the Harlem of the West. When the city bulldozed much of it, in the name of renewal, some of the music held on along this street. A few blocks south was a tiny club called the Both And, where you could sit almost near enough to touch Miles Davis.',
       'Carry on down Divisadero to Fell Street, and turn right. After two blocks, a long green park begins. Take the path into the trees, as far as the first crossing path. Do watch for bicycles.',
     ].join('\n\n'),
     photos: [

@@ -19,7 +19,7 @@ export const alamoToHaight: DemoExperience = {
   pronunciations: {
     Diviz: 'dih-viz',
     read: 'reed',
-    close: 'cloce',
+
     Buena: 'Bwayna',
     neighbourhood: 'neighborhood',
     neighbours: 'neighbors',

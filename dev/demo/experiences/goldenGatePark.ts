@@ -13,7 +13,7 @@ export const goldenGatePark: DemoExperience = {
   creator: { displayName: 'Cora Whitlock' },
   exclusive: true,
   narrator: 'slt',
-  pronunciations: { realise: 'realize', stalactites: 'sta-lack-tights' },
+  pronunciations: { realise: 'realize', stalactites: 'stuh-lack-tights' },
   stops: [
     {
       id: '09bd7907-f23b-4537-be29-300f3e1f6b41',

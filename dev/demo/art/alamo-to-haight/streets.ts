@@ -1,7 +1,16 @@
 import { createLamplight, SUNSET } from '../city/lighting';
+import { DARK_FOLIAGE } from '../city/park';
 import { drawStreetSign } from '../city/signs';
 import { drawHill } from '../city/skyline';
-import { createCrowd, createLamp, drawProps, drawWetStreet, type Prop } from '../city/street';
+import {
+  createCrowd,
+  createHedge,
+  createLamp,
+  createTree,
+  drawProps,
+  drawWetStreet,
+  type Prop,
+} from '../city/street';
 import type { Theatre } from '../city/theatre';
 import { drawTheatreStreet } from '../city/theatreStreet';
 import { drawCamperVan } from '../city/vehicles';
@@ -67,6 +76,9 @@ export function drawHaightAshbury(): Svg {
   ]);
   const props: Prop[] = [
     ...[-36, -20, -5].map((x) => createLamp([x, 0, -5.6])),
+    ...createHedge([11, 0, 14], 14),
+    createTree([14, 0, 3], 7, { seed: 6, foliage: DARK_FOLIAGE }),
+    createLamp([12, 0, 1]),
     ...createCrowd([-22, 0, -5], [11, 0, -2], 16, 4),
     { position: [0.5, 0, -9.5], artwork: drawCamperVan() },
     { position: [16.35, 0, -17.9], artwork: drawStreetSign(['HAIGHT', 'ASHBURY']) },

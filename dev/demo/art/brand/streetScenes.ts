@@ -75,7 +75,7 @@ export function drawArrival(): Svg {
     pointLights: [createLamplight([5, 3, -3], 5)],
   };
   const stage = createStage(
-    { position: [16, 2.3, -30], yawDeg: -21, focalLength: 680, horizonY: 455 },
+    { position: [16, 3.3, -30], yawDeg: -21, focalLength: 680, horizonY: 410 },
     lighting,
   );
   const houses = [
@@ -90,8 +90,8 @@ export function drawArrival(): Svg {
     createPerson(listener, 2, '#e8566c'),
   ];
   return [
-    drawSky({ palette: SKIES.dusk, horizonY: 440, seed: 14, glowX: 900, moon: [390, 150] }),
-    drawDowntown([860, 458], 0.5, SKIES.dusk),
+    drawSky({ palette: SKIES.dusk, horizonY: 400, seed: 14, glowX: 900, moon: [390, 150] }),
+    drawDowntown([860, 418], 0.5, SKIES.dusk),
     drawWetStreet(stage, (view) => [
       drawProps(view, createHedge([9, 0, 5], 16)),
       drawTerrace(transformStage(view, [-39, 0, 0]), houses),

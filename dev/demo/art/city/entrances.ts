@@ -30,7 +30,7 @@ const TREAD_M = 0.27;
 const GOODS_COLOURS = ['#c23b5a', '#27808a', '#6b3fa0', '#d9692b', '#50284f'];
 
 /** A flight that descends towards -z from a landing `height` metres up, with both handrails. */
-export function drawStairs(stage: Stage, width: number, height: number, railColour: string): Svg {
+function drawStairs(stage: Stage, width: number, height: number, railColour: string): Svg {
   const stepCount = Math.round(height / RISER_M);
   const getNosing = (x: number, index: number, lift = 0): Vector => [
     x,

@@ -23,8 +23,3 @@ export function mixColours(from: string, to: string, fraction: number): string {
     interpolate(readChannel(from, index), readChannel(to, index), clamped),
   );
 }
-
-/** The colour of `surface` under a light of colour `light`. */
-export function multiplyColours(surface: string, light: string): string {
-  return createColour((index) => (readChannel(surface, index) * readChannel(light, index)) / 255);
-}

@@ -25,7 +25,7 @@ export const SKIES = {
   night: { zenith: '#060926', upper: '#171a58', lower: '#3d2c80', horizon: '#9a4f96' },
 } as const satisfies Record<string, SkyPalette>;
 
-export type SkyOptions = {
+type SkyOptions = {
   palette: SkyPalette;
   horizonY: number;
   seed: number;

@@ -44,7 +44,7 @@ export function computeDotProduct(first: Vector, second: Vector): number {
   return first[0] * second[0] + first[1] * second[1] + first[2] * second[2];
 }
 
-export function measureDistance(first: Vector, second: Vector): number {
+function measureDistance(first: Vector, second: Vector): number {
   return Math.hypot(...subtractVectors(first, second));
 }
 

@@ -70,7 +70,7 @@ export function drawMansion(): Svg {
     drawSky({ palette: SKIES.teal, horizonY: 600, seed: 15, glowX: 1000, moon: [980, 130] }),
     drawWoods(630, 150, fadeFoliage(DARK_FOLIAGE, SKIES.teal.upper, 0.5), 2),
     drawWetStreet(stage, (view) => [
-      drawProps(view, createHedge([-22, 0, 5], 56)),
+      drawProps(view, createHedge([-27, 0, 9], 60)),
       drawVictorian(view, MANSION),
       drawProps(view, props),
     ]),
