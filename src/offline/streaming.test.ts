@@ -12,7 +12,12 @@ installFakeTimers();
 
 const experience = createExperience();
 const nextStop = experience.stops[1]!;
-const progress = { ...createEmptyProgress(experience.id), lastStopId: nextStop.id, stamp: 1 };
+const progress = {
+  ...createEmptyProgress(experience.id),
+  lastStopId: nextStop.id,
+  positionSec: 30,
+  stamp: 1,
+};
 let server: ScriptedServer;
 let phone: Phone;
 
@@ -61,6 +66,11 @@ describe('an experience that was only streamed', () => {
   it('loads offline after a restart', async () => {
     await relaunchOffline();
     expect(await phone.offline.loadExperience(experience.id)).toEqual(experience);
+  });
+
+  it('has the audio of its unfinished story offline after a restart', async () => {
+    await relaunchOffline();
+    expect(phone.hasMedia(nextStop.audioUrl)).toBe(true);
   });
 
   it('follows a newer version', async () => {

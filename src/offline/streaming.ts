@@ -57,6 +57,32 @@ export function createStreaming(
     }
   }
 
+  function prefetchFiles(files: MediaFile[]): void {
+    const missingFiles = media.listMissing(files);
+    if (missingFiles.length === 0) return;
+    const urls = [
+      ...missingFiles.map(({ url }) => url),
+      ...streamingStore.getState().prefetchedUrls,
+    ];
+    void streamingStore.update({
+      prefetchedUrls: [...new Set(urls)].slice(0, MAX_PREFETCHED_FILE_COUNT),
+    });
+    void fetchAhead(missingFiles);
+  }
+
+  /** Stores the audio of each story under way, for Continue, until the returned function is called. */
+  function watchCurrentStop(experience: Experience): () => void {
+    let storedStopId: string | null = null;
+    return progress.subscribe((records) => {
+      const record = records[experience.id];
+      // At 0:00 the transfer would compete with the start of the stream.
+      if (!record || record.positionSec === 0 || record.lastStopId === storedStopId) return;
+      storedStopId = record.lastStopId;
+      const stop = experience.stops.find(({ id }) => id === storedStopId);
+      if (stop) prefetchFiles(findFiles(experience, [stop.audioUrl]));
+    });
+  }
+
   function saveStartedExperience(experience: Experience): void {
     void manifests.write(experience);
     const summaries = [
@@ -73,7 +99,9 @@ export function createStreaming(
       const retained = { ...experience };
       retainedStore.setState(({ experiences }) => ({ experiences: [retained, ...experiences] }));
       saveStartedExperience(experience);
+      const stopWatching = watchCurrentStop(experience);
       return () => {
+        stopWatching();
         const experiences = retainedStore
           .getState()
           .experiences.filter((other) => other !== retained);
@@ -84,16 +112,8 @@ export function createStreaming(
     },
     prefetchStop(experience, { audioUrl, photoUrls }) {
       const stopUrls = [audioUrl, ...photoUrls, ...photoUrls.slice(0, 1).map(getThumbnailUrl)];
-      nextStopFiles = media.listMissing(findFiles(experience, stopUrls));
-      if (nextStopFiles.length === 0) return;
-      const urls = [
-        ...nextStopFiles.map(({ url }) => url),
-        ...streamingStore.getState().prefetchedUrls,
-      ];
-      void streamingStore.update({
-        prefetchedUrls: [...new Set(urls)].slice(0, MAX_PREFETCHED_FILE_COUNT),
-      });
-      void fetchAhead(nextStopFiles);
+      nextStopFiles = findFiles(experience, stopUrls);
+      prefetchFiles(nextStopFiles);
     },
     retryPrefetch: () => void fetchAhead(nextStopFiles),
     async refreshStartedExperiences() {

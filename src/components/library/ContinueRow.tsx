@@ -12,6 +12,8 @@ import type { UnfinishedTour } from '@/hooks/useUnfinishedTours';
 import { describeError } from '@/i18n/errorMessages';
 import { formatClock } from '@/i18n/formatters';
 
+import { useIsNarrow } from './useIsNarrow';
+
 const SIZES = {
   compact: { cover: 'h-14 w-14', titleLineCount: 1 },
   regular: { cover: 'h-[68px] w-[68px]', titleLineCount: 2 },
@@ -28,6 +30,7 @@ export function ContinueRow({
   const { t } = useTranslation('library');
   const { offline } = useRuntime();
   const launchTour = useTourLauncher();
+  const isNarrow = useIsNarrow();
   const stops = useLocalExperience(summary.id).local?.stops;
   const heardCount = (stops ? listHeardStops(stops, progress) : progress.completedStopIds).length;
   const stop = stops && findResumableStop(stops, progress);
@@ -44,7 +47,7 @@ export function ContinueRow({
       <MediaPicture
         url={summary.coverUrl}
         size="small"
-        className={`rounded-thumbnail ${SIZES[size].cover}`}
+        className={`rounded-thumbnail ${isNarrow ? 'h-12 w-12' : SIZES[size].cover}`}
       />
       <View className="flex-1">
         <Text variant="label" numberOfLines={SIZES[size].titleLineCount}>
@@ -53,15 +56,15 @@ export function ContinueRow({
           </Text>{' '}
           {summary.title}
         </Text>
-        <View className="mb-2 flex-row gap-1">
+        <View className="mb-2 flex-row justify-between gap-2">
           <Text variant="small" tone="secondary" numberOfLines={1} className="shrink">
             {stop
               ? `${t('progress.stop', { number: stop.number ?? stop.order + 1 })} · ${stop.title}`
               : t('progress.heard', { heardCount, stopCount: summary.stopCount })}
           </Text>
           {stop && (
-            <Text variant="small" tone="secondary">
-              · {formatClock(progress.positionSec)}
+            <Text variant="small" className="shrink-0">
+              {formatClock(progress.positionSec)}
             </Text>
           )}
         </View>

@@ -23,7 +23,7 @@ export function DownloadList(): ReactElement {
       <LibraryList
         tab="downloaded"
         items={downloads}
-        detail={formatBytes(usedBytes)}
+        detail={usedBytes > 0 ? formatBytes(usedBytes) : undefined}
         getKey={({ experienceId }) => experienceId}
         renderRow={(download) => (
           <DownloadRow

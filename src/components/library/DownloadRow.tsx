@@ -1,26 +1,26 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button, RoundButton } from '@/design-system';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { isTransferring, type Download } from '@/store/downloadStore';
 
 import { DownloadStatus } from './DownloadStatus';
 import { SavedExperienceRow } from './SavedExperienceRow';
-
-const MIN_WIDTH_FOR_INLINE_UPDATE = 360;
+import { useIsNarrow } from './useIsNarrow';
 
 type DownloadRowProps = { download: Download; onOpenMenu: () => void };
 
 export function DownloadRow({ download, onOpenMenu }: DownloadRowProps): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const { downloads } = useRuntime().offline;
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const isOnline = useIsOnline();
   const { experienceId, state, summary } = download;
-  const isUpdateInline = state === 'outdated' && width / fontScale >= MIN_WIDTH_FOR_INLINE_UPDATE;
+  const isUpdateInline = state === 'outdated' && !isNarrow;
 
-  const enqueueButton = (state === 'outdated' || state === 'failed') && (
+  const enqueueButton = (state === 'outdated' || (state === 'failed' && isOnline)) && (
     <Button
       label={t(state === 'outdated' ? 'actions.update' : 'common:retry')}
       accessibilityHint={summary.title}

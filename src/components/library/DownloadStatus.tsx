@@ -8,6 +8,8 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Download } from '@/store/downloadStore';
 
+import { useIsNarrow } from './useIsNarrow';
+
 const STATUS_STYLES = {
   ready: { icon: 'check-circle', tone: 'success' },
   withdrawn: { icon: 'check-circle', tone: 'success' },
@@ -38,13 +40,14 @@ export function DownloadStatus({ download }: DownloadStatusProps): ReactElement 
   const { t } = useTranslation(['library', 'common']);
   const { formatBytes } = useFormatters();
   const { receivedBytes, totalBytes } = useTransferProgress(download);
+  const isNarrow = useIsNarrow();
   const status = getStatus(download, useIsOnline());
 
   if (download.state === 'downloading') {
     return (
       <View className="gap-2 pb-2">
-        <Text variant="small" tone="secondary" numberOfLines={1} ellipsizeMode="head">
-          {t('status.downloading', {
+        <Text variant="small" tone="secondary" numberOfLines={1}>
+          {t(isNarrow ? 'status.received' : 'status.downloading', {
             received: formatBytes(receivedBytes),
             total: formatBytes(totalBytes),
           })}

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { MediaPicture } from '@/components/common/MediaPicture';
 import { Text, Touchable } from '@/design-system';
 
+import { useIsNarrow } from './useIsNarrow';
+
 type SavedExperienceRowProps = {
   summary: ExperienceSummary;
   /** The lines below the title. */
@@ -24,18 +26,19 @@ export function SavedExperienceRow({
   footer,
   onLongPress,
 }: SavedExperienceRowProps): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View className="py-2">
       <View className="flex-row items-center gap-2">
         <Touchable
-          className="flex-1 flex-row gap-3.5"
+          className="flex-1 flex-row items-center gap-3.5"
           onPress={() => router.push({ pathname: '/experience/[id]', params: { id: summary.id } })}
           onLongPress={onLongPress}
         >
           <MediaPicture
             url={summary.coverUrl}
             size="small"
-            className="h-[68px] w-[68px] rounded-thumbnail"
+            className={`rounded-thumbnail ${isNarrow ? 'h-12 w-12' : 'h-[68px] w-[68px]'}`}
           />
           <View className="flex-1 justify-center">
             <Text variant="label" numberOfLines={2}>
@@ -46,7 +49,9 @@ export function SavedExperienceRow({
         </Touchable>
         {trailing}
       </View>
-      {footer ? <View className="ml-[82px] mt-2 items-start">{footer}</View> : null}
+      {footer ? (
+        <View className={`mt-2 items-start ${isNarrow ? 'ml-[62px]' : 'ml-[82px]'}`}>{footer}</View>
+      ) : null}
     </View>
   );
 }

@@ -41,6 +41,7 @@ export const library = {
     disk_full: 'Not enough space on this phone',
     cancelled: 'Some files are missing',
     unavailable: 'Incomplete and no longer available',
+    received: '{{received}} of {{total}}',
     downloading: 'Downloading · {{received}} of {{total}}',
   },
   actions: {
@@ -52,7 +53,7 @@ export const library = {
     cancel: 'Cancel download',
     options: 'Options for {{title}}',
     remove: 'Remove download',
-    removeHint: 'Your progress stays, and you can download it again.',
+    removeHint: 'Frees the space. Your progress stays.',
     removeWithdrawnHint: 'It is no longer listed, so you can’t download it again.',
   },
   offer: 'Keep listening with no signal? It takes {{size}}.',

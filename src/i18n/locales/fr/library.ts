@@ -44,6 +44,7 @@ export const library: typeof english = {
     disk_full: 'Espace insuffisant sur ce téléphone',
     cancelled: 'Des fichiers manquent',
     unavailable: 'Incomplète et plus disponible',
+    received: '{{received}} sur {{total}}',
     downloading: 'En cours · {{received}} sur {{total}}',
   },
   actions: {
@@ -55,7 +56,7 @@ export const library: typeof english = {
     cancel: 'Annuler le téléchargement',
     options: 'Options de {{title}}',
     remove: 'Supprimer le téléchargement',
-    removeHint: 'Votre progression est conservée et vous pourrez la retélécharger.',
+    removeHint: 'Libère de l’espace. Votre progression est conservée.',
     removeWithdrawnHint: 'Elle a été retirée : vous ne pourrez plus la télécharger.',
   },
   offer: 'Écouter même sans réseau ? Il faut {{size}}.',
