@@ -1,0 +1,60 @@
+import { isOwner, type User } from '@cobbletale/domain';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { getExperienceOptions } from '@/api/experienceQueries';
+import { SignedInPage } from '@/components/auth/SignedInPage';
+import { LoadFailure } from '@/components/common/LoadFailure';
+import { MY_CREATIONS_HREF } from '@/components/create/editorRoutes';
+import { Button, Skeleton, SkeletonBlock, StateMessage } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
+
+import { PrintKitForm } from './PrintKitForm';
+
+function PrintKitSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <View className="gap-2.5 px-gutter">
+        <SkeletonBlock className="h-6 w-3/5 rounded-full" />
+        <SkeletonBlock className="mb-2 h-10 rounded-field" />
+        <SkeletonBlock className="h-[138px] rounded-card" />
+        <SkeletonBlock className="h-[138px] rounded-card" />
+      </View>
+    </Skeleton>
+  );
+}
+
+type PrintKitScreenProps = { experienceId: string };
+
+export function PrintKitScreen({ experienceId }: PrintKitScreenProps): ReactElement {
+  const { t } = useTranslation('share');
+  const {
+    data: experience,
+    error,
+    refetch,
+  } = useQuery(getExperienceOptions(useRuntime().api, experienceId));
+
+  function renderContent(user: User): ReactElement {
+    if (!experience)
+      return error ? <LoadFailure error={error} onRetry={refetch} /> : <PrintKitSkeleton />;
+    if (experience.status === 'published' && isOwner(user, experience))
+      return <PrintKitForm experience={experience} />;
+    return (
+      <StateMessage
+        icon="printer"
+        title={t('print.unpublishedTitle')}
+        description={t('print.unpublishedBody')}
+      >
+        <Button
+          label={t('print.openCreations')}
+          onPress={() => router.dismissTo(MY_CREATIONS_HREF)}
+        />
+      </StateMessage>
+    );
+  }
+
+  return <SignedInPage title={t('print.title')}>{renderContent}</SignedInPage>;
+}
