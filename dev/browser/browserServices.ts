@@ -11,6 +11,7 @@ import { createBrowserLocation } from './browserLocation';
 import { browserPermissions } from './browserPermissions';
 import { browserRecorder } from './browserRecorder';
 import { browserSecrets } from './browserSecrets';
+import { browserSharing } from './browserSharing';
 import { browserTransport } from './browserTransport';
 import { browserUncaughtErrors } from './browserUncaughtErrors';
 
@@ -25,6 +26,7 @@ export async function createBrowserServices(): Promise<Services> {
     alerts: browserAlerts,
     device: createBrowserDevice(),
     permissions: browserPermissions,
+    sharing: browserSharing,
     uncaughtErrors: browserUncaughtErrors,
     MapView: BrowserMapView,
     push: inPagePush,

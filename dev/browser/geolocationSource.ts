@@ -19,12 +19,14 @@ const ACCESS_BY_PERMISSION: Record<PermissionState, LocationAccess> = {
 
 /** The browser's own position. */
 export function createGeolocationSource(): PositionSource {
+  /** A dismissed prompt leaves the permission at `prompt`, where a phone would report a denial. */
+  let wasPromptDismissed = false;
   let latestReading: Reading | null = null;
   let firstReading: Promise<void> | null = null;
 
   async function getAccess(): Promise<LocationAccess> {
     const { state } = await navigator.permissions.query({ name: 'geolocation' });
-    return ACCESS_BY_PERMISSION[state];
+    return state === 'prompt' && wasPromptDismissed ? 'denied' : ACCESS_BY_PERMISSION[state];
   }
 
   // An error keeps the last reading: Playwright raises one before each new position.
@@ -51,7 +53,10 @@ export function createGeolocationSource(): PositionSource {
       new Promise((resolve) => {
         navigator.geolocation.getCurrentPosition(
           () => resolve('granted'),
-          (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'granted'),
+          (error) => {
+            wasPromptDismissed = error.code === error.PERMISSION_DENIED;
+            resolve(wasPromptDismissed ? 'denied' : 'granted');
+          },
           { maximumAge: Infinity, timeout: FIRST_READING_TIMEOUT_MS },
         );
       }),

@@ -29,5 +29,6 @@ export function createTextSchema({ min = 0, max }: TextBounds): z.ZodString {
     .refine((text) => text.length <= max || countCharacters(text) <= max, {
       message: `Must have at most ${max} characters`,
       params: { code: 'too_long', limit: max },
-    });
+    })
+    .meta({ minLength: min, maxLength: max });
 }

@@ -13,6 +13,9 @@ import { ApiError, NetworkError } from './apiError';
 import { parseResponse } from './responseParsing';
 import { runWithIdleTimeout } from './idleTimeout';
 
+/** After the last byte is handed over, the send buffer drains and the server inspects the file. */
+const UPLOAD_PROCESSING_TIMEOUT_MS = 60_000;
+
 type RequestOptions = { signal?: AbortSignal };
 type UploadOptions = RequestOptions & { onProgress?: (progress: UploadProgress) => void };
 
@@ -115,7 +118,8 @@ export function createApiClient({
             fileUri,
             signal,
             onProgress(progress) {
-              restartTimeout();
+              const isSent = progress.sentBytes >= progress.totalBytes;
+              restartTimeout(isSent ? UPLOAD_PROCESSING_TIMEOUT_MS : undefined);
               options.onProgress?.(progress);
             },
           }),

@@ -9,7 +9,7 @@ export const REQUEST_TIMEOUT_MS = 15_000;
  */
 export async function runWithIdleTimeout<Result>(
   callerSignal: AbortSignal | undefined,
-  operation: (signal: AbortSignal, restartTimeout: () => void) => Promise<Result>,
+  operation: (signal: AbortSignal, restartTimeout: (timeoutMs?: number) => void) => Promise<Result>,
 ): Promise<Result> {
   if (callerSignal?.aborted) throw new NetworkError('The request was aborted before it started');
 
@@ -17,14 +17,14 @@ export async function runWithIdleTimeout<Result>(
   const abortOperation = (): void => controller.abort();
   const abortion = new Promise<never>((_resolve, reject) => {
     controller.signal.addEventListener('abort', () =>
-      reject(new NetworkError(`The request was aborted, or idle for ${REQUEST_TIMEOUT_MS} ms`)),
+      reject(new NetworkError('The request was aborted or timed out')),
     );
   });
 
   let timer = setTimeout(abortOperation, REQUEST_TIMEOUT_MS);
-  function restartTimeout(): void {
+  function restartTimeout(timeoutMs = REQUEST_TIMEOUT_MS): void {
     clearTimeout(timer);
-    timer = setTimeout(abortOperation, REQUEST_TIMEOUT_MS);
+    timer = setTimeout(abortOperation, timeoutMs);
   }
 
   callerSignal?.addEventListener('abort', abortOperation);

@@ -13,24 +13,27 @@ function parseJson(text: string): unknown {
 }
 
 /**
- * Returns the endpoint's output or throws. A reply in neither of the API's shapes came from a proxy
- * or a captive portal, so it is a `NetworkError`: it must not acknowledge or refuse a write.
+ * The error for a response that is not the expected success. A body that is not a refusal came from
+ * a proxy or a captive portal, so it is a `NetworkError`: it must not acknowledge or refuse a write.
  */
+export function createResponseError(
+  requestName: string,
+  { status, body }: TransportResponse,
+): ApiError | NetworkError {
+  const refusal = errorBodySchema.safeParse(parseJson(body));
+  if (!refusal.success)
+    return new NetworkError(`${requestName} got status ${status} with an unrecognised body`);
+  const { code, message, details } = refusal.data.error;
+  return new ApiError(status, code, message, details);
+}
+
 export function parseResponse<E extends Endpoint>(
   endpoint: E,
-  { status, body }: TransportResponse,
+  response: TransportResponse,
 ): EndpointOutput<E> {
-  const json = parseJson(body);
-  if (status === endpoint.status) {
-    const output = endpoint.response?.safeParse(json);
+  if (response.status === endpoint.status) {
+    const output = endpoint.response?.safeParse(parseJson(response.body));
     if (!output || output.success) return output?.data as EndpointOutput<E>;
   }
-  const refusal = errorBodySchema.safeParse(json);
-  if (refusal.success) {
-    const { code, message, details } = refusal.data.error;
-    throw new ApiError(status, code, message, details);
-  }
-  throw new NetworkError(
-    `${endpoint.method} ${endpoint.path} got status ${status} with an unrecognised body`,
-  );
+  throw createResponseError(`${endpoint.method} ${endpoint.path}`, response);
 }

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** How much of the previous segment stays in view. */
+const SCROLL_LEAD = 80;
 
 type Segment<Value> = { value: Value; label: string; icon?: IconName };
 
@@ -19,9 +22,18 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
+  const selectedOffset = offsetsByValue[value] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_LEAD), animated: false });
+  }, [selectedOffset]);
+
   return (
     <View className="overflow-hidden rounded-full bg-chip">
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
@@ -36,6 +48,9 @@ export function SegmentedControl<Value extends string>({
                 role="tab"
                 aria-selected={isSelected}
                 aria-label={segment.label}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setOffsetsByValue((offsets) => ({ ...offsets, [segment.value]: layout.x }))
+                }
                 onPress={() => onChange(segment.value)}
                 className={`min-h-target grow flex-row items-center justify-center gap-1.5 rounded-full ${segment.icon ? 'px-3.5' : 'px-2'} ${isSelected ? 'bg-accent' : ''}`}
               >

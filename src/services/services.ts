@@ -8,6 +8,7 @@ import type { PermissionService } from './permissions';
 import type { PushService } from './push';
 import type { RecorderService } from './recorder';
 import type { SecretStore } from './secrets';
+import type { SharingService } from './sharing';
 import type { Transport } from './transport';
 import type { UncaughtErrorService } from './uncaughtErrors';
 
@@ -22,6 +23,7 @@ export type Services = {
   alerts: AlertService;
   device: DeviceService;
   permissions: PermissionService;
+  sharing: SharingService;
   uncaughtErrors: UncaughtErrorService;
   /** Null without a map key. The app then draws routes itself. */
   MapView: MapRenderer | null;

@@ -11,6 +11,7 @@ import { ModeratorTools } from '@/components/moderation/ModeratorTools';
 import { ReportAction } from '@/components/moderation/ReportAction';
 import { NowPlayingBar } from '@/components/player/bar/NowPlayingBar';
 import { ReviewSummary } from '@/components/reviews/ReviewSummary';
+import { ShareAction } from '@/components/share/ShareAction';
 import { PageFooter } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -67,6 +68,7 @@ export function ExperienceDetails({
             <View className="-mx-3 flex-row">
               <DownloadAction experience={experience} />
               <FavouriteAction experience={experience} />
+              <ShareAction experience={experience} />
               <ReportAction experience={experience} />
             </View>
             <LocationSection experience={experience} />

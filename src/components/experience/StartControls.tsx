@@ -1,5 +1,6 @@
 import {
   findResumableStop,
+  getLabelNumber,
   listHeardStops,
   type Experience,
   type Progress,
@@ -10,7 +11,6 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useDownloadOffer } from '@/components/library/useDownloadOffer';
-import { getStopNumber } from '@/components/player/stopLabels';
 import { TourButton } from '@/components/player/TourButton';
 import { ConfirmSheet, RoundButton, sizes, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -38,7 +38,7 @@ function ContinueControls({
       <Text variant="caption" tone="secondary" numberOfLines={1} className="text-center">
         {stop
           ? t('continueAt', {
-              number: getStopNumber(stop),
+              number: getLabelNumber(stop),
               title: stop.title,
               position: formatClock(progress.positionSec),
             })

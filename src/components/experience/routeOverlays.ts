@@ -1,8 +1,7 @@
-import { toLatLng, type LatLng, type Stop } from '@cobbletale/domain';
+import { getLabelNumber, toLatLng, type LatLng, type Stop } from '@cobbletale/domain';
 import { t } from 'i18next';
 
 import { createStopMarker } from '@/components/map/mapMarkers';
-import { getStopNumber } from '@/components/player/stopLabels';
 import type { MapMarker } from '@/services/map';
 
 export type RoutePoint = { stop: Stop; position: LatLng; state: 'heard' | 'next' | 'later' };
@@ -29,7 +28,7 @@ export function createRouteMarker(
   { stop, position, state }: RoutePoint,
   options: { title?: string; onPress?: () => void } = {},
 ): MapMarker {
-  const number = getStopNumber(stop);
+  const number = getLabelNumber(stop);
   const stateLabel = state === 'later' ? '' : t(`player:stopState.${state}`);
   return createStopMarker({
     id: stop.id,

@@ -1,4 +1,4 @@
-import type { Stop } from '@cobbletale/domain';
+import { getLabelNumber, type Stop } from '@cobbletale/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '@/design-system';
 import { formatClock } from '@/i18n/formatters';
 
-import { getStopNumber } from './stopLabels';
 import { StopThumbnail } from './StopThumbnail';
 
 export type StopRowState = 'heard' | 'current' | 'next';
@@ -21,7 +20,7 @@ type StopRowProps = {
 
 export function StopRow({ stop, state, onPlay, children }: StopRowProps): ReactElement {
   const { t } = useTranslation('player');
-  const title = `${getStopNumber(stop)}. ${stop.title}`;
+  const title = `${getLabelNumber(stop)}. ${stop.title}`;
   const stateLabel = state && t(`stopState.${state}`);
   const roomHint = stop.number === null ? '' : stop.directions;
   const details = [formatClock(stop.audioSec), roomHint].filter(Boolean).join(' · ');

@@ -1,14 +1,9 @@
-import type { Experience, Stop } from '@cobbletale/domain';
+import { getLabelNumber, type Experience, type Stop } from '@cobbletale/domain';
 import { t } from 'i18next';
-
-/** The number that a listener sees: the label's in a museum, the position on a route. */
-export function getStopNumber({ number, order }: Stop): number {
-  return number ?? order + 1;
-}
 
 /** `Stop 4 of 7` on a route, `Stop 12` in a museum. */
 export function describeStopNumber(stop: Stop, { stops }: Experience): string {
-  const number = getStopNumber(stop);
+  const number = getLabelNumber(stop);
   return stop.number === null
     ? t('player:stopOfTotal', { number, total: stops.length })
     : t('player:stopNumber', { number });

@@ -11,6 +11,7 @@ import { PhoneMapView } from './PhoneMapView';
 import { phonePermissions } from './phonePermissions';
 import { phoneRecorder } from './phoneRecorder';
 import { phoneSecrets } from './phoneSecrets';
+import { phoneSharing } from './phoneSharing';
 import { phoneTransport } from './phoneTransport';
 import { phoneUncaughtErrors } from './phoneUncaughtErrors';
 
@@ -27,6 +28,7 @@ export function createPhoneServices(): Services {
     alerts: phoneAlerts,
     device: createPhoneDevice(),
     permissions: phonePermissions,
+    sharing: phoneSharing,
     uncaughtErrors: phoneUncaughtErrors,
     MapView: hasMapKey ? PhoneMapView : null,
   };

@@ -1,11 +1,10 @@
-import { findStop, getCurrentStopId } from '@cobbletale/domain';
+import { findStop, getCurrentStopId, getLabelNumber } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProgressBar } from '@/design-system';
 
-import { getStopNumber } from '../stopLabels';
 import { PlayPauseButton, SkipButton } from '../story/transportButtons';
 import { useTour } from '../useTour';
 import { BarFrame } from './BarFrame';
@@ -34,7 +33,7 @@ export function StoryBar({ onPress }: StoryBarProps): ReactElement | null {
       subtitle={
         hasFailed
           ? t('audioFailed')
-          : `${t('stopNumber', { number: getStopNumber(stop) })} · ${experience.title}`
+          : `${t('stopNumber', { number: getLabelNumber(stop) })} · ${experience.title}`
       }
       subtitleTone={hasFailed ? 'danger' : 'secondary'}
       onPress={onPress}

@@ -1,10 +1,10 @@
 import type { Stop } from '@cobbletale/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
 import { MediaPicture } from '@/components/common/MediaPicture';
-import { sizes, Text, useIsCompact } from '@/design-system';
+import { Text, useIsCompact } from '@/design-system';
 
 import { openPhoto } from '../playerNavigation';
 import { describePhoto } from '../stopLabels';
@@ -15,11 +15,11 @@ type PhotoPagerProps = {
   fallbackUrl: string;
 };
 
-/** Spans the page between its margins, and takes the height that is left over. */
+/** Takes the height that is left over. */
 export function PhotoPager({ stop, fallbackUrl }: PhotoPagerProps): ReactElement {
   const { t } = useTranslation('player');
   const isCompact = useIsCompact();
-  const width = useWindowDimensions().width - 2 * sizes.gutter;
+  const [{ width, height }, setSize] = useState({ width: 1, height: 0 });
   const [index, setIndex] = useState(0);
   const { photoUrls, photoCaptions } = stop;
   const hasSeveral = photoUrls.length > 1;
@@ -35,7 +35,10 @@ export function PhotoPager({ stop, fallbackUrl }: PhotoPagerProps): ReactElement
     );
   return (
     <View className="grow gap-1.5">
-      <View className="min-h-28 flex-1 overflow-hidden rounded-card">
+      <View
+        className="min-h-28 flex-1 overflow-hidden rounded-card bg-chip"
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+      >
         <ScrollView
           horizontal
           pagingEnabled
@@ -49,7 +52,7 @@ export function PhotoPager({ stop, fallbackUrl }: PhotoPagerProps): ReactElement
               key={photoIndex}
               role="button"
               aria-label={t('photos.enlarge', { description: describePhoto(stop, photoIndex) })}
-              style={{ width }}
+              style={{ width, height }}
               onPress={() => openPhoto(stop.id, photoIndex)}
             >
               <MediaPicture

@@ -8,6 +8,7 @@ import { MediaPicture } from '@/components/common/MediaPicture';
 import { BackRedirect } from '@/components/navigation/BackRedirect';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { useOwnReview } from '@/components/reviews/useOwnReview';
+import { useShareExperience } from '@/components/share/useShareExperience';
 import {
   Page,
   PageBody,
@@ -42,10 +43,11 @@ function useShouldAskForReview({ experience, isRehearsal }: Recap): boolean {
 type RecapViewProps = { recap: Recap };
 
 function RecapView({ recap }: RecapViewProps): ReactElement {
-  const { t } = useTranslation(['player', 'common']);
+  const { t } = useTranslation(['player', 'common', 'share']);
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
   const shouldAskForReview = useShouldAskForReview(recap);
+  const shareExperience = useShareExperience();
   const [stars, setStars] = useState(0);
   const { experience, progress, isRehearsal } = recap;
 
@@ -85,6 +87,16 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
       <View className="absolute left-gutter mt-3" style={{ top: insets.top }}>
         <RoundButton icon="x" variant="overlay" label={t('common:close')} onPress={navigateBack} />
       </View>
+      {!isRehearsal && (
+        <View className="absolute right-gutter mt-3" style={{ top: insets.top }}>
+          <RoundButton
+            icon="share"
+            variant="overlay"
+            label={t('share:action')}
+            onPress={() => shareExperience(experience)}
+          />
+        </View>
+      )}
       <PageFooter className="flex-row">
         {shouldAskForReview ? (
           <>

@@ -1,4 +1,4 @@
-import { getCurrentStopId, getNextStopId, type Stop } from '@cobbletale/domain';
+import { getCurrentStopId, getLabelNumber, getNextStopId, type Stop } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,7 +7,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { formatClock } from '@/i18n/formatters';
 
 import { openTranscript } from '../playerNavigation';
-import { getStopNumber } from '../stopLabels';
 import { useTour } from '../useTour';
 
 type StopActionsSheetProps = { stop: Stop; onClose: () => void };
@@ -32,7 +31,7 @@ export function StopActionsSheet({ stop, onClose }: StopActionsSheetProps): Reac
   }
 
   return (
-    <Sheet title={`${getStopNumber(stop)}. ${stop.title}`} onClose={onClose}>
+    <Sheet title={`${getLabelNumber(stop)}. ${stop.title}`} onClose={onClose}>
       <ListRow
         icon="play"
         label={t('play')}
