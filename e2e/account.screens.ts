@@ -1,6 +1,7 @@
 import { endpoints } from '@cobbletale/domain';
 
-import { createListener, signInModerator } from './community/steps';
+import { alamoToHaight } from '../dev/demo/experiences/alamoToHaight';
+import { createListener, injectRenderFault, signInModerator } from './community/steps';
 import { getButton, getText, openApp } from './support/app';
 import { createAccount } from './support/backend';
 import { expect, test } from './support/fixtures';
@@ -70,4 +71,13 @@ test('each state of an institution request', async ({ page }) => {
   await page.reload();
   await expect(getText(page, 'Verified')).toBeVisible();
   await captureScreen(page, 'account-institution-verified');
+});
+
+test('a crash', async ({ context }) => {
+  // The `page` fixture would fail this test for the error that it causes.
+  const page = await context.newPage();
+  await injectRenderFault(page, 'Injected fault');
+  await openApp(page, `/experience/${alamoToHaight.id}/reviews`);
+  await expect(getButton(page, 'Go to Explore')).toBeVisible();
+  await captureScreen(page, 'account-crash');
 });

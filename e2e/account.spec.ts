@@ -10,7 +10,7 @@ import {
 } from './community/steps';
 import { getButton, getText, openApp } from './support/app';
 import { expectAudioToAdvance } from './support/audio';
-import { fetchExperience } from './support/backend';
+import { createAccount, fetchExperience } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { fetchWalk, playFromStopList, startTour } from './support/tours';
 
@@ -24,7 +24,7 @@ for (const { choice, expectedForModerator } of DELETION_CHOICES) {
     page,
   }) => {
     const [{ owner, walk }, { walk: reviewedWalk }, moderator] = await Promise.all([
-      publishWalk(),
+      publishWalk(createAccount()),
       publishWalk(),
       signInModerator(),
     ]);

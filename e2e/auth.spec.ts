@@ -86,9 +86,7 @@ test('a forgotten password is reset through the mailed link, which works once', 
   }
   await submitNewPassword();
   await expect(getText(page, 'Password changed. You’re signed in.')).toBeVisible();
-  expect((await signInAccount({ ...createLogin(), email: account.email, password })).user.id).toBe(
-    account.user.id,
-  );
+  expect((await signInAccount({ ...account, password })).user.id).toBe(account.user.id);
 
   await submitNewPassword();
   await expect(getText(page, 'This link no longer works')).toBeVisible();

@@ -86,3 +86,10 @@ for (const language of ['en', 'es', 'fr'] as const) {
     await captureScreen(page, `reviews-hidden-${language}`);
   });
 }
+
+test('the summary on Detail', async ({ page }) => {
+  await openApp(page, FLAGSHIP_PATH);
+  await expect(getAverage(page)).toBeVisible();
+  await getButton(page, 'See all reviews').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'reviews-summary');
+});

@@ -46,8 +46,16 @@ export function createListener(displayName?: string) {
   return createAccount({ displayName, isVerified: false });
 }
 
-export async function publishWalk() {
-  const owner = await createAccount({ displayName: 'Odile Ferrant' });
+let defaultOwner: Promise<Account> | undefined;
+
+/** One owner per worker, because verifying an account waits for its mail. */
+function getDefaultOwner() {
+  defaultOwner ??= createAccount({ displayName: 'Odile Ferrant' });
+  return defaultOwner;
+}
+
+export async function publishWalk(pendingOwner = getDefaultOwner()) {
+  const owner = await pendingOwner;
   return { owner, walk: await publishCopy(owner, castro) };
 }
 

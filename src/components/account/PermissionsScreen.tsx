@@ -47,7 +47,7 @@ function PermissionEntry({ name, access, requestAccess }: PermissionEntryProps):
         <Text variant="small" tone="secondary">
           {t(`permissions.purposes.${name}`)}
         </Text>
-        <View className="mt-1 min-h-target flex-row items-center gap-2">
+        <View className="mt-2 min-h-target flex-row items-center gap-2">
           {access && (
             <>
               <Icon
@@ -89,7 +89,7 @@ export function PermissionsScreen(): ReactElement {
       <TitleBar title={t('permissions.title')} onBack={navigateBack} />
       <PageBody className="gap-5" bottomClearance={0}>
         <Text tone="secondary">{t('permissions.intro')}</Text>
-        <View role="list" className="gap-3">
+        <View role="list" className="gap-4">
           <PermissionEntry
             name="location"
             access={locationAccess}

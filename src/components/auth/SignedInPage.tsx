@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Page, PageBody, StateMessage, TitleBar } from '@/design-system';
+import { Button, Page, PageBody, PageFooter, StateMessage, TitleBar } from '@/design-system';
 import { useSession } from '@/hooks/useSession';
 
 import { navigateBack } from '../navigation/navigateBack';
@@ -22,11 +22,18 @@ export function SignedInPage({ title, children }: SignedInPageProps): ReactEleme
       {user ? (
         <Fragment key={user.id}>{children(user)}</Fragment>
       ) : (
-        <PageBody>
-          <StateMessage icon="user" title={t('required.title')} description={t('required.body')}>
+        <>
+          <PageBody>
+            <StateMessage
+              icon="user"
+              title={t('required.title')}
+              description={t('required.body')}
+            />
+          </PageBody>
+          <PageFooter>
             <Button label={t('signIn.action')} onPress={() => router.push('/sign-in')} />
-          </StateMessage>
-        </PageBody>
+          </PageFooter>
+        </>
       )}
     </Page>
   );

@@ -75,8 +75,10 @@ function RequestEntry({ request }: RequestEntryProps): ReactElement {
             institution: request.name,
           })}
           confirmLabel={t('actions.verify')}
-          isBusy={decision.isPending}
-          onConfirm={() => decision.mutate('verify')}
+          onConfirm={() => {
+            setIsConfirming(false);
+            decision.mutate('verify');
+          }}
           onClose={() => setIsConfirming(false)}
         />
       )}

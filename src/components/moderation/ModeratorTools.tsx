@@ -32,7 +32,6 @@ function HideSheet({ experienceId, onClose }: HideSheetProps): ReactElement {
     });
     await api.call(endpoints.hideReported, { params: { id } });
     showToast(t('outcomes.hide'));
-    onClose();
   });
 
   return (
@@ -44,7 +43,7 @@ function HideSheet({ experienceId, onClose }: HideSheetProps): ReactElement {
         variant="danger"
         disabled={!selectedReason}
         isBusy={hiding.isPending}
-        onPress={() => selectedReason && hiding.mutate(selectedReason)}
+        onPress={() => selectedReason && hiding.mutate(selectedReason, { onSettled: onClose })}
       />
     </Sheet>
   );

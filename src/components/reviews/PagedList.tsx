@@ -59,7 +59,7 @@ export function PagedList<Item extends { id: string }>({
       return <LoadFailure error={query.error} onRetry={loadNextPage} />;
     }
     if (query.hasNextPage) return renderSkeleton(1);
-    return items.length === 0 ? emptyMessage : null;
+    return items.length === 0 ? <View className="pt-12">{emptyMessage}</View> : null;
   }
 
   return (

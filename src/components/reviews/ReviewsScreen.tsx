@@ -65,13 +65,13 @@ export function ReviewsScreen({ experienceId }: ReviewsScreenProps): ReactElemen
   return (
     <Page>
       <TitleBar title={t('title')} onBack={navigateBack} />
-      {summary && <OfflineBanner />}
       <PagedList
         query={query}
         items={otherReviews}
         renderItem={renderReview}
         header={
           <View className="gap-6 pb-3 pt-2">
+            {summary && <OfflineBanner />}
             {summary && summary.ratingCount > 0 && <RatingOverview summary={summary} />}
             <OwnReviewSection ownReview={ownReview} />
             {otherReviews.length > 0 && (
