@@ -14,6 +14,7 @@ import TileGrid from 'ol/tilegrid/TileGrid';
 
 import { mapColors } from '@/services/mapTheme';
 
+import { createBlockGridLayer } from './blockGridLayer';
 import { createAreaStyle, getStreetStyle, STYLED_LAYER_NAMES } from './streetStyle';
 
 const MIN_STREET_ZOOM = 10.5;
@@ -76,5 +77,5 @@ function createCityLayer({ tileZoom, assets }: CityTiles): BaseLayer {
 }
 
 export function createStreetLayers(): BaseLayer[] {
-  return CITIES.map(createCityLayer);
+  return [createBlockGridLayer(), ...CITIES.map(createCityLayer)];
 }

@@ -20,6 +20,7 @@ export const STYLED_LAYER_NAMES = [
 const PARK_CLASSES = ['park', 'grass', 'wood', 'pitch', 'cemetery'];
 const PARK_PATH_COLOR = '#22454F';
 const PARK_LABEL_COLOR = '#6FB59C';
+const SCHEMATIC_COLORS = { block: '#12193B', street: '#212A56' };
 
 /** The coarsest resolutions, in Mercator metres per pixel, at which each detail is drawn. */
 const MAX_RESOLUTIONS = { building: 7, path: 7, streetName: 5, avenueName: 12, parkName: 10 };
@@ -36,6 +37,7 @@ const PATH = createRoadKind(PARK_PATH_COLOR, 3, 2, 3);
 const ALLEY = createRoadKind(mapColors.street, 5, 5, 4);
 const STREET = createRoadKind(mapColors.street, 13, 16, 5);
 const AVENUE = createRoadKind(mapColors.avenue, 18, 20, 6);
+const SCHEMATIC_STREET = createRoadKind(SCHEMATIC_COLORS.street, 13, 16, 1);
 
 const ROAD_KINDS: Record<string, RoadKind> = {
   path: PATH,
@@ -68,6 +70,7 @@ function createLabelStyle(color: string, fontSize: number, options: TextOptions)
 }
 
 const PARK = createAreaStyle(mapColors.park, 0);
+const SCHEMATIC_BLOCKS = createAreaStyle(SCHEMATIC_COLORS.block, 0);
 const WATER = createAreaStyle(mapColors.water, 1);
 const BUILDING = createAreaStyle(mapColors.building, 2);
 const STREET_NAME = createLabelStyle(mapColors.label, 11, {
@@ -83,14 +86,20 @@ function applyName(style: Style, feature: FeatureLike): Style {
   return style;
 }
 
+function applyWidth({ widthM, maxWidth, style }: RoadKind, resolution: number): Style {
+  style.getStroke()?.setWidth(Math.max(MIN_ROAD_WIDTH, Math.min(maxWidth, widthM / resolution)));
+  return style;
+}
+
+function isLine(feature: FeatureLike): boolean {
+  return feature.getGeometry()?.getType().endsWith('LineString') ?? false;
+}
+
 function getRoadStyle(feature: FeatureLike, resolution: number): Style | undefined {
   const kind = ROAD_KINDS[feature.get('class')];
-  const isLine = feature.getGeometry()?.getType().endsWith('LineString');
-  if (!kind || !isLine || feature.get('structure') === 'tunnel') return undefined;
+  if (!kind || !isLine(feature) || feature.get('structure') === 'tunnel') return undefined;
   if ((kind === PATH || kind === ALLEY) && resolution > MAX_RESOLUTIONS.path) return undefined;
-  const width = Math.min(kind.maxWidth, kind.widthM / resolution);
-  kind.style.getStroke()?.setWidth(Math.max(MIN_ROAD_WIDTH, width));
-  return kind.style;
+  return applyWidth(kind, resolution);
 }
 
 function getLabelStyle(feature: FeatureLike, resolution: number): Style | undefined {
@@ -109,6 +118,10 @@ function getLabelStyle(feature: FeatureLike, resolution: number): Style | undefi
   const isAvenue = ROAD_KINDS[feature.get('class')] === AVENUE;
   const maxResolution = isAvenue ? MAX_RESOLUTIONS.avenueName : MAX_RESOLUTIONS.streetName;
   return resolution <= maxResolution ? applyName(STREET_NAME, feature) : undefined;
+}
+
+export function getBlockGridStyle(feature: FeatureLike, resolution: number): Style {
+  return isLine(feature) ? applyWidth(SCHEMATIC_STREET, resolution) : SCHEMATIC_BLOCKS;
 }
 
 /** Styles a feature of a Mapbox Streets v7 tile. */

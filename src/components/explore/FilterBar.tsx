@@ -9,6 +9,9 @@ import { countActiveFilters, useBrowseStore } from '@/store/browseStore';
 import { FilterSheet } from './FilterSheet';
 import type { SearchResults } from './searchResults';
 
+/** Narrower than a pill's own padding, so that the whole row fits between a phone's margins. */
+const TYPE_PILL_STYLE = { paddingLeft: 12, paddingRight: 12 };
+
 type FilterBarProps = { results: SearchResults | null; isOnMap?: boolean };
 
 /** The type pills, after a button that opens the other filters and counts those in use. */
@@ -25,7 +28,7 @@ export function FilterBar({ results, isOnMap = false }: FilterBarProps): ReactEl
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-gutter py-2.5"
+        contentContainerClassName="grow gap-2 px-gutter py-2.5"
       >
         <View>
           <RoundButton
@@ -47,13 +50,15 @@ export function FilterBar({ results, isOnMap = false }: FilterBarProps): ReactEl
             </View>
           )}
         </View>
-        <View role="radiogroup" aria-label={t('filters.type')} className="flex-row gap-2">
+        <View role="radiogroup" aria-label={t('filters.type')} className="grow flex-row gap-2">
           {[undefined, ...EXPERIENCE_TYPES].map((type) => (
             <Pill
               key={type ?? 'all'}
               label={t(`filters.types.${type ?? 'all'}`)}
               isSelected={type === selectedType}
               isOnMap={isOnMap}
+              className="grow"
+              style={TYPE_PILL_STYLE}
               onPress={() => updateFilters({ type })}
             />
           ))}

@@ -2,7 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { palette, sizes, Skeleton, SkeletonBlock } from '@/design-system';
+import { palette, showToast, sizes, Skeleton, SkeletonBlock } from '@/design-system';
+import { describeError } from '@/i18n/errorMessages';
 
 import { LoadFailure } from '../common/LoadFailure';
 import { LatestContinueRow } from '../library/LatestContinueRow';
@@ -39,8 +40,9 @@ export function ResultList({ searchState, onClearFilters }: ResultListProps): Re
 
   async function refreshWithIndicator(): Promise<void> {
     setIsRefreshing(true);
-    await refresh();
+    const refreshError = await refresh();
     setIsRefreshing(false);
+    if (refreshError) showToast(describeError(refreshError), { tone: 'danger' });
   }
 
   function renderRow({ item: row }: { item: ResultRow }): ReactElement {

@@ -17,12 +17,13 @@ export type SearchState = {
   error: Error | null;
   nextPage: 'none' | 'available' | 'failed';
   loadNextPage: () => void;
-  refresh: () => Promise<void>;
+  /** Reads the position and the first page again. Resolves with the request's error, if any. */
+  refresh: () => Promise<Error | null>;
 };
 
 /** Searches the server for `query` with the shared filters, or the downloads while offline. */
 export function useExperienceSearch(query: string): SearchState {
-  const { api, queryClient } = useRuntime();
+  const { api, queryClient, position } = useRuntime();
   const filters = useBrowseStore((state) => state.filters);
   const { origin, isPending } = useSearchOrigin();
   const search = useMemo(
@@ -67,7 +68,8 @@ export function useExperienceSearch(query: string): SearchState {
         (loaded) =>
           loaded && { pages: loaded.pages.slice(0, 1), pageParams: loaded.pageParams.slice(0, 1) },
       );
-      await refetch();
+      void position.refresh();
+      return (await refetch()).error;
     },
   };
 }

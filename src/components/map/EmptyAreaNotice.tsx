@@ -28,6 +28,7 @@ export function EmptyAreaNotice({
   const { t } = useTranslation('map');
   const { api, queryClient } = useRuntime();
   const { filters } = search;
+  const onlineMessageKey = countActiveFilters(filters) > 0 ? 'noMatchInArea' : 'emptyArea';
 
   async function showNearest(): Promise<void> {
     try {
@@ -48,7 +49,7 @@ export function EmptyAreaNotice({
   return (
     <MapNotice
       top={top}
-      message={t(countActiveFilters(filters) > 0 || isOffline ? 'noMatchInArea' : 'emptyArea')}
+      message={t(isOffline ? 'noDownloadInArea' : onlineMessageKey)}
       action={items.some(getStart) ? { label: t('showNearest'), onPress: showNearest } : undefined}
     />
   );

@@ -1,4 +1,5 @@
 import {
+  computeDistanceM,
   isWithinBounds,
   type ExperienceSummary,
   type LatLng,
@@ -31,6 +32,8 @@ import { useResultsCamera } from './useResultsCamera';
 const PLACE_ZOOMS = { city: CITY_ZOOM, venue: 16 };
 const CREDIT_HEIGHT = 24;
 const NOTICE_MARGIN = 8;
+/** A fresh fix can take seconds, and must not undo a pan merely to correct GPS noise. */
+const RECENTRE_DISTANCE_M = 50;
 
 export type ExperienceMapHandle = { showPlace: (place: Place) => void };
 
@@ -89,7 +92,12 @@ export function ExperienceMap({
   async function centreOnUser(): Promise<void> {
     if (userPosition) centreOn(userPosition, STREET_ZOOM);
     const position = await locateUser();
-    if (position) centreOn(position, STREET_ZOOM);
+    if (
+      position &&
+      (!userPosition || computeDistanceM(userPosition, position) > RECENTRE_DISTANCE_M)
+    ) {
+      centreOn(position, STREET_ZOOM);
+    }
   }
 
   useImperativeHandle(ref, () => ({

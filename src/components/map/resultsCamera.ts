@@ -8,7 +8,7 @@ export const CITY_ZOOM = 12;
 export const STREET_ZOOM = 15;
 const MAX_FITTED_STARTS = 8;
 
-export const WORLD_CAMERA: MapCamera = { kind: 'fit', points: [] };
+const WORLD_CAMERA: MapCamera = { kind: 'fit', points: [] };
 
 /** Frames the results nearest the origin, or else the city of the first result. */
 export function chooseResultsCamera({

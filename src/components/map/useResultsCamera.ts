@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import type { MapCamera } from '@/services/map';
 
 import type { SearchState } from '../explore/useExperienceSearch';
-import { chooseResultsCamera, WORLD_CAMERA } from './resultsCamera';
+import { chooseResultsCamera } from './resultsCamera';
 
 /**
  * A camera that follows the results until its setter is called. A set camera outlasts changes of
@@ -16,8 +16,8 @@ export function useResultsCamera({
   const resetKey = JSON.stringify([search.filters.query, search.origin?.cityName]);
   const [override, setOverride] = useState<{ resetKey: string; camera: MapCamera } | null>(null);
   const resultsCamera = useMemo(
-    () => (results ? chooseResultsCamera(results) : WORLD_CAMERA),
-    [results],
+    () => chooseResultsCamera(results ?? { search, items: [], isOffline: false }),
+    [results, search],
   );
 
   if (override && override.resetKey !== resetKey) setOverride(null);

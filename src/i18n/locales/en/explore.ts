@@ -90,7 +90,7 @@ export const explore = {
     },
     location: {
       title: 'Hear what’s\naround you',
-      body: 'Your location finds nearby stories and plays each stop as you arrive. Your exact position stays on this phone.',
+      body: 'Find stories nearby and hear each stop as you reach it. Searches use only your rough position.',
       allow: 'Allow location',
     },
   },

@@ -12,6 +12,7 @@ export const map = {
   sharedStart: '{{total, number}} experiences start here',
   emptyArea: 'Nothing starts in this area',
   noMatchInArea: 'No matches in this area',
+  noDownloadInArea: 'No downloads in this area',
   showNearest: 'Show nearest',
   places: {
     search: 'Search a city or place',

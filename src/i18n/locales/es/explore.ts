@@ -92,7 +92,7 @@ export const explore: typeof english = {
     },
     location: {
       title: 'Escucha lo que\nte rodea',
-      body: 'Tu ubicación sirve para encontrar historias cercanas y saber cuándo llegas. La posición exacta no sale del teléfono.',
+      body: 'Tu ubicación sirve para encontrar historias cercanas y saber cuándo llegas. Las búsquedas solo usan una posición aproximada.',
       allow: 'Permitir ubicación',
     },
   },

@@ -14,6 +14,7 @@ export const map: typeof english = {
   sharedStart: '{{total, number}} experiencias empiezan aquí',
   emptyArea: 'Nada empieza en esta zona',
   noMatchInArea: 'Sin resultados en esta zona',
+  noDownloadInArea: 'No hay descargas en esta zona',
   showNearest: 'Ver la más cercana',
   places: {
     search: 'Busca una ciudad o un lugar',

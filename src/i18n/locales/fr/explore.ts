@@ -92,7 +92,7 @@ export const explore: typeof english = {
     },
     location: {
       title: 'Écoutez ce qui\nvous entoure',
-      body: 'Votre position sert à trouver les histoires proches et à les lancer à votre arrivée. Sa valeur exacte reste sur ce téléphone.',
+      body: 'Votre position sert à trouver les histoires proches et à les lancer à votre arrivée. Elle est arrondie pour les recherches.',
       allow: 'Autoriser la localisation',
     },
   },

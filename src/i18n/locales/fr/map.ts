@@ -14,6 +14,7 @@ export const map: typeof english = {
   sharedStart: '{{total, number}} visites commencent ici',
   emptyArea: 'Aucun départ dans cette zone',
   noMatchInArea: 'Aucun résultat dans cette zone',
+  noDownloadInArea: 'Aucun téléchargement dans cette zone',
   showNearest: 'Voir la plus proche',
   places: {
     search: 'Rechercher une ville ou un lieu',

@@ -1,0 +1,102 @@
+import type { Locator } from '@playwright/test';
+
+import { alamoToHaight } from '../dev/demo/experiences/alamoToHaight';
+import { navigationMuseum } from '../dev/demo/experiences/navigationMuseum';
+import { piccoliNavigatori } from '../dev/demo/experiences/piccoliNavigatori';
+import { dragMap, getMarker, getPlaceRows, HAYES_STREET, LISBON, test } from './explore.support';
+import { disconnectApi, getButton, getText, openApp } from './support/app';
+import { expect } from './support/fixtures';
+
+/** The first place search on a new database imports the world's cities. */
+const PLACE_SEARCH = { timeout: 60_000 };
+
+async function getLeftEdge(locator: Locator) {
+  return (await locator.boundingBox())!.x;
+}
+
+test('a pin opens its card, which leads to the experience', async ({ page }) => {
+  await openApp(page, '/map', { position: HAYES_STREET });
+  await page.getByRole('radio', { name: 'Routes' }).click();
+  await getButton(page, 'Show my position').click();
+  await getMarker(page, alamoToHaight.title).click();
+
+  await expect(page.getByTestId('pin-card')).toContainText(alamoToHaight.title);
+  await page.getByTestId('pin-card').click();
+  await expect(page).toHaveURL(new RegExp(`/experience/${alamoToHaight.id}`));
+});
+
+test('a cluster zooms in to its members, also across the antimeridian', async ({
+  page,
+  startCatalogue,
+}) => {
+  const apiUrl = await startCatalogue([
+    { title: 'West of the line', startLat: -16.8, startLng: 179.998 },
+    { title: 'East of the line', startLat: -16.8, startLng: -179.998 },
+  ]);
+  await openApp(page, '/map', { position: { lat: -17, lng: 179.9 }, devSettings: { apiUrl } });
+  await getMarker(page, '2 experiences').click();
+
+  await expect(getMarker(page, 'West of the line')).toBeInViewport();
+  await expect(getMarker(page, 'East of the line')).toBeInViewport();
+  expect(await getLeftEdge(getMarker(page, 'West of the line'))).toBeLessThan(
+    await getLeftEdge(getMarker(page, 'East of the line')),
+  );
+});
+
+test('a cluster lists the members that share a venue', async ({ page }) => {
+  await openApp(page, '/map', { position: LISBON });
+  await page.getByRole('searchbox').fill('lodestar');
+  await getPlaceRows(page).filter({ hasText: 'San Francisco' }).click(PLACE_SEARCH);
+  await getMarker(page, '2 experiences start here').click();
+
+  await expect(page.getByRole('dialog')).toContainText(navigationMuseum.title);
+  await page.getByRole('dialog').getByText(piccoliNavigatori.title).click();
+  await expect(page).toHaveURL(new RegExp(`/experience/${piccoliNavigatori.id}`));
+});
+
+test('a place search moves the map to the city', async ({ page }) => {
+  await openApp(page, '/map', { position: { lat: 48.137, lng: 11.575 } });
+  const userMarker = page.getByRole('img', { name: 'Your position' });
+  await expect(userMarker).toBeInViewport();
+
+  await page.getByRole('searchbox').fill('東京');
+  await expect(getPlaceRows(page).first()).toContainText('Tokyo', PLACE_SEARCH);
+  await getPlaceRows(page).first().click();
+  await expect(getButton(page, 'Show my position')).toBeVisible();
+  await expect(userMarker).toBeHidden();
+
+  await page.getByRole('searchbox').fill('München');
+  await page.keyboard.press('Enter');
+  await expect(userMarker).toBeInViewport();
+});
+
+test('an empty area offers the nearest experience', async ({ page }) => {
+  await openApp(page, '/map', { position: LISBON });
+  await expect(getText(page, 'Nothing starts in this area')).toBeVisible();
+  await getButton(page, 'Show nearest').click();
+
+  await expect(getMarker(page, /./).first()).toBeInViewport();
+});
+
+test('"Show my position" offers Settings when location is denied', async ({ page }) => {
+  await openApp(page, '/map', {
+    devSettings: { locationSource: 'walker', locationAccess: 'denied' },
+  });
+  await getButton(page, 'Show my position').click();
+
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+});
+
+test('offline, the map is a drawing that pans and zooms', async ({ page }) => {
+  await disconnectApi(page);
+  await openApp(page, '/map', { position: HAYES_STREET });
+  const scaleBar = page.getByRole('img', { name: 'Map scale' });
+  const userMarker = page.getByRole('img', { name: 'Your position' });
+  await expect(scaleBar).toHaveText(/^1\skm$/);
+
+  await getButton(page, 'Zoom in').click();
+  await expect(scaleBar).toHaveText(/^500\sm$/);
+  const initialLeftEdge = await getLeftEdge(userMarker);
+  await dragMap(page, -120, 0);
+  await expect.poll(() => getLeftEdge(userMarker)).toBeLessThan(initialLeftEdge - 60);
+});
