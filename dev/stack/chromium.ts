@@ -22,6 +22,7 @@ export function getLaunchOptions(): LaunchOptions {
     args: [
       '--autoplay-policy=no-user-gesture-required',
       '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
       '--disable-gpu',
     ],
   };

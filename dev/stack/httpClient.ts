@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { createApiClient, type ApiClient } from '@/api/client';
 import { sendWithFetch } from '@/services/sendWithFetch';
-import type { TransportResponse, UploadRequest } from '@/services/transport';
+import type { Transport, TransportResponse, UploadRequest } from '@/services/transport';
 
 async function uploadFile({
   url,
@@ -16,11 +16,13 @@ async function uploadFile({
   return { status: response.status, body: await response.text() };
 }
 
+export const nodeTransport: Transport = { send: sendWithFetch, upload: uploadFile };
+
 /** The app's API client for Node scripts. `upload` takes a file path. */
 export function createHttpClient(apiUrl: string, token: string | null = null): ApiClient {
   return createApiClient({
     baseUrl: apiUrl,
-    transport: { send: sendWithFetch, upload: uploadFile },
+    transport: nodeTransport,
     getToken: () => token,
   });
 }

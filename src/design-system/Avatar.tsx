@@ -5,6 +5,8 @@ import { Picture } from './Picture';
 import { Text } from './Text';
 import type { Tone } from './theme';
 
+const MIN_FONT_SIZE = 12;
+
 type AvatarProps = { name: string; url: string | null; size?: number; tone?: Tone };
 
 function getInitials(name: string): string {
@@ -25,7 +27,12 @@ export function Avatar({ name, url, size = 40, tone = 'primary' }: AvatarProps):
       className="items-center justify-center rounded-full border border-line bg-chip"
       style={dimensions}
     >
-      <Text variant={size > 48 ? 'section' : 'smallStrong'} tone={tone} allowFontScaling={false}>
+      <Text
+        variant="section"
+        style={{ fontSize: Math.max(MIN_FONT_SIZE, size / 3), lineHeight: size / 2 }}
+        tone={tone}
+        allowFontScaling={false}
+      >
         {getInitials(name)}
       </Text>
     </View>

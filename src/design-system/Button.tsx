@@ -12,6 +12,8 @@ const SIZES = {
   small: { box: 'min-h-target min-w-target px-4', text: 'smallStrong', iconSize: 16 },
 } as const;
 
+const DISABLED_STYLE = { surface: 'bg-chip/60', tone: 'muted' } as const;
+
 export type ButtonProps = Omit<TouchableProps, 'children'> & {
   label: string;
   icon?: IconName;
@@ -34,14 +36,14 @@ export function Button({
   className = '',
   ...props
 }: ButtonProps): ReactElement {
-  const { surface, tone } = BUTTON_VARIANTS[variant];
+  const { surface, tone } = disabled ? DISABLED_STYLE : BUTTON_VARIANTS[variant];
   const { box, text, iconSize } = SIZES[size];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy || isLocked}
-      className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${box} ${surface} ${disabled ? 'opacity-40' : ''} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${box} ${surface} ${className}`}
       {...props}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[tone]} />}

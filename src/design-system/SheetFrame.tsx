@@ -1,10 +1,11 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { use, useEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RegisterSheetContext } from './SheetHost';
+import { useBackButton } from './useBackButton';
 
 const TOP_GAP = 24;
 const ANIMATION = { duration: 220 };
@@ -46,14 +47,7 @@ export function SheetFrame({
     return registerSheet?.();
   }, [registerSheet]);
 
-  useEffect(() => {
-    if (process.env.EXPO_OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return (): void => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
 
   return (
     <Portal>

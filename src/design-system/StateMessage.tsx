@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useIsCompact } from './useIsCompact';
 
 type StateMessageProps = {
   icon: IconName;
@@ -19,13 +20,20 @@ export function StateMessage({
   description,
   children,
 }: StateMessageProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
-    <View className="grow items-center justify-center gap-2 px-gutter py-8">
-      <View className="mb-2 h-24 w-24 items-center justify-center rounded-full border border-line">
-        <View className="h-[72px] w-[72px] items-center justify-center rounded-full bg-accent-surface">
-          <Icon name={icon} size={30} tone="accent" />
+    <View
+      className={`grow items-center justify-center gap-2 px-gutter ${isCompact ? 'py-2' : 'py-8'}`}
+    >
+      {isCompact ? (
+        <Icon name={icon} size={26} tone="accent" />
+      ) : (
+        <View className="mb-2 h-24 w-24 items-center justify-center rounded-full border border-line">
+          <View className="h-[72px] w-[72px] items-center justify-center rounded-full bg-accent-surface">
+            <Icon name={icon} size={30} tone="accent" />
+          </View>
         </View>
-      </View>
+      )}
       <Text role="heading" variant="section" className="text-center">
         {title}
       </Text>

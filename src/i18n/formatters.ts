@@ -26,11 +26,7 @@ export type Formatters = {
   formatTimeAgo: (dateTime: string) => string;
 };
 
-/** `1:30`. */
-export function formatClock(totalSec: number): string {
-  const wholeSec = Math.max(0, Math.floor(totalSec));
-  return `${Math.floor(wholeSec / 60)}:${String(wholeSec % 60).padStart(2, '0')}`;
-}
+export { formatClock } from '@cobbletale/domain';
 
 /** A language's own name for itself, such as `Español`, from its ISO 639-1 `code`. */
 export function formatLanguageName(code: string): string {

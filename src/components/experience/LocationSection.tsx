@@ -72,7 +72,7 @@ export function LocationSection({ experience }: LocationSectionProps): ReactElem
       {mapContent && (
         <View
           aria-hidden
-          className={`overflow-hidden rounded-card border border-line ${isMuseum ? 'h-32' : 'h-56'}`}
+          className={`overflow-hidden rounded-card border border-line ${isMuseum ? 'h-32' : 'h-80'}`}
         >
           <MapCanvas isInteractive={false} {...mapContent} />
         </View>

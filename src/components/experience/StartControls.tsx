@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useDownloadOffer } from '@/components/library/useDownloadOffer';
 import { TourButton } from '@/components/player/TourButton';
 import { ConfirmSheet, RoundButton, sizes, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -80,13 +79,11 @@ type StartControlsProps = { experience: Experience };
 export function StartControls({ experience }: StartControlsProps): ReactElement {
   const { t } = useTranslation('experience');
   const launchTour = useTourLauncher();
-  const offerDownload = useDownloadOffer();
   const progress = useStore(useRuntime().progress, (records) => records[experience.id]);
   const isMuseum = experience.type === 'museum_guide';
 
   function startTour(mode: TourMode): void {
     launchTour(experience, { mode });
-    offerDownload(experience);
   }
 
   if (!progress?.lastStopId)

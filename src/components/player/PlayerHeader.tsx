@@ -8,6 +8,8 @@ import { RoundButton, Text } from '@/design-system';
 
 import { useTour } from './useTour';
 
+const LONG_TITLE_LENGTH = 20;
+
 type PlayerHeaderProps = {
   /** Defaults to the experience's title. */
   title?: string;
@@ -27,14 +29,20 @@ export function PlayerHeader({
   const experience = useTour((tour) => tour.experience);
   const isRehearsal = useTour((tour) => tour.isRehearsal);
   const completedStopIds = useTour(({ state }) => state.progress.completedStopIds);
+  const heading = title ?? experience.title;
   const heardCount = listHeardStops(experience.stops, { completedStopIds }).length;
 
   return (
-    <View className="flex-row items-center gap-3 px-gutter py-3">
+    <View className="flex-row items-center gap-1.5 px-gutter py-3">
       <RoundButton icon="chevron-down" label={closeLabel ?? t('minimise')} onPress={navigateBack} />
       <View className="flex-1">
-        <Text role="heading" variant="label" numberOfLines={1} className="text-center">
-          {title ?? experience.title}
+        <Text
+          role="heading"
+          variant={heading.length > LONG_TITLE_LENGTH ? 'smallStrong' : 'label'}
+          numberOfLines={1}
+          className="text-center"
+        >
+          {heading}
         </Text>
         <Text
           variant="caption"

@@ -7,6 +7,7 @@ import { Page, RoundButton } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { AutoPlayQuestion } from './AutoPlayQuestion';
+import { DownloadOffer } from './DownloadOffer';
 import { KeypadView } from './museum/KeypadView';
 import { RecapScreen } from './recap/RecapScreen';
 import { QuizView } from './story/QuizView';
@@ -30,6 +31,10 @@ function TourPlayer(): ReactElement {
   const [minimisedStopId, setMinimisedStopId] = useState<string | null>(null);
   if (minimisedStopId !== null && minimisedStopId !== currentStop?.id) setMinimisedStopId(null);
 
+  // The offer stays through the permission prompts, until it is dismissed or a story starts.
+  const [isDownloadOffered, setIsDownloadOffered] = useState(true);
+  if (isDownloadOffered && currentStop) setIsDownloadOffered(false);
+
   function showStory(): void {
     setMinimisedStopId(null);
   }
@@ -41,6 +46,9 @@ function TourPlayer(): ReactElement {
 
   const storyStop = minimisedStopId === null && !hasOffer ? currentStop : undefined;
   const isCovered = Boolean(storyStop ?? quizStop);
+  const notice = isDownloadOffered && (
+    <DownloadOffer onDismiss={() => setIsDownloadOffered(false)} />
+  );
   const stopsButton = (
     <RoundButton icon="list" label={t('stops')} onPress={() => setIsStopListOpen(true)} />
   );
@@ -49,10 +57,20 @@ function TourPlayer(): ReactElement {
     <Page isEdgeToEdge>
       {/* The map stays mounted under a story, because a native map is slow to create. */}
       {!isMuseum && (
-        <WalkView isCovered={isCovered} stopsButton={stopsButton} onShowStory={showStory} />
+        <WalkView
+          notice={notice}
+          isCovered={isCovered}
+          stopsButton={stopsButton}
+          onShowStory={showStory}
+        />
       )}
       {isMuseum && !isCovered && (
-        <KeypadView stopsButton={stopsButton} onPlay={playStop} onShowStory={showStory} />
+        <KeypadView
+          notice={notice}
+          stopsButton={stopsButton}
+          onPlay={playStop}
+          onShowStory={showStory}
+        />
       )}
       {isCovered && (
         <View className="absolute inset-0">

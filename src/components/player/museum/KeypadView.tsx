@@ -25,11 +25,17 @@ import { useKeypadEntry } from './useKeypadEntry';
 
 type KeypadViewProps = {
   stopsButton: ReactNode;
+  notice: ReactNode;
   onPlay: (stopId: string) => void;
   onShowStory: () => void;
 };
 
-export function KeypadView({ stopsButton, onPlay, onShowStory }: KeypadViewProps): ReactElement {
+export function KeypadView({
+  stopsButton,
+  notice,
+  onPlay,
+  onShowStory,
+}: KeypadViewProps): ReactElement {
   const { t } = useTranslation('player');
   const { device } = useRuntime().services;
   const isCompact = useIsCompact();
@@ -50,6 +56,7 @@ export function KeypadView({ stopsButton, onPlay, onShowStory }: KeypadViewProps
   return (
     <Page>
       <PlayerHeader trailing={stopsButton} />
+      {notice}
       <PageBody bottomClearance={0}>
         <MatchPreview match={match} entry={entry} />
         {!isCompact && (
@@ -67,6 +74,8 @@ export function KeypadView({ stopsButton, onPlay, onShowStory }: KeypadViewProps
           allowFontScaling={false}
           submitBehavior="submit"
           selectionColor={palette.accent}
+          placeholder="– –"
+          placeholderTextColor={palette.muted}
           value={entry}
           className={`p-0 text-center ${isCompact ? 'h-12' : 'mb-2 h-[72px]'}`}
           style={{

@@ -6,6 +6,8 @@ import { View } from 'react-native';
 import { Icon, SectionHeading, Text, Touchable } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
+const MAX_GRID_OPTION_LENGTH = 24;
+
 const OPTION_STYLES = {
   unchosen: { surface: 'bg-chip', tone: 'primary', icon: null },
   right: { surface: 'bg-success', tone: 'accent-ink', icon: 'check' },
@@ -18,6 +20,9 @@ export function QuizQuestion({ quiz }: QuizQuestionProps): ReactElement {
   const { t } = useTranslation('player');
   const { device } = useRuntime().services;
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const isGrid =
+    quiz.options.length % 2 === 0 &&
+    quiz.options.every((option) => option.length <= MAX_GRID_OPTION_LENGTH);
   const verdict = chosenIndex === quiz.answerIndex ? 'right' : 'wrong';
 
   function chooseOption(index: number): void {
@@ -40,7 +45,7 @@ export function QuizQuestion({ quiz }: QuizQuestionProps): ReactElement {
               key={index}
               role="radio"
               aria-checked={index === chosenIndex}
-              className={`min-h-12 max-w-full grow flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-1.5 ${quiz.options.length === 3 ? '' : 'min-w-[45%]'} ${surface}`}
+              className={`min-h-12 grow flex-row items-center justify-center gap-1.5 rounded-3xl px-4 py-1.5 ${isGrid ? 'basis-2/5' : 'basis-full'} ${surface}`}
               onPress={() => chooseOption(index)}
             >
               {icon && <Icon name={icon} size={16} tone={tone} />}

@@ -3,10 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Text } from '@/design-system';
+import { Text, Touchable } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { useTour } from '../useTour';
+
+const BOX_CLASSES = 'min-h-target justify-center rounded-field bg-accent-surface px-3.5 py-2';
 
 /** How to mend whatever keeps arrivals from being detected. */
 export function SignalAdvice(): ReactElement | null {
@@ -28,12 +30,19 @@ export function SignalAdvice(): ReactElement | null {
   };
   const action = actions[signal];
 
-  return (
-    <View className="flex-row flex-wrap items-center gap-x-3 gap-y-2 rounded-field bg-accent-surface px-3.5 py-2.5">
-      <Text variant="small" className="shrink grow basis-28">
-        {t(`signal.${signal}.advice`)}
+  const content = (
+    <Text variant="small">
+      {t(`signal.${signal}.advice`)}{' '}
+      <Text variant="smallStrong" tone="accent">
+        {action?.label}
       </Text>
-      {action && <Button size="small" variant="outline" {...action} />}
-    </View>
+    </Text>
+  );
+
+  if (!action) return <View className={BOX_CLASSES}>{content}</View>;
+  return (
+    <Touchable className={BOX_CLASSES} onPress={action.onPress}>
+      {content}
+    </Touchable>
   );
 }

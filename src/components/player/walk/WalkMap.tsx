@@ -19,7 +19,7 @@ import { SignalPill } from './SignalPill';
 import { createWalkLines } from './walkLines';
 
 const MAX_ZOOM = 18;
-/** From further away, the map shows the route instead of the way to it. */
+/** From further away, the map leaves the listener out of its frame. */
 const MAX_FOLLOW_DISTANCE_M = 3000;
 const CARDINAL_BEARINGS_DEG = [0, 90, 180, 270];
 /** Keeps the controls above the map's credit. */
@@ -30,6 +30,16 @@ function createFollowCamera({ stop, position }: RoutePoint, listenerPosition: La
     computeDestination(position, bearingDeg, stop.triggerRadiusM),
   );
   return { kind: 'fit', points: [listenerPosition, ...circleEdges], maxZoom: MAX_ZOOM };
+}
+
+function createRouteCamera(points: RoutePoint[]): MapCamera {
+  return { kind: 'fit', points: points.map(({ position }) => position), maxZoom: MAX_ZOOM };
+}
+
+/** The leg that leads to the next stop, or the whole route when no leg does. */
+function listCurrentLeg(points: RoutePoint[]): RoutePoint[] {
+  const nextIndex = points.findIndex(({ state }) => state === 'next');
+  return nextIndex > 0 ? points.slice(nextIndex - 1, nextIndex + 1) : points;
 }
 
 type WalkMapProps = {
@@ -69,7 +79,7 @@ export function WalkMap({
   const camera = useMemo((): MapCamera => {
     if (frozenCamera) return frozenCamera;
     if (focus && nearbyPosition) return createFollowCamera(focus, nearbyPosition);
-    return { kind: 'fit', points: points.map((point) => point.position), maxZoom: MAX_ZOOM };
+    return createRouteCamera(listCurrentLeg(points));
   }, [frozenCamera, focus, nearbyPosition, points]);
 
   const stopMarkers = useMemo(
@@ -101,16 +111,23 @@ export function WalkMap({
       <View className="absolute left-gutter" style={{ bottom: bottomInset + CONTROL_OFFSET }}>
         <SignalPill />
       </View>
-      {frozenCamera && (
-        <View className="absolute right-gutter" style={{ bottom: bottomInset + CONTROL_OFFSET }}>
+      <View className="absolute right-gutter" style={{ bottom: bottomInset + CONTROL_OFFSET }}>
+        {frozenCamera ? (
           <RoundButton
             icon="crosshair"
             variant="overlay"
-            label={t(nearbyPosition ? 'recentre' : 'showRoute')}
+            label={t('recentre')}
             onPress={() => setFrozenCamera(null)}
           />
-        </View>
-      )}
+        ) : (
+          <RoundButton
+            icon="maximize"
+            variant="overlay"
+            label={t('showRoute')}
+            onPress={() => setFrozenCamera(createRouteCamera(points))}
+          />
+        )}
+      </View>
     </>
   );
 }

@@ -16,9 +16,19 @@ import { WalkMap } from './WalkMap';
 const HEADER_HEIGHT = 68;
 const SCRIM_OVERHANG = 40;
 
-type WalkViewProps = { isCovered: boolean; stopsButton: ReactNode; onShowStory: () => void };
+type WalkViewProps = {
+  isCovered: boolean;
+  stopsButton: ReactNode;
+  notice: ReactNode;
+  onShowStory: () => void;
+};
 
-export function WalkView({ isCovered, stopsButton, onShowStory }: WalkViewProps): ReactElement {
+export function WalkView({
+  isCovered,
+  stopsButton,
+  notice,
+  onShowStory,
+}: WalkViewProps): ReactElement {
   const insets = useSafeAreaInsets();
   const offeredStop = useTour(({ experience, state }) =>
     findStop(experience.stops, state.offer?.stopId),
@@ -44,6 +54,7 @@ export function WalkView({ isCovered, stopsButton, onShowStory }: WalkViewProps)
           <Scrim edge="top" height={topInset + SCRIM_OVERHANG} />
           <View className="absolute inset-x-0" style={{ top: insets.top }}>
             <PlayerHeader trailing={stopsButton} />
+            {notice}
           </View>
           <View
             className="max-h-[64%] rounded-t-sheet border border-b-0 border-line bg-raised"

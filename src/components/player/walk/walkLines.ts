@@ -10,12 +10,30 @@ const STYLE_BY_STATE = {
   later: { color: palette.secondary, style: 'dotted' },
 } as const;
 
-/** One line a leg. With a `listenerPosition`, the amber line leads from the listener to the next stop. */
+function createLine(
+  id: string,
+  from: LatLng | undefined,
+  to: LatLng,
+  state: RoutePoint['state'],
+): MapLine[] {
+  return from ? [{ id, points: [from, to], ...STYLE_BY_STATE[state] }] : [];
+}
+
+/** One line a leg. The leg to the next stop runs through `listenerPosition` when there is one. */
 export function createWalkLines(points: RoutePoint[], listenerPosition: LatLng | null): MapLine[] {
-  return points.flatMap(({ stop, position, state }, index): MapLine[] => {
+  return points.flatMap(({ stop, position, state }, index) => {
     const previous = points[index - 1];
-    const from = state === 'next' && listenerPosition ? listenerPosition : previous?.position;
-    const legState = state === 'heard' && previous?.state !== 'heard' ? 'later' : state;
-    return from ? [{ id: stop.id, points: [from, position], ...STYLE_BY_STATE[legState] }] : [];
+    const walkedState = previous?.state === 'heard' ? 'heard' : 'later';
+    if (state !== 'next' || !listenerPosition)
+      return createLine(
+        stop.id,
+        previous?.position,
+        position,
+        state === 'heard' ? walkedState : state,
+      );
+    return [
+      ...createLine('walked', previous?.position, listenerPosition, walkedState),
+      ...createLine(stop.id, listenerPosition, position, 'next'),
+    ];
   });
 }

@@ -34,7 +34,7 @@ export const player = {
   directionsFrom: 'Directions from {{name}}',
   autoPlay: 'Auto-play on arrival',
   chime: 'Chime on arrival',
-  recentre: 'Show where I am',
+  recentre: 'Show the way to the next stop',
   showRoute: 'Show the whole route',
   arrived: 'You’ve arrived',
   behindYou: 'Behind you',
@@ -102,6 +102,11 @@ export const player = {
     trackingBody: 'Following your position to play each stop',
     suspendedTitle: 'Your walk is paused',
     suspendedBody: 'Location is off to save your battery. Resume {{title}} when you’re ready.',
+  },
+  download: {
+    offer: 'Download for offline · {{size}}',
+    dismiss: 'Keep streaming',
+    started: 'Downloading while you listen.',
   },
   firstStart: {
     title: 'When you reach a stop',

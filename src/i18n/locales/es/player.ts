@@ -36,7 +36,7 @@ export const player: typeof english = {
   directionsFrom: 'Indicaciones de {{name}}',
   autoPlay: 'Reproducir al llegar',
   chime: 'Sonido al llegar',
-  recentre: 'Mostrar dónde estoy',
+  recentre: 'Mostrar el camino a la siguiente parada',
   showRoute: 'Mostrar toda la ruta',
   arrived: 'Has llegado',
   behindYou: 'Quedó atrás',
@@ -104,6 +104,11 @@ export const player: typeof english = {
     trackingBody: 'Siguiendo tu posición para reproducir cada parada',
     suspendedTitle: 'Tu paseo está en pausa',
     suspendedBody: 'La ubicación se detuvo para ahorrar batería. Reanuda {{title}} cuando quieras.',
+  },
+  download: {
+    offer: 'Descargar · {{size}}',
+    dismiss: 'Seguir sin descargar',
+    started: 'Se descarga mientras escuchas.',
   },
   firstStart: {
     title: 'Al llegar a una parada',

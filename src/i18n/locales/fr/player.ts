@@ -36,7 +36,7 @@ export const player: typeof english = {
   directionsFrom: 'Indications de {{name}}',
   autoPlay: 'Lecture auto à l’arrivée',
   chime: 'Carillon à l’arrivée',
-  recentre: 'Afficher ma position',
+  recentre: 'Afficher le chemin vers la prochaine étape',
   showRoute: 'Afficher tout le parcours',
   arrived: 'Vous y êtes',
   behindYou: 'Derrière vous',
@@ -107,6 +107,11 @@ export const player: typeof english = {
     suspendedTitle: 'Votre balade est en pause',
     suspendedBody:
       'La localisation est arrêtée pour ménager la batterie. Reprenez {{title}} quand vous voulez.',
+  },
+  download: {
+    offer: 'Télécharger · {{size}}',
+    dismiss: 'Continuer sans télécharger',
+    started: 'Téléchargement pendant l’écoute.',
   },
   firstStart: {
     title: 'Quand vous atteignez une étape',
