@@ -16,6 +16,10 @@ import { createRequestLog } from './http/requestLog';
 import { createInstitutionHandlers } from './institutions/handlers';
 import { createLibraryHandlers } from './library/handlers';
 import { createLinkPageRouter } from './linkPages/router';
+import { createAssociationRouter } from './pages/associationRouter';
+import { createPublicExperienceReader } from './pages/publicExperiences';
+import { createPublicPageRouter } from './pages/router';
+import { createPrintRouter } from './print/router';
 import { createReportHandlers } from './reports/handlers';
 import { createReviewHandlers } from './reviews/handlers';
 
@@ -64,6 +68,13 @@ export function createApp(context: ServerContext): Express {
     }),
   );
   app.use(createLayoutAssetRouter(), createLinkPageRouter(context));
+
+  const readPublicExperience = createPublicExperienceReader(context.db);
+  app.use(
+    createPublicPageRouter(context, readPublicExperience),
+    createPrintRouter(context, readPublicExperience),
+    createAssociationRouter(context.settings),
+  );
 
   app.use((request) => {
     throw new RefusalError('not_found', `No ${request.method} route matches this path`);

@@ -1,9 +1,10 @@
-import { endpoints, type EndpointName } from '@cobbletale/domain';
+import { endpoints, getPrintPath, PRINT_ITEMS, type EndpointName } from '@cobbletale/domain';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { publishTestExperience } from './catalogue';
 import { createScenario } from './routeExamples';
 import { startTestServer } from './testServer';
+import type { TestUser } from './testUsers';
 
 // The owner is last, because their request can delete what the others ask for.
 // prettier-ignore
@@ -60,23 +61,50 @@ afterAll(server.close);
 
 const reviewedExperience = await publishTestExperience(server, await server.createUser());
 
+function createCallers(owner: TestUser) {
+  return Promise.all([
+    null,
+    server.createUser({ emailVerified: false }),
+    server.createUser(),
+    server.createUser({ institutionName: 'Coach Museum' }),
+    server.createUser({ role: 'moderator' }),
+    owner,
+  ]);
+}
+
+/** For the routes outside `endpoints`. `getPath` receives a published experience's id. */
+async function listPathStatuses(getPath: (id: string) => string) {
+  const owner = await server.createUser();
+  const { id } = await publishTestExperience(server, owner);
+  const statuses = [];
+  for (const caller of await createCallers(owner)) {
+    const headers = new Headers(caller ? { Authorization: `Bearer ${caller.token}` } : {});
+    const response = await fetch(server.url + getPath(id), { headers });
+    await response.arrayBuffer();
+    statuses.push(response.status);
+  }
+  return statuses;
+}
+
 describe('access as guest, unverified user, stranger, institution, moderator and owner', () => {
   it.each(Object.keys(endpoints) as EndpointName[])('%s', async (name) => {
     const { owner, createInput } = await createScenario(server, reviewedExperience.id);
-    const callers = await Promise.all([
-      null,
-      server.createUser({ emailVerified: false }),
-      server.createUser(),
-      server.createUser({ institutionName: 'Coach Museum' }),
-      server.createUser({ role: 'moderator' }),
-      owner,
-    ]);
-
     const statuses = [];
-    for (const caller of callers) {
+    for (const caller of await createCallers(owner)) {
       statuses.push((await server.send(name, await createInput(name), caller)).status);
     }
 
     expect(statuses).toEqual(EXPECTED_STATUSES[name]);
+  });
+
+  it.each(['/e/:id', '/e/:id/1'])('%s', async (path) => {
+    expect(await listPathStatuses((id) => path.replace(':id', id))).toEqual([
+      200, 200, 200, 200, 200, 200,
+    ]);
+  });
+
+  it.each(PRINT_ITEMS)('the %s PDF', async (item) => {
+    const statuses = await listPathStatuses((id) => getPrintPath({ id, item, paper: 'a4' }));
+    expect(statuses).toEqual([401, 404, 404, 404, 404, 200]);
   });
 });

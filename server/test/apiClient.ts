@@ -28,7 +28,11 @@ export type ApiClient = {
   getRefusal: (name: EndpointName, input?: RawInput, credentials?: Credentials) => Promise<Refusal>;
 };
 
-function buildUrl(baseUrl: string, endpoint: Endpoint, { params = {}, query = {} }: RawInput): URL {
+export function buildUrl(
+  baseUrl: string,
+  endpoint: Pick<Endpoint, 'path'>,
+  { params = {}, query = {} }: RawInput,
+): URL {
   const values = new Map(Object.entries(params));
   const path = endpoint.path.replace(/:(\w+)/g, (_match, name) =>
     encodeURIComponent(values.get(name)),

@@ -1,11 +1,20 @@
-import { endpoints, type Endpoint, type EndpointName } from '@cobbletale/domain';
+import {
+  endpoints,
+  getPrintPath,
+  PRINT_ITEMS,
+  PRINT_ROUTE,
+  type Endpoint,
+  type EndpointName,
+} from '@cobbletale/domain';
 import fc from 'fast-check';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { encodeCursor } from '../src/http/cursor';
-import type { RawInput } from './apiClient';
-import { createUploadBody, publishTestExperience } from './catalogue';
+import { buildUrl, type RawInput } from './apiClient';
+import { createUploadBody, publishTestExperience, uploadPhoto } from './catalogue';
 import { createImage, createMp3 } from './mediaFixtures';
+import { createMuseumGuide } from './museumGuides';
+import { countMissingGlyphs } from './pdfReader';
 import { createScenario } from './routeExamples';
 import { startTestServer } from './testServer';
 import type { TestUser } from './testUsers';
@@ -137,6 +146,36 @@ async function expectNoServerError(name: EndpointName, input: RawInput, user: Te
   return response;
 }
 
+async function fetchPath(path: string, input: RawInput, { token }: TestUser) {
+  const response = await fetch(buildUrl(server.url, { path }, input), {
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  return { status: response.status, body: Buffer.from(await response.arrayBuffer()) };
+}
+
+/** Publishes a guide that has `text` in every field that a page or a PDF shows. */
+async function publishText(text: string) {
+  const owner = await server.createUser();
+  await server.call('updateAccount', { body: { displayName: text } }, owner);
+  const guide = createMuseumGuide([1, 2], {
+    title: text,
+    text,
+    directions: text,
+    photoUrls: Array(2).fill(await uploadPhoto(server, owner)),
+    photoCaptions: [text, ''],
+    callouts: [{ kind: 'history', text }],
+    quiz: { question: text, options: [text, 'Neither'], answerIndex: 0, explanation: text },
+  });
+  const { id } = await publishTestExperience(server, owner, {
+    ...guide,
+    title: text,
+    description: text,
+    city: text,
+    venue: text,
+  });
+  return { id, owner };
+}
+
 const routesWithFields = (Object.entries(endpoints) as [EndpointName, Endpoint][]).filter(
   ([, { params, query, body }]) => params ?? query ?? body,
 );
@@ -167,6 +206,20 @@ describe('fuzzed input causes no server error', { timeout: 30_000 * RUNS_PER_FIE
     );
   });
 
+  it.each([
+    ['/e/:id', {}, { number: 1 }],
+    ['/e/:id', {}, { page: 1 }],
+    ['/e/:id/:stopKey', { stopKey: 1 }, {}],
+    [PRINT_ROUTE, { item: 'labels' }, { paper: 'a4' }],
+  ])('%s with %j and %j', async (path, params, query) => {
+    const owner = await server.createUser();
+    const { id } = await publishTestExperience(server, owner, createMuseumGuide([1, 2]));
+    await fuzzFields(
+      async () => ({ params: { id, ...params }, query }),
+      async (input) => expect((await fetchPath(path, input, owner)).status).toBeLessThan(500),
+    );
+  });
+
   it('uploadMedia', async () => {
     const user = await server.createUser();
     const files = [
@@ -193,5 +246,54 @@ describe('fuzzed input causes no server error', { timeout: 30_000 * RUNS_PER_FIE
       },
     );
     await fc.assert(property, { numRuns: 5 * RUNS_PER_FIELD, endOnFailure: true });
+  });
+});
+
+describe('fuzzed published text', { timeout: 30_000 * RUNS_PER_FIELD }, () => {
+  const publishedText = fc
+    .string({ unit: 'binary' })
+    .map((text) => `Te${text.replaceAll('\0', '')}xt`);
+  const options = {
+    examples: [['</title>"\'><i x="\r\n<%= 1 %>&lt;']] as [string][],
+    numRuns: RUNS_PER_FIELD,
+    endOnFailure: true,
+  };
+
+  /** Both pages' tags, with the attributes' values removed. */
+  async function listPageTags(text: string) {
+    const { id, owner } = await publishText(text);
+    const pages = await Promise.all(
+      [`/e/${id}`, `/e/${id}/1`].map((path) => fetchPath(path, {}, owner)),
+    );
+    return pages.flatMap(({ body }) =>
+      String(body)
+        .replace(/="[^"]*"/g, '')
+        .match(/<[^>]*>/g),
+    );
+  }
+
+  it('adds no tag or attribute to a page', async () => {
+    const expectedTags = await listPageTags('Plain');
+    expect(expectedTags).toContain('</audio>');
+    const property = fc.asyncProperty(publishedText, async (text) => {
+      expect(await listPageTags(text)).toEqual(expectedTags);
+    });
+    await fc.assert(property, options);
+  });
+
+  it('prints with no empty box', async () => {
+    const property = fc.asyncProperty(publishedText, async (text) => {
+      const { id, owner } = await publishText(text);
+      for (const item of PRINT_ITEMS) {
+        const { status, body } = await fetchPath(
+          getPrintPath({ id, item, paper: 'a4' }),
+          {},
+          owner,
+        );
+        expect(status).toBe(200);
+        expect(countMissingGlyphs(body)).toBe(0);
+      }
+    });
+    await fc.assert(property, options);
   });
 });

@@ -11,6 +11,7 @@ import { publishTestExperience } from './catalogue';
 import { terminateConnections } from './databaseFaults';
 import { getMailedCode, startMailServer } from './mailServer';
 import { startMixedLoad, type Visit } from './mixedLoad';
+import { decodeLabel } from './pdfReader';
 import { buildProductionBundle, runProgram, type ServerProcess } from './productionBundle';
 import { generateEmail, TEST_PASSWORD } from './testUsers';
 
@@ -92,6 +93,17 @@ describe('two production servers started together on an empty database', () => {
     expect(await (await fetch(`${secondServer.url}/verify`)).text()).toContain(
       'This link no longer works',
     );
+  });
+
+  it("print a label whose code opens the stop's page", async () => {
+    const owner = await signUpVerified(firstServer);
+    const { id } = await publishTestExperience(firstServer, owner, { title: 'Прогулка' });
+    const labels = await fetch(`${secondServer.url}/experiences/${id}/print/labels`, {
+      headers: { Authorization: `Bearer ${owner.token}` },
+    });
+    const link = await decodeLabel(new Uint8Array(await labels.arrayBuffer()), 1);
+    const page = await fetch(link!.replace(environment.PUBLIC_URL, firstServer.url));
+    expect(await page.text()).toContain('>The arch</h1>');
   });
 
   it('honour a role that the staff command grants', async () => {

@@ -1,11 +1,8 @@
-import { getPrintPath, type PrintRequest } from '@cobbletale/domain';
+import { getPrintPath, PRINT_TIMEOUT_MS, type PrintRequest } from '@cobbletale/domain';
 
 import { NetworkError } from './apiError';
 import { runWithIdleTimeout } from './idleTimeout';
 import { createResponseError } from './responseParsing';
-
-/** The server sends pages as it draws them, and the largest booklet has thousands. */
-const BODY_TIMEOUT_MS = 180_000;
 
 type PrintDownload = {
   baseUrl: string;
@@ -27,7 +24,7 @@ export async function downloadPrintItem({
       headers: { Authorization: `Bearer ${token}` },
       signal,
     });
-    restartTimeout(BODY_TIMEOUT_MS);
+    restartTimeout(PRINT_TIMEOUT_MS);
     return { response, bytes: new Uint8Array(await response.arrayBuffer()) };
   }).catch((error: unknown) => {
     throw new NetworkError(`GET ${path} got no complete response`, error);

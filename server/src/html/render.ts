@@ -2,6 +2,7 @@ import tokens from '@cobbletale/brand/tokens.json' with { type: 'json' };
 import { APP_LANGUAGES, appLanguageSchema, type AppLanguage } from '@cobbletale/domain';
 import { Eta } from 'eta';
 import type { Request, Response } from 'express';
+import feather, { type FeatherIconNames } from 'feather-icons';
 
 import { resolveAssetPath } from '../assets';
 
@@ -10,7 +11,7 @@ const eta = new Eta({ views: resolveAssetPath('.'), autoEscape: true, cache: tru
 type Page = {
   /** The body's template: its path under `src/`, without `.eta`. */
   template: string;
-  /** The template's `it`. */
+  /** The template's `it`, which also has `renderIcon`. */
   data: object;
   language: AppLanguage;
   title: string;
@@ -25,26 +26,29 @@ export function renderTemplate(template: string, data: object): string {
   return eta.render(template, data);
 }
 
+export type IconName = FeatherIconNames;
+
+function renderIcon(name: IconName, className = 'icon'): string {
+  return `<svg class="${className}" viewBox="0 0 24 24" aria-hidden="true">${feather.icons[name].contents}</svg>`;
+}
+
 /** Sends a page within the shared layout. */
 export function sendPage(
   response: Response,
   { template, data, language, title, stylesheets = [], meta = {} }: Page,
 ): void {
-  const body = renderTemplate(template, data);
+  const body = renderTemplate(template, { ...data, renderIcon });
   const themeColor = tokens.colors.ground;
-  response
-    .vary('Accept-Language')
-    .type('html')
-    .send(
-      renderTemplate('html/templates/layout', {
-        body,
-        language,
-        title,
-        stylesheets,
-        meta,
-        themeColor,
-      }),
-    );
+  response.vary('Accept-Language').type('html').send(
+    renderTemplate('html/templates/layout', {
+      body,
+      language,
+      title,
+      stylesheets,
+      meta,
+      themeColor,
+    }),
+  );
 }
 
 /** The best match for the `Accept-Language` header; English when there is none. */

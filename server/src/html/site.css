@@ -11,7 +11,7 @@ body {
   background: var(--color-ground);
   color: var(--color-primary);
   font:
-    400 1.0625rem/1.5 Figtree,
+    400 1.0625rem/1.5 'Figtree Variable',
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
@@ -37,6 +37,14 @@ a {
 :focus-visible {
   outline: 2px solid var(--color-accent);
   outline-offset: 2px;
+}
+
+svg {
+  fill: none;
+  stroke: currentcolor;
+  stroke-width: 2;
+  stroke-linecap: round;
+  stroke-linejoin: round;
 }
 
 .site-header {
@@ -94,11 +102,7 @@ a {
   padding: 20px;
   border-radius: 50%;
   background: var(--color-chip);
-  fill: none;
   stroke: var(--color-accent);
-  stroke-width: 2;
-  stroke-linecap: round;
-  stroke-linejoin: round;
 }
 
 .notice-icon-done {

@@ -1,23 +1,14 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { extname } from 'node:path';
+import { dirname, extname, join } from 'node:path';
 
 import tokens from '@cobbletale/brand/tokens.json' with { type: 'json' };
-import { Router } from 'express';
+import { Router, static as serveStatic } from 'express';
 
 import { resolveAssetPath } from '../assets';
 
-const FONT_WEIGHTS = { regular: 400, medium: 500, semibold: 600, bold: 700 } as const;
-const FONT_STYLES = ['regular', 'medium', 'semibold', 'bold'] as const;
-
-/** The absolute path of one of Figtree's TrueType files. */
-export function resolveFontPath(style: keyof typeof FONT_WEIGHTS): string {
-  const family = tokens.fonts[style];
-  const directory = family.replace('Figtree_', '');
-  return createRequire(import.meta.url).resolve(
-    `@expo-google-fonts/figtree/${directory}/${family}.ttf`,
-  );
-}
+const FONT_STYLESHEET_PATH = createRequire(import.meta.url).resolve('@fontsource-variable/figtree');
+const MAX_AGE_SEC = 3600;
 
 function declareProperties(
   prefix: string,
@@ -31,17 +22,14 @@ function declareProperties(
 
 /** The brand's fonts and tokens, such as `--color-accent` and `--radius-card`, then `site.css`. */
 function buildSiteStylesheet(): string {
-  const fontFaces = FONT_STYLES.map(
-    (style) =>
-      `@font-face { font-family: Figtree; font-weight: ${FONT_WEIGHTS[style]}; font-display: swap; src: url(figtree-${style}.ttf); }`,
-  );
+  const fontFaces = readFileSync(FONT_STYLESHEET_PATH, 'utf8');
   const properties = [
     declareProperties('color', tokens.colors),
     declareProperties('size', tokens.sizes, 'px'),
     declareProperties('radius', tokens.radii, 'px'),
   ];
   const rules = readFileSync(resolveAssetPath('html/site.css'), 'utf8');
-  return [...fontFaces, `:root { ${properties.join(' ')} }`, rules].join('\n');
+  return [fontFaces, `:root { ${properties.join(' ')} }`, rules].join('\n');
 }
 
 /** Serves each of `files`, keyed by file name, from memory at `/static/NAME`. */
@@ -49,7 +37,10 @@ export function createStaticRouter(files: Record<string, string | Buffer>): Rout
   const router = Router();
   for (const [name, content] of Object.entries(files)) {
     router.get(`/static/${name}`, (_request, response) => {
-      response.set('Cache-Control', 'public, max-age=3600').type(extname(name)).send(content);
+      response
+        .set('Cache-Control', `public, max-age=${MAX_AGE_SEC}`)
+        .type(extname(name))
+        .send(content);
     });
   }
   return router;
@@ -57,13 +48,9 @@ export function createStaticRouter(files: Record<string, string | Buffer>): Rout
 
 /** Serves what the layout links to. */
 export function createLayoutAssetRouter(): Router {
-  const fonts = FONT_STYLES.map((style) => [
-    `figtree-${style}.ttf`,
-    readFileSync(resolveFontPath(style)),
-  ]);
+  const fontDirectory = join(dirname(FONT_STYLESHEET_PATH), 'files');
   return createStaticRouter({
-    ...Object.fromEntries(fonts),
     'site.css': buildSiteStylesheet(),
     'logo.png': readFileSync(resolveAssetPath('html/logo.png')),
-  });
+  }).use('/static/files', serveStatic(fontDirectory, { maxAge: MAX_AGE_SEC * 1000 }));
 }

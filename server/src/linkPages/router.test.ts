@@ -85,7 +85,7 @@ describe('the layout', () => {
   it.each([
     ['site.css', 'text/css'],
     ['logo.png', 'image/png'],
-    ['figtree-bold.ttf', 'font/ttf'],
+    ['files/figtree-latin-wght-normal.woff2', 'font/woff2'],
   ])('is served %s by this server', async (name, contentType) => {
     const response = await fetch(`${server.url}/static/${name}`);
     expect(response.headers.get('Content-Type')).toContain(contentType);

@@ -35,7 +35,10 @@ export function PrintKitScreen({ experienceId }: PrintKitScreenProps): ReactElem
     data: experience,
     error,
     refetch,
-  } = useQuery(getExperienceOptions(useRuntime().api, experienceId));
+  } = useQuery({
+    ...getExperienceOptions(useRuntime().api, experienceId),
+    refetchOnMount: 'always',
+  });
 
   function renderContent(user: User): ReactElement {
     if (!experience)

@@ -1,12 +1,10 @@
-import { createPrintFileName, type Experience, type PrintRequest } from '@cobbletale/domain';
+import { createPrintFileName, type Experience, type PrintChoice } from '@cobbletale/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 
 import { ApiError } from '@/api/apiError';
 import { downloadPrintItem } from '@/api/printDownload';
 import { useRuntime } from '@/hooks/useRuntime';
-
-type PrintChoice = Omit<PrintRequest, 'id'>;
 
 /** Downloads one PDF and opens the share sheet. Leaving the screen cancels it. */
 export function usePrintSharing({

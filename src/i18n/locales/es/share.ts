@@ -14,12 +14,12 @@ export const share: typeof english = {
       'Los visitantes escanean un código y escuchan en su navegador, sin instalar nada.',
     itemGroup: 'Qué imprimir',
     labels: {
-      title: 'Etiquetas de parada',
+      title: 'Cartelas de parada',
       description_one: 'Número, título y código QR de cada parada, en {{count, number}} hoja.',
       description_other: 'Número, título y código QR de cada parada, en {{count, number}} hojas.',
     },
     poster: {
-      title: 'Cartel de entrada',
+      title: 'Póster de entrada',
       description: 'Tu portada, un código QR grande y cómo escuchar.',
     },
     booklet: {
@@ -38,9 +38,9 @@ export const share: typeof english = {
     openCreations: 'Mis creaciones',
   },
   staleLabels: {
-    title_one: '{{count, number}} etiqueta impresa quedará mal',
-    title_other: '{{count, number}} etiquetas impresas quedarán mal',
-    body: 'Si has colocado etiquetas, cambia estas después de publicar. El kit de impresión tendrá las nuevas.',
+    title_one: '{{count, number}} cartela impresa quedará mal',
+    title_other: '{{count, number}} cartelas impresas quedarán mal',
+    body: 'Si has colocado cartelas, cambia estas después de publicar. El kit de impresión tendrá las nuevas.',
     renumbered: 'Pasa a ser la {{number}}: reimprímela',
     removed: 'Eliminada: retírala',
     others: 'También estos números: {{numbers}}',

@@ -14,7 +14,7 @@ export const share: typeof english = {
       'Les visiteurs scannent un code et écoutent dans leur navigateur, sans rien installer.',
     itemGroup: 'Document à imprimer',
     labels: {
-      title: 'Étiquettes des étapes',
+      title: 'Cartels des étapes',
       description_one: 'Numéro, titre et code QR de chaque étape, sur {{count, number}} feuille.',
       description_other:
         'Numéro, titre et code QR de chaque étape, sur {{count, number}} feuilles.',
@@ -39,9 +39,9 @@ export const share: typeof english = {
     openCreations: 'Mes créations',
   },
   staleLabels: {
-    title_one: '{{count, number}} étiquette imprimée sera fausse',
-    title_other: '{{count, number}} étiquettes imprimées seront fausses',
-    body: 'Si vous avez posé des étiquettes, changez celles-ci après la publication. Le kit à imprimer contiendra les nouvelles.',
+    title_one: '{{count, number}} cartel imprimé sera faux',
+    title_other: '{{count, number}} cartels imprimés seront faux',
+    body: 'Si vous avez posé des cartels, changez ceux-ci après la publication. Le kit à imprimer contiendra les nouveaux.',
     renumbered: 'Devient la {{number}} : à réimprimer',
     removed: 'Supprimée : à retirer',
     others: 'Également ces numéros : {{numbers}}',

@@ -1,0 +1,23 @@
+import type { Experience } from '@cobbletale/domain';
+
+import type { PrintText } from './printText';
+import type { Typesetter } from './typesetter';
+
+export type PrintSource = {
+  experience: Pick<
+    Experience,
+    'id' | 'type' | 'title' | 'description' | 'language' | 'venue' | 'creatorName' | 'stops'
+  >;
+  publicUrl: string;
+  /** The cover's file. */
+  coverPath: string;
+};
+
+export type PrintJob = PrintSource & {
+  document: PDFKit.PDFDocument;
+  typesetter: Typesetter;
+  text: PrintText;
+};
+
+/** Draws a small part of a document, such as one stop. Other requests are served between steps. */
+export type DrawingStep = () => void | Promise<void>;

@@ -1,0 +1,147 @@
+import { getPrintPath, PRINT_ITEMS, type PaperSize, type PrintItem } from '@cobbletale/domain';
+import { afterAll, describe, expect, it } from 'vitest';
+
+import { publishTestExperience, type DraftOverrides } from '../../test/catalogue';
+import { createMuseumGuide, listStopNumbers } from '../../test/museumGuides';
+import { decodeLabel, decodeQrCode, readPdfPages, readPdfText } from '../../test/pdfReader';
+import { startTestServer } from '../../test/testServer';
+
+const PUBLIC_URL = 'https://walks.example.com';
+
+const server = await startTestServer({ publicUrl: PUBLIC_URL });
+afterAll(server.close);
+
+async function createKit(overrides?: DraftOverrides) {
+  const owner = await server.createUser();
+  const experience = await publishTestExperience(server, owner, overrides);
+  const headers = { Authorization: `Bearer ${owner.token}` };
+  const requestPdf = (item: PrintItem, paper: PaperSize = 'a4') =>
+    fetch(server.url + getPrintPath({ id: experience.id, item, paper }), { headers });
+  const downloadPdf = async (item: PrintItem, paper?: PaperSize) =>
+    Buffer.from(await (await requestPdf(item, paper)).arrayBuffer());
+  return { owner, experience, link: `${PUBLIC_URL}/e/${experience.id}`, requestPdf, downloadPdf };
+}
+
+const kit = await createKit(createMuseumGuide([305, 12, 4, 7, 1]));
+
+describe.each(PRINT_ITEMS)('the %s PDF', (item) => {
+  it.each([
+    ['a4', { width: 595, height: 842 }],
+    ['letter', { width: 612, height: 792 }],
+  ] as const)('is on %s paper', async (paper, size) => {
+    const pages = await readPdfPages(await kit.downloadPdf(item, paper));
+    expect(pages.at(-1)).toMatchObject(size);
+  });
+
+  it('keeps markup, quotes and line breaks as text', async () => {
+    const { downloadPdf } = await createKit({ title: '<b>"É"</b>\r\n) Tj \\ &amp;' });
+    expect(await readPdfText(await downloadPdf(item))).toContain('<b>"É"</b> ) Tj \\ &amp;');
+  });
+});
+
+describe('labels', () => {
+  it('are four to a sheet, in number order', async () => {
+    const pages = await readPdfPages(await kit.downloadPdf('labels'));
+    expect(pages.map(({ text }) => text.match(/(?<=Object )\d+/g))).toEqual([
+      ['1', '4', '7', '12'],
+      ['305'],
+    ]);
+  });
+
+  it('each link to their stop by number', async () => {
+    const pdf = await kit.downloadPdf('labels');
+    for (const [index, number] of [1, 4, 7, 12, 305].entries()) {
+      expect(await decodeLabel(pdf, index)).toBe(`${kit.link}/${number}`);
+    }
+  });
+
+  it("link to a route's stop by id", async () => {
+    const { experience, link, downloadPdf } = await createKit();
+    expect(await decodeLabel(await downloadPdf('labels', 'letter'), 1)).toBe(
+      `${link}/${experience.stops[1]!.id}`,
+    );
+  });
+
+  it.each([
+    ['es', 'Escanea y escucha'],
+    ['fr', 'Scannez, écoutez'],
+    ['it', 'Scan to listen'],
+  ])('of an experience in %s read "%s"', async (language, prompt) => {
+    const { downloadPdf } = await createKit({ language });
+    expect(await readPdfText(await downloadPdf('labels'))).toContain(prompt);
+  });
+});
+
+describe('the poster', () => {
+  it('links to the experience', async () => {
+    expect(await decodeQrCode(await kit.downloadPdf('poster'), 0)).toBe(kit.link);
+  });
+});
+
+describe('the booklet', () => {
+  it('loses no word of a transcript that spans pages', async () => {
+    const words = listStopNumbers(600).map((number) => `word${number}`);
+    const { downloadPdf } = await createKit(createMuseumGuide([1, 2], { text: words.join(' ') }));
+    const text = await readPdfText(await downloadPdf('booklet'));
+    expect(text.match(/word\d+/g)).toEqual([...words, ...words]);
+  });
+
+  it('has directions, call-outs and the quiz', async () => {
+    const { downloadPdf } = await createKit(
+      createMuseumGuide([1, 2], {
+        directions: 'Room 2.',
+        callouts: [{ kind: 'look_for', text: 'A blue bird.' }],
+        quiz: {
+          question: 'When?',
+          options: ['1755', '1855'],
+          answerIndex: 1,
+          explanation: 'It is dated.',
+        },
+      }),
+    );
+    expect(await readPdfText(await downloadPdf('booklet'))).toContain(
+      'Room 2. Look for A blue bird. Family quiz When? A. 1755 B. 1855 Answer: B. It is dated.',
+    );
+  });
+
+  it("links to a stop from the stop's heading", async () => {
+    const region = { left: 0.7, top: 0, width: 0.3, height: 0.17 };
+    expect(await decodeQrCode(await kit.downloadPdf('booklet'), 1, region)).toBe(`${kit.link}/1`);
+  });
+});
+
+describe('the print route', () => {
+  it('names the file with only the words of the title', async () => {
+    const { requestPdf } = await createKit({ title: '../"Tiles";\r\nSet-Cookie: <a>' });
+    expect((await requestPdf('labels')).headers.get('Content-Disposition')).toMatch(
+      /^attachment; filename="?Tiles-Set-Cookie-a-labels-a4\.pdf"?$/,
+    );
+  });
+
+  it('refuses an unpublished experience, whose codes would not open', async () => {
+    const { experience, owner, requestPdf } = await createKit();
+    await server.call('unpublishExperience', { params: { id: experience.id } }, owner);
+    expect((await requestPdf('labels')).status).toBe(404);
+  });
+
+  it('refuses the 31st PDF in a row', async () => {
+    const { requestPdf, downloadPdf } = await createKit();
+    await Promise.all(Array.from({ length: 30 }, () => downloadPdf('labels')));
+    expect((await requestPdf('labels')).status).toBe(429);
+  });
+
+  it('serves a small PDF while a large one is being drawn', async () => {
+    const largeKit = await createKit(createMuseumGuide(listStopNumbers(999)));
+    const { body } = await largeKit.requestPdf('labels');
+    const abortController = new AbortController();
+    const largeDownload = body!.pipeTo(new WritableStream(), { signal: abortController.signal });
+
+    const firstFinished = await Promise.race([
+      largeDownload.then(() => 'large'),
+      kit.downloadPdf('labels').then(() => 'small'),
+    ]);
+    abortController.abort();
+
+    expect(firstFinished).toBe('small');
+  });
+});

@@ -1,0 +1,68 @@
+import type { Writable } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
+
+import {
+  appLanguageSchema,
+  getLabelNumber,
+  type PrintChoice,
+  type PrintItem,
+} from '@cobbletale/domain';
+import pLimit from 'p-limit';
+import PDFDocument from 'pdfkit';
+
+import { listBookletSteps } from './booklet';
+import { listLabelSteps } from './labels';
+import { listPosterSteps } from './poster';
+import type { DrawingStep, PrintJob, PrintSource } from './printJob';
+import { PRINT_TEXT } from './printText';
+import { createTypesetter } from './typesetter';
+
+const STEP_LISTERS: Record<PrintItem, (job: PrintJob) => DrawingStep[]> = {
+  labels: listLabelSteps,
+  poster: listPosterSteps,
+  booklet: listBookletSteps,
+};
+
+/** All documents share one step for each turn of the event loop, however many are being drawn. */
+const queueStep = pLimit(1);
+
+function createJob(source: PrintSource, { paper }: PrintChoice): PrintJob {
+  const { experience } = source;
+  const document = new PDFDocument({
+    size: paper.toUpperCase(),
+    margin: 0,
+    autoFirstPage: false,
+    pdfVersion: '1.7',
+    lang: experience.language,
+    displayTitle: true,
+    info: { Title: experience.title, Creator: 'Cobbletale' },
+  });
+  const stops = experience.stops.toSorted(
+    (first, second) => getLabelNumber(first) - getLabelNumber(second),
+  );
+  return {
+    ...source,
+    experience: { ...experience, stops },
+    document,
+    typesetter: createTypesetter(document, experience.language),
+    text: PRINT_TEXT[appLanguageSchema.catch('en').parse(experience.language)],
+  };
+}
+
+/** Streams a PDF to `destination` page by page, and stops drawing if `destination` is destroyed. */
+export async function writePdf(
+  source: PrintSource,
+  choice: PrintChoice,
+  destination: Writable,
+): Promise<void> {
+  const job = createJob(source, choice);
+  job.document.pipe(destination);
+  for (const drawStep of STEP_LISTERS[choice.item](job)) {
+    if (destination.destroyed) return;
+    await queueStep(async () => {
+      await setImmediate();
+      await drawStep();
+    });
+  }
+  job.document.end();
+}
