@@ -71,10 +71,7 @@ test('a deleted experience still plays from its download', async ({ page }) => {
 test('Start offers a download, which the Library can remove', async ({ page }) => {
   await openApp(page, DETAIL_PATH);
   await getButton(page, 'Start tour').click();
-  await expect(
-    page.getByText(/^Keep listening with no signal\? It takes [\d.]+\sMB/),
-  ).toBeVisible();
-  await getButton(page, 'Download').click();
+  await getButton(page, /^Download for offline.*MB/).click();
   await relaunchApp(page, '/library');
 
   await expect(getText(page, 'Ready offline')).toBeVisible();

@@ -67,13 +67,14 @@ export async function createBrowserFiles(): Promise<FileStore> {
       await writeBlob(path, await (await fetch(sourceUri)).blob());
     },
     async download(request) {
-      await writeBlob(request.path, await fetchBlob(request));
+      // IndexedDB cannot rename, so the blob is written once, by the `move` that follows.
+      blobs.set(request.path, await fetchBlob(request));
     },
     async move(fromPath, toPath) {
       const blob = blobs.get(fromPath);
       if (!blob) throw new Error(`Cannot move ${fromPath}: the file does not exist`);
       await writeBlob(toPath, blob);
-      await removeBlob(fromPath);
+      void removeBlob(fromPath);
     },
     remove: removeBlob,
   };

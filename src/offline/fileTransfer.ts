@@ -3,8 +3,8 @@ import pLimit from 'p-limit';
 
 import { sumBytes, type MediaFiles } from './mediaFiles';
 
-/** Android allows five connections per host. One stays free for the API and streamed audio. */
-const MAX_PARALLEL_FILE_COUNT = 4;
+/** Android's HTTP client starts at most five requests per host. */
+const MAX_PARALLEL_FILE_COUNT = 5;
 const PROGRESS_INTERVAL_MS = 150;
 
 export type TransferProgress = { receivedBytes: number; totalBytes: number };

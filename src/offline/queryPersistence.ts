@@ -84,7 +84,8 @@ export function createQueryPersistence(
 
   return {
     async load() {
-      const cache = await fileStorage.read(FORMAT.name, FORMAT);
+      // The cache is disposable, so a disk error here must not stop the launch.
+      const cache = await fileStorage.read(FORMAT.name, FORMAT).catch(() => undefined);
       if (cache?.userId === getUserId()) hydrate(queryClient, { queries: cache.queries });
 
       queryClient.getQueryCache().subscribe((event) => {

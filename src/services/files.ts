@@ -19,7 +19,10 @@ export type FileStore = {
   writeText: (path: string, text: string) => Promise<void>;
   /** Copies a picked or recorded file into the store. */
   importFile: (sourceUri: string, path: string) => Promise<void>;
-  /** Rejects on a network failure, a non-2xx status or an abort, and may leave a partial file. */
+  /**
+   * Writes a temporary file, to be checked and then moved. Rejects on a network failure, a non-2xx
+   * status or an abort, and may leave a partial file.
+   */
   download: (request: FileDownloadRequest) => Promise<void>;
   /** Replaces any file at `toPath`. */
   move: (fromPath: string, toPath: string) => Promise<void>;

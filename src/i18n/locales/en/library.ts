@@ -56,7 +56,6 @@ export const library = {
     removeHint: 'Frees the space. Your progress stays.',
     removeWithdrawnHint: 'It is no longer listed, so you can’t download it again.',
   },
-  offer: 'Keep listening with no signal? It takes {{size}}.',
   diskFull:
     'There isn’t enough space for “{{title}}”. Free {{size}} on this phone, then tap Retry.',
   refused: {

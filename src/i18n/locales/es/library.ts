@@ -59,7 +59,6 @@ export const library: typeof english = {
     removeHint: 'Libera espacio. Tu progreso se conserva.',
     removeWithdrawnHint: 'Se ha retirado, así que no podrás volver a descargarla.',
   },
-  offer: '¿Quieres escucharla sin cobertura? Ocupa {{size}}.',
   diskFull: 'No hay espacio para «{{title}}». Libera {{size}} en el teléfono y toca Reintentar.',
   refused: {
     review: 'Tu reseña no se guardó. {{reason}}',

@@ -59,7 +59,6 @@ export const library: typeof english = {
     removeHint: 'Libère de l’espace. Votre progression est conservée.',
     removeWithdrawnHint: 'Elle a été retirée : vous ne pourrez plus la télécharger.',
   },
-  offer: 'Écouter même sans réseau ? Il faut {{size}}.',
   diskFull:
     'Espace insuffisant pour « {{title}} ». Libérez {{size}} sur ce téléphone, puis touchez Réessayer.',
   refused: {
