@@ -1,17 +1,19 @@
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
 
 import { startWalker } from '../walker/walkerMotion';
+import { connectBackend } from './browserBackend';
 import { createBrowserServices } from './browserServices';
 import { devSettings } from './devSettings';
 import { makeHiddenViewsInert } from './focusBehaviour';
 
-const DEFAULT_API_URL = 'http://127.0.0.1:4000';
-
 export async function createBrowserRuntime(): Promise<Runtime> {
-  const apiUrl =
-    devSettings.getState().apiUrl ?? process.env.EXPO_PUBLIC_API_URL ?? DEFAULT_API_URL;
+  const { apiUrl, transport } = await connectBackend();
   makeHiddenViewsInert();
-  const runtime = createRuntime(await createBrowserServices(), apiUrl);
+  const runtime = createRuntime(await createBrowserServices(transport), apiUrl);
   startWalker(runtime.listening);
+  // As a phone reports airplane mode.
+  devSettings.subscribe(({ isOffline }, previous) => {
+    if (isOffline !== previous.isOffline) runtime.offline.handleNetworkChange(!isOffline);
+  });
   return runtime;
 }

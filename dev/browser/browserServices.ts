@@ -1,7 +1,9 @@
 import type { Services } from '@/services/services';
+import type { Transport } from '@/services/transport';
 
 import { BrowserMapView } from '../map/BrowserMapView';
 import { inPagePush } from '../push/inPagePush';
+import { applyNetworkSwitches } from '../switches/networkSwitches';
 import { walkerSource } from '../walker/walkerSource';
 import { browserAlerts } from './browserAlerts';
 import { createBrowserAudio } from './browserAudio';
@@ -12,16 +14,18 @@ import { browserPermissions } from './browserPermissions';
 import { browserRecorder } from './browserRecorder';
 import { browserSecrets } from './browserSecrets';
 import { browserSharing } from './browserSharing';
-import { browserTransport } from './browserTransport';
 import { browserUncaughtErrors } from './browserUncaughtErrors';
+import { devSettings } from './devSettings';
 
-export async function createBrowserServices(): Promise<Services> {
+export async function createBrowserServices(transport: Transport): Promise<Services> {
   return {
-    transport: browserTransport,
+    ...applyNetworkSwitches(devSettings, {
+      transport,
+      files: await createBrowserFiles(),
+      audio: createBrowserAudio(),
+    }),
     secrets: browserSecrets,
-    files: await createBrowserFiles(),
     location: createBrowserLocation(walkerSource),
-    audio: createBrowserAudio(),
     recorder: browserRecorder,
     alerts: browserAlerts,
     device: createBrowserDevice(),

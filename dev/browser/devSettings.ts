@@ -2,8 +2,10 @@ import type { LocationAccess } from '@cobbletale/domain';
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
-export type DevSettings = {
-  /** Overrides `EXPO_PUBLIC_API_URL`, so that one web export can be tested against any server. */
+import type { NetworkSwitches } from '../switches/networkSwitches';
+
+export type DevSettings = NetworkSwitches & {
+  /** Overrides `EXPO_PUBLIC_API_URL`, so that one web export can run on any server, or on `fake`. */
   apiUrl: string | null;
   locationSource: 'walker' | 'browser';
   /** The permission that the walker source reports. */
@@ -19,6 +21,9 @@ export const devSettings = createStore<DevSettings>()(
   persist(
     (): DevSettings => ({
       apiUrl: null,
+      latencyMs: 0,
+      isOffline: false,
+      refusalStatus: null,
       locationSource: 'walker',
       locationAccess: 'undetermined',
       gpsQuality: 'good',

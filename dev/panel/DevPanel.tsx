@@ -1,14 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 
 import type { Runtime } from '@/runtime/createRuntime';
 
+import { isFakeSelected, loadFake } from '../browser/browserBackend';
 import { devSettings } from '../browser/devSettings';
 import { PushSection } from '../push/PushSection';
+import { NetworkSection } from '../switches/NetworkSection';
 import { PANEL_SLOT_ID } from './DesktopStage';
 import { LoginSection } from './LoginSection';
 import { PANEL_THEME } from './panelTheme';
 import { WalkerSection } from './WalkerSection';
+
+const FakeSection = lazy(async () => ({ default: (await loadFake()).FakeSection }));
 
 type DevPanelProps = { runtime: Runtime };
 
@@ -21,6 +25,8 @@ export function DevPanel({ runtime }: DevPanelProps): ReactElement | null {
       <h1>Dev panel</h1>
       <WalkerSection runtime={runtime} />
       <LoginSection runtime={runtime} />
+      <Suspense>{isFakeSelected && <FakeSection runtime={runtime} />}</Suspense>
+      <NetworkSection />
       <PushSection />
     </aside>
   );

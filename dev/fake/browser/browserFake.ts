@@ -1,0 +1,41 @@
+import { createStore as createDatabase, del, get, set } from 'idb-keyval';
+import { createStore } from 'zustand/vanilla';
+
+import { createId } from '@/services/ids';
+import type { Transport } from '@/services/transport';
+
+import { createFakeTransport } from '../createFakeTransport';
+import { createEmptyState, type FakeMail, type FakeState } from '../fakeState';
+import { seedFake } from '../seedFake';
+import { browserMediaStore, deleteUploads, startMediaWorker } from './browserMediaStore';
+import { demoAssets } from './demoAssets';
+
+/** Change the version when `FakeState` changes shape: a browser then seeds afresh. */
+const STATE_KEY = 'state-v1';
+const database = createDatabase('cobbletale-fake', 'state');
+
+export const fakeInbox = createStore<{ mails: FakeMail[] }>(() => ({ mails: [] }));
+
+/** Starts the fake on the state of the previous page load, or on the demo content. */
+export async function startBrowserFake(): Promise<Transport> {
+  const [storedState] = await Promise.all([
+    get<FakeState>(STATE_KEY, database),
+    startMediaWorker(),
+  ]);
+  const state = storedState ?? createEmptyState();
+  const context = { state, mediaStore: browserMediaStore, createId };
+  if (!storedState) seedFake(context, demoAssets);
+
+  const updateInbox = (): void => fakeInbox.setState({ mails: [...state.mails] });
+  updateInbox();
+  return createFakeTransport(context, async () => {
+    await set(STATE_KEY, state, database);
+    updateInbox();
+  });
+}
+
+/** The next page load starts from the demo content. */
+export async function eraseBrowserFake(): Promise<void> {
+  await deleteUploads();
+  await del(STATE_KEY, database);
+}

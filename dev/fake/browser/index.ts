@@ -1,0 +1,2 @@
+export { startBrowserFake } from './browserFake';
+export { FakeSection } from './FakeSection';

@@ -1,0 +1,147 @@
+import {
+  isModerator,
+  RefusalError,
+  type ModerationCase,
+  type Report,
+  type reportEndpoints,
+  type ReportReason,
+  type ReportTarget,
+} from '@cobbletale/domain';
+
+import { getViewableExperience } from '../experienceViews';
+import type { FakeHandlers } from '../fakeContext';
+import {
+  createTimestamp,
+  findById,
+  type Account,
+  type FakeState,
+  type ReportRecord,
+} from '../fakeState';
+import { toPage } from '../lists';
+
+type ReportedContent = Pick<ReportRecord, 'experienceId' | 'authorId' | 'snapshot'>;
+
+function snapshotTarget(
+  state: FakeState,
+  caller: Account,
+  { targetType, targetId }: ReportTarget,
+): ReportedContent {
+  if (targetType === 'experience') {
+    const { ownerId, title, description, coverUrl } = getViewableExperience(
+      state,
+      caller,
+      targetId,
+    );
+    const snapshot = { title, text: description, stars: null, coverUrl };
+    return { experienceId: targetId, authorId: ownerId, snapshot };
+  }
+  const review = findById(state.reviews, targetId);
+  if (!review || review.isDeleted || (review.hiddenReason !== null && !isModerator(caller))) {
+    throw new RefusalError('not_found', `No visible review has the id ${targetId}`);
+  }
+  const { experienceId, userId, text, stars } = review;
+  const { title } = getViewableExperience(state, caller, experienceId);
+  return { experienceId, authorId: userId, snapshot: { title, text, stars, coverUrl: null } };
+}
+
+function getReport(state: FakeState, id: string): ReportRecord {
+  const report = findById(state.reports, id);
+  if (!report) throw new RefusalError('not_found', `The report ${id} does not exist`);
+  return report;
+}
+
+/** The reports on `target` that are in `reportState`, newest first. */
+function listGroup(
+  state: FakeState,
+  target: ReportTarget,
+  reportState: Report['state'],
+): ReportRecord[] {
+  return state.reports
+    .filter((report) => report.targetId === target.targetId && report.state === reportState)
+    .reverse();
+}
+
+function toModerationCase(state: FakeState, newest: ReportRecord): ModerationCase {
+  const reports = listGroup(state, newest, newest.state);
+  const lastAction = state.moderationLog.findLast(({ targetId }) => targetId === newest.targetId);
+  return {
+    ...newest,
+    authorName: findById(state.accounts, newest.authorId)?.displayName ?? '',
+    reportCount: reports.length,
+    reports,
+    actorName: findById(state.accounts, lastAction?.actorId)?.displayName ?? null,
+    actedAt: lastAction?.createdAt ?? null,
+  };
+}
+
+function moveReports(
+  state: FakeState,
+  actor: Account,
+  reports: ReportRecord[],
+  reportState: Report['state'],
+): void {
+  for (const report of reports) {
+    report.state = reportState;
+    const { targetId } = report;
+    state.moderationLog.push({ targetId, actorId: actor.id, createdAt: createTimestamp() });
+  }
+}
+
+function setHiddenReason(state: FakeState, targetId: string, reason: ReportReason | null): void {
+  const target = findById(state.reviews, targetId) ?? findById(state.experiences, targetId);
+  if (target) target.hiddenReason = reason;
+}
+
+export const reportHandlers: FakeHandlers<typeof reportEndpoints> = {
+  createReport({ state, createId, caller, body }) {
+    const fields = { ...body, ...snapshotTarget(state, caller, body) };
+    const openReport = listGroup(state, body, 'open').find(
+      ({ reporterId }) => reporterId === caller.id,
+    );
+    if (openReport) return Object.assign(openReport, fields);
+
+    const report: ReportRecord = {
+      ...fields,
+      id: createId(),
+      reporterId: caller.id,
+      state: 'open',
+      createdAt: createTimestamp(),
+    };
+    state.reports.push(report);
+    return report;
+  },
+
+  listModerationCases({ state, query }) {
+    const cases = state.reports
+      .filter((report) => listGroup(state, report, query.state)[0] === report)
+      .reverse()
+      .map((newest) => toModerationCase(state, newest));
+    return toPage(cases, query);
+  },
+
+  hideReported({ state, caller, params }) {
+    const report = getReport(state, params.id);
+    const reports = listGroup(state, report, 'open');
+    if (report.state === 'dismissed') reports.push(report);
+    moveReports(state, caller, reports, 'actioned');
+    if (reports.length > 0) setHiddenReason(state, report.targetId, report.reason);
+  },
+
+  dismissReports({ state, caller, params }) {
+    moveReports(state, caller, listGroup(state, getReport(state, params.id), 'open'), 'dismissed');
+  },
+
+  restoreReported({ state, caller, params }) {
+    const report = getReport(state, params.id);
+    moveReports(state, caller, listGroup(state, report, 'actioned'), 'dismissed');
+    setHiddenReason(state, report.targetId, null);
+  },
+
+  setExclusive({ state, params, body }) {
+    const record = findById(state.experiences, params.id);
+    if (!record?.published) {
+      throw new RefusalError('not_found', `The experience ${params.id} has no published version`);
+    }
+    record.exclusive = body.exclusive;
+  },
+};
