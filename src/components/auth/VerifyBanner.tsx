@@ -17,7 +17,8 @@ type VerifyBannerProps = { isFullWidth?: boolean };
 export function VerifyBanner({ isFullWidth = true }: VerifyBannerProps): ReactElement | null {
   const { t } = useTranslation('auth');
   const { profile } = useRuntime().account;
-  const isUnverified = useSession().user?.emailVerified === false;
+  const { status, user } = useSession();
+  const isUnverified = status === 'signed_in' && !user.emailVerified;
   const isFocused = useIsFocused();
   const resend = useResendVerification();
 

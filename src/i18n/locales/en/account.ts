@@ -20,7 +20,7 @@ export const account = {
   },
   diagnostics: {
     label: 'Share anonymous diagnostics',
-    hint: 'Crashes and play counts, never linked to you',
+    hint: 'Crashes and play counts only',
   },
   permissions: {
     title: 'Permissions',
@@ -40,7 +40,7 @@ export const account = {
     },
     states: {
       granted: 'Allowed',
-      undetermined: 'Not asked yet',
+      undetermined: 'Not allowed yet',
       denied: 'Not allowed',
       approximate: 'Approximate only: stops need precise location',
       services_off: 'Switched off on this phone',

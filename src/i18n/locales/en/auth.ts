@@ -12,7 +12,7 @@ export const auth = {
   signIn: {
     action: 'Sign in',
     title: 'Welcome back',
-    intro: 'Your walks, favourites and reviews, on any phone.',
+    intro: 'Pick up your walks, favourites and reviews on any phone.',
   },
   signUp: {
     action: 'Create account',

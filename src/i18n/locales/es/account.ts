@@ -22,7 +22,7 @@ export const account: typeof english = {
   },
   diagnostics: {
     label: 'Enviar diagnósticos anónimos',
-    hint: 'Fallos y número de escuchas, sin vincularlos a ti',
+    hint: 'Solo fallos y número de escuchas',
   },
   permissions: {
     title: 'Permisos',
@@ -42,7 +42,7 @@ export const account: typeof english = {
     },
     states: {
       granted: 'Permitido',
-      undetermined: 'Sin solicitar',
+      undetermined: 'Aún sin permitir',
       denied: 'No permitido',
       approximate: 'Solo aproximada: las paradas necesitan la ubicación exacta',
       services_off: 'Desactivada en este móvil',

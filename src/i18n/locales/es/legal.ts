@@ -55,13 +55,13 @@ export const legal: typeof english = {
     title: 'Créditos',
     intro: 'Cobbletale se apoya en el trabajo de estos proyectos.',
     sources: {
-      googleMaps: 'El mapa en los móviles. Datos del mapa © Google y sus proveedores.',
+      googleMaps: 'El mapa en los móviles. Datos del mapa © Google y sus proveedores.',
       openStreetMap:
-        'Las calles de la vista previa en navegador. © colaboradores de OpenStreetMap, licencia ODbL.',
+        'Las calles de la vista previa en navegador. © colaboradores de OpenStreetMap, licencia ODbL.',
       geoNames:
         'Nombres y posiciones de ciudades en la búsqueda, indexados a partir de geonames.org. CC BY 3.0.',
-      figtree: 'La tipografía. © The Figtree Project Authors, licencia SIL Open Font 1.1.',
-      feather: 'Los iconos. © Cole Bemis, licencia MIT.',
+      figtree: 'La tipografía. © The Figtree Project Authors, licencia SIL Open Font 1.1.',
+      feather: 'Los iconos. © Cole Bemis, licencia MIT.',
     },
   },
 };

@@ -22,7 +22,7 @@ export const account: typeof english = {
   },
   diagnostics: {
     label: 'Envoyer des diagnostics anonymes',
-    hint: 'Plantages et nombre d’écoutes, sans lien avec vous',
+    hint: 'Plantages et nombre d’écoutes',
   },
   permissions: {
     title: 'Autorisations',
@@ -42,7 +42,7 @@ export const account: typeof english = {
     },
     states: {
       granted: 'Accès autorisé',
-      undetermined: 'Pas encore demandé',
+      undetermined: 'Pas encore autorisé',
       denied: 'Accès refusé',
       approximate: 'Approximative : les étapes demandent la position exacte',
       services_off: 'Désactivée sur ce téléphone',

@@ -55,13 +55,13 @@ export const legal: typeof english = {
     title: 'Crédits',
     intro: 'Cobbletale s’appuie sur le travail de ces projets.',
     sources: {
-      googleMaps: 'La carte sur téléphone. Données cartographiques © Google et ses fournisseurs.',
+      googleMaps: 'La carte sur téléphone. Données cartographiques © Google et ses fournisseurs.',
       openStreetMap:
-        'Les rues de l’aperçu dans le navigateur. © les contributeurs d’OpenStreetMap, licence ODbL.',
+        'Les rues de l’aperçu dans le navigateur. © les contributeurs d’OpenStreetMap, licence ODbL.',
       geoNames:
         'Noms et positions des villes dans la recherche, indexés à partir de geonames.org. CC BY 3.0.',
-      figtree: 'La police. © The Figtree Project Authors, licence SIL Open Font 1.1.',
-      feather: 'Les icônes. © Cole Bemis, licence MIT.',
+      figtree: 'La police. © The Figtree Project Authors, licence SIL Open Font 1.1.',
+      feather: 'Les icônes. © Cole Bemis, licence MIT.',
     },
   },
 };
