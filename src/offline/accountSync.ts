@@ -13,7 +13,7 @@ import { createReviewSync, type ReviewSync } from './reviewSync';
 import { createWriteQueue, type WriteSender } from './writeQueue';
 
 /** Reviews, favourites and progress, on their one queue. */
-export type AccountSync = {
+type AccountSync = {
   queueStore: QueuedWriteStore;
   reviews: ReviewSync;
   favourites: FavouriteSync;

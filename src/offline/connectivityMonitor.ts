@@ -7,7 +7,7 @@ const MAX_PROBE_DELAY_MS = 30_000;
 /** A shorter spell online continues the backoff, so a flapping connection causes no request storm. */
 const STABLE_CONNECTION_MS = 30_000;
 
-export type ConnectivityMonitor = {
+type ConnectivityMonitor = {
   start: () => void;
   /** Asks the server now. The API client reports the outcome to `connectivity`. */
   probeServer: () => Promise<void>;

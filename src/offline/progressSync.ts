@@ -5,7 +5,7 @@ import type { QueuedWriteStore, WriteOfKind } from '@/store/queuedWriteStore';
 import type { OfflineDependencies } from './dependencies';
 import { enqueueWrite, type WriteSender } from './writeQueue';
 
-export type ProgressSync = {
+type ProgressSync = {
   /** Queues a write for each later change that the player makes to `progress`. */
   start: () => void;
   /** Merges the account's progress from the server, and queues whatever the server lacks. */

@@ -35,7 +35,7 @@ const FORMAT: RecordFormat<PersistedCache> = {
   }),
 };
 
-export type QueryPersistence = { load: () => Promise<void>; save: () => void };
+type QueryPersistence = { load: () => Promise<void>; save: () => void };
 
 /** TanStack's default drops a query whose last refetch failed, which offline is every query. */
 function isPersisted(query: Query): boolean {

@@ -23,7 +23,7 @@ type WriteHandlers = {
   onRefused: (write: Write, code: string) => void;
 };
 
-export type WriteQueue = {
+type WriteQueue = {
   /** Call once the store has loaded. From then on, each stored write is sent when it is due. */
   start: () => void;
   /** Sends every waiting write now, whatever its backoff. */

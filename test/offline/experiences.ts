@@ -4,7 +4,7 @@ import { getThumbnailUrl, type Experience, type Stop } from '@cobbletale/domain'
 
 export const API_URL = 'https://api.example.com';
 
-export function createMediaUrl(extension: 'mp3' | 'webp') {
+function createMediaUrl(extension: 'mp3' | 'webp') {
   return `${API_URL}/media/${randomUUID()}.${extension}`;
 }
 

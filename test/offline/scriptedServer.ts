@@ -19,8 +19,7 @@ const ID_PATTERN = /[\da-f-]{36}/;
 export const SLOW_REPLY_MS = 1000;
 
 /** `lost_reply` and `slow_reply` apply the request first. An error code refuses it. */
-export type ApiFault =
-  'disconnected' | 'hang' | 'login_page' | 'lost_reply' | 'slow_reply' | ErrorCode;
+type ApiFault = 'disconnected' | 'hang' | 'login_page' | 'lost_reply' | 'slow_reply' | ErrorCode;
 
 /** The routes that offline work uses, for one account. Set `getFault` to spoil chosen requests. */
 export function createScriptedServer() {
