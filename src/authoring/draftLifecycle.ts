@@ -1,4 +1,9 @@
-import { createBlankContent, endpoints, type ExperienceType } from '@cobbletale/domain';
+import {
+  createBlankContent,
+  endpoints,
+  type DraftContent,
+  type ExperienceType,
+} from '@cobbletale/domain';
 
 import type { ApiClient } from '@/api/client';
 import type { FileStore } from '@/services/files';
@@ -62,12 +67,12 @@ export function createDraftLifecycle({
 
   async function publishDraft(
     id: string,
-    reviewedRefusalCount: number,
+    reviewedContent: DraftContent | undefined,
     signal: AbortSignal,
   ): Promise<PublishOutcome> {
     await sync.push(id, signal);
     const draft = drafts.find(id);
-    if (!draft || hasLocalChanges(draft) || draft.refusals.length > reviewedRefusalCount)
+    if (!draft || hasLocalChanges(draft) || draft.content !== reviewedContent)
       return 'needs_review';
     try {
       await api.call(endpoints.publishExperience, {
@@ -107,8 +112,8 @@ export function createDraftLifecycle({
       else if (draft.revision > 0) await scheduler.enqueue(draftId, () => sync.pull(draftId));
     },
     publish(draftId) {
-      const refusalCount = drafts.find(draftId)?.refusals.length ?? 0;
-      return scheduler.enqueue(draftId, (signal) => publishDraft(draftId, refusalCount, signal));
+      const content = drafts.find(draftId)?.content;
+      return scheduler.enqueue(draftId, (signal) => publishDraft(draftId, content, signal));
     },
     async unpublish(id) {
       await api.call(endpoints.unpublishExperience, { params: { id } });

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
+import { createId } from '@/services/ids';
 import { createAccountCollection, type RecordsById } from '@/store/accountCollection';
 import type { ReadonlyStore } from '@/store/readonlyStore';
 import type { RecordStorage } from '@/store/recordStorage';
 import type { SessionStore } from '@/store/sessionStore';
-import { createId } from '@/services/ids';
 
 import { applyPatch, createPatch, draftPatchSchema } from './draftPatch';
 import { localDraftSchema, type LocalDraft } from './localDraft';
@@ -62,6 +62,15 @@ export function createDraftStore({ storage, fileStorage, session }: DraftStoreOp
     store.setState(Object.fromEntries(drafts.map((draft) => [draft.id, draft])), true);
   }
 
+  /** A kill or a failed write can leave a patch whose snapshot was never stored. */
+  function removeOrphanedPatches(): void {
+    const snapshotIds = new Set(
+      Object.values(snapshots.getState()).map(({ snapshotId }) => snapshotId),
+    );
+    for (const id of Object.keys(patches.getState()))
+      if (!snapshotIds.has(id)) void patches.remove(id);
+  }
+
   async function writeSnapshot(draft: LocalDraft): Promise<void> {
     const previous = snapshots.getState()[draft.id];
     await snapshots.set(draft.id, { snapshotId: createId(), draft });
@@ -99,6 +108,7 @@ export function createDraftStore({ storage, fileStorage, session }: DraftStoreOp
     writeStates,
     async load() {
       await Promise.all([snapshots.load(), patches.load()]);
+      removeOrphanedPatches();
       publishStoredDrafts();
       session.subscribe((state, previous) => {
         if (state.user?.id !== previous.user?.id) publishStoredDrafts();

@@ -72,9 +72,9 @@ describe('a recording session', () => {
     expect(session.getState().notice).toBeNull();
   });
 
-  it('releases the microphone when it is finished while starting', async () => {
+  it('releases the microphone when it is closed while starting', async () => {
     const { session, recorder, recording } = createFixture();
-    recorder.start.mockImplementation(() => session.finish().then(() => recording));
+    recorder.start.mockImplementation(() => session.close().then(() => recording));
     await session.start(TARGET);
     expect(recording.stop).toHaveBeenCalledOnce();
   });

@@ -38,6 +38,8 @@ export type RecordingSession = ReadonlyStore<RecordingState> & {
   resume: () => void;
   /** Ends the recording, if any, and stores it. Also retries a take that could not be stored. */
   finish: () => Promise<void>;
+  /** As `finish`, and also cancels a start that is still waiting for the microphone. */
+  close: () => Promise<void>;
   clearNotice: () => void;
 };
 
@@ -64,7 +66,7 @@ export function createRecordingSession({
     timer: ReturnType<typeof setInterval>;
   } | null = null;
   let unsavedTake: { target: TakeTarget; file: RecordedFile } | null = null;
-  let isFinishRequested = false;
+  let isStartCancelled = false;
 
   function setIdle({ stopId }: TakeTarget, code: RecordingNotice | null): void {
     store.setState({ phase: 'idle', notice: code && { stopId, code } });
@@ -111,11 +113,9 @@ export function createRecordingSession({
 
   async function openRecorder(target: TakeTarget): Promise<void> {
     if (!(await recorder.requestAccess())) return setIdle(target, 'microphone_denied');
-    // Reset after the prompt, because Android reports its permission dialog as a move to the background.
-    isFinishRequested = false;
     if ((await files.getFreeBytes()) < MIN_FREE_BYTES) return setIdle(target, 'storage_full');
     const recording = await recorder.start();
-    if (isFinishRequested) {
+    if (isStartCancelled) {
       await recording.stop();
       return setIdle(target, null);
     }
@@ -128,7 +128,6 @@ export function createRecordingSession({
   }
 
   async function finishRecording(): Promise<void> {
-    isFinishRequested = true;
     if (unsavedTake) await saveTake(unsavedTake.target, unsavedTake.file, null);
     else await stopRecording(null);
   }
@@ -139,6 +138,7 @@ export function createRecordingSession({
       if (unsavedTake) await finishRecording();
       if (unsavedTake) return setIdle(target, 'save_failed');
       if (store.getState().phase !== 'idle') return;
+      isStartCancelled = false;
       store.setState({ phase: 'starting', durationSec: 0, levelsDb: [], notice: null });
       await openRecorder(target).catch(() => setIdle(target, 'recorder_failed'));
     },
@@ -153,6 +153,10 @@ export function createRecordingSession({
       store.setState({ phase: 'recording' });
     },
     finish: finishRecording,
+    close() {
+      isStartCancelled = true;
+      return finishRecording();
+    },
     clearNotice: () => store.setState({ notice: null }),
   };
 }

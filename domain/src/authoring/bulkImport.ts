@@ -33,7 +33,8 @@ function findMatchingStop(
   { type, stops }: DraftContent,
   { number, title }: ParsedFile,
 ): DraftStopContent | undefined {
-  if (number === null) return stops.find((stop) => foldText(stop.title) === foldText(title));
+  const foldedTitle = foldText(title);
+  if (number === null) return stops.find((stop) => foldText(stop.title) === foldedTitle);
   const stopAtPosition = type === 'museum_guide' ? undefined : stops[number - 1];
   const unnumberedStop = stopAtPosition?.number === null ? stopAtPosition : undefined;
   return stops.findLast((stop) => stop.number === number) ?? unnumberedStop;

@@ -11,6 +11,7 @@ import {
   Button,
   PageBody,
   RoundButton,
+  SectionHeading,
   sizes,
   Skeleton,
   SkeletonRows,
@@ -33,7 +34,7 @@ function NoCreations(): ReactElement {
 }
 
 function OwnCreations(): ReactElement {
-  const { t } = useTranslation('create');
+  const { t } = useTranslation(['create', 'library']);
   const { rows, isPending, error, refetch } = useCreations();
   const bottomClearance = useTabBarClearance();
   const [menuRowId, setMenuRowId] = useState<string | null>(null);
@@ -79,6 +80,13 @@ function OwnCreations(): ReactElement {
         data={rows}
         keyExtractor={({ id }) => id}
         renderItem={renderRow}
+        ListHeaderComponent={
+          <SectionHeading
+            title={t('creations.heading')}
+            detail={t('library:itemCount', { count: rows.length })}
+            className="pb-1.5 pt-3"
+          />
+        }
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: bottomClearance }}
       />

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import type { DraftMedia } from '@/authoring/localDraft';
 import { MediaPicture } from '@/components/common/MediaPicture';
@@ -11,8 +11,15 @@ type DraftPictureProps = Omit<PictureProps, 'source'> & {
   size: PhotoSize;
 };
 
+/** Shows the phone's copy, or the server's when there is none or the phone cannot decode it. */
 export function DraftPicture({ media, size, ...props }: DraftPictureProps): ReactElement {
   const { files } = useRuntime().services;
-  if (media?.path) return <Picture source={files.getUri(media.path)} {...props} />;
+  const [undecodablePath, setUndecodablePath] = useState<string | null>(null);
+  const path = media?.path;
+  if (path && path !== undecodablePath) {
+    return (
+      <Picture source={files.getUri(path)} onError={() => setUndecodablePath(path)} {...props} />
+    );
+  }
   return <MediaPicture url={media?.url ?? null} size={size} {...props} />;
 }

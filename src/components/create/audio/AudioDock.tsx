@@ -7,6 +7,7 @@ import { useStore } from 'zustand';
 import { findMedia, type DraftMedia, type LocalDraft } from '@/authoring/localDraft';
 import { discardTake, keepTake } from '@/authoring/mediaEdits';
 import { navigateBack } from '@/components/navigation/navigateBack';
+import { TourButton } from '@/components/player/TourButton';
 import { Button, RoundButton, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -41,13 +42,13 @@ function TakeReview({ draft, stop, take }: TakeReviewProps): ReactElement {
         </Text>
       )}
       <View className="flex-row gap-2.5">
-        <Button
+        <TourButton
           label={t('audio.discard')}
           variant="secondary"
           className="shrink grow"
           onPress={() => settleTake(discardTake)}
         />
-        <Button
+        <TourButton
           label={t('audio.keep')}
           icon="check"
           disabled={isTooShort}
@@ -92,7 +93,7 @@ export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
           className="shrink grow"
           onPress={importAudio}
         />
-        <Button
+        <TourButton
           label={t('audio.record')}
           icon="mic"
           isBusy={isStarting}
@@ -113,7 +114,7 @@ export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
         <RoundButton icon="upload" label={t('audio.importAnother')} onPress={importAudio} />
         <RoundButton icon="mic" label={t('audio.recordAgain')} onPress={startRecording} />
       </AudioPreview>
-      <Button label={t('common:done')} onPress={navigateBack} />
+      <TourButton label={t('common:done')} onPress={navigateBack} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { formatClock } from '@cobbletale/domain';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -8,7 +9,6 @@ import type { DraftMedia } from '@/authoring/localDraft';
 import { getMediaUri } from '@/authoring/mediaFiles';
 import { ProgressBar, RoundButton, showToast, Text, type Tone } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
-import { formatClock } from '@/i18n/formatters';
 import { PLAYBACK_AUDIO_MODE } from '@/services/audioMode';
 
 /** A player does not rewind by itself, and may stop slightly short of its duration. */

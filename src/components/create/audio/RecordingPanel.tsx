@@ -1,13 +1,13 @@
-import { LIMITS } from '@cobbletale/domain';
+import { formatClock, LIMITS } from '@cobbletale/domain';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { TourButton } from '@/components/player/TourButton';
 import { Button, Text, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
-import { formatClock } from '@/i18n/formatters';
 
 import { LevelMeter } from './LevelMeter';
 
@@ -50,7 +50,7 @@ export function RecordingPanel(): ReactElement {
           className="shrink grow"
           onPress={isPaused ? recording.resume : recording.pause}
         />
-        <Button
+        <TourButton
           label={t('audio.stop')}
           icon="stop-circle"
           isBusy={phase === 'saving'}

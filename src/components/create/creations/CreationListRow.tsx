@@ -6,11 +6,11 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { CreationRow } from '@/authoring/creationRows';
+import { TYPE_ICONS } from '@/components/common/typeIcons';
 import { Icon, Text, Touchable, type IconName, type Tone } from '@/design-system';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 
-import { TYPE_ICONS } from '../typeIcons';
 import { DraftPicture } from '../DraftPicture';
 import { getDraftHref } from '../editorRoutes';
 

@@ -9,15 +9,13 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/i18n/errorMessages';
 
 import { getDraftHref } from '../editorRoutes';
-import { useRehearsalEnd } from '../useRehearsalEnd';
 
 type Withdrawal = 'unpublish' | 'delete';
 type CreationMenuProps = { row: CreationRow; onClose: () => void };
 
 export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement {
-  const { t } = useTranslation('create');
+  const { t } = useTranslation(['create', 'share']);
   const { authoring } = useRuntime();
-  const endRehearsal = useRehearsalEnd();
   const [requestedWithdrawal, setRequestedWithdrawal] = useState<Withdrawal | null>(null);
   const { id, status } = row;
   const title = row.title || t('untitled');
@@ -28,7 +26,6 @@ export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement 
     mutationFn: (kind: Withdrawal) =>
       kind === 'delete' ? authoring.deleteCreation(id) : authoring.unpublish(id),
     onSuccess(_result, kind) {
-      if (kind === 'delete') endRehearsal(id);
       showToast(t(`creations.${kind}.done`));
       onClose();
     },
@@ -80,6 +77,13 @@ export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement 
             onPress={() => openScreen(getDraftHref(id, 'counts'))}
           />
         </>
+      )}
+      {isLive && (
+        <ListRow
+          icon="printer"
+          label={t('share:print.title')}
+          onPress={() => openScreen({ pathname: '/experience/[id]/print', params: { id } })}
+        />
       )}
       {isLive && (
         <ListRow

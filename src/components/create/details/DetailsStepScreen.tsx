@@ -10,15 +10,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  Button,
-  ChoiceRow,
-  ListRow,
-  Page,
-  PageBody,
-  SectionHeading,
-  TextField,
-} from '@/design-system';
+import { TYPE_ICONS } from '@/components/common/typeIcons';
+import { TourButton } from '@/components/player/TourButton';
+import { ChoiceRow, ListRow, Page, PageBody, SectionHeading, TextField } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 import { formatLanguageName } from '@/i18n/formatters';
@@ -29,7 +23,6 @@ import { StepHeader } from '../editor/StepHeader';
 import { getDraftHref } from '../editorRoutes';
 import { CoverPicker } from './CoverPicker';
 import { OfficialSwitch } from './OfficialSwitch';
-import { TYPE_ICONS } from '../typeIcons';
 
 export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation(['create', 'common']);
@@ -117,7 +110,10 @@ export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
         </View>
       </PageBody>
       <EditorFooter draft={draft}>
-        <Button label={t('details.next')} onPress={() => router.push(getDraftHref(id, 'stops'))} />
+        <TourButton
+          label={t('details.next')}
+          onPress={() => router.push(getDraftHref(id, 'stops'))}
+        />
       </EditorFooter>
     </Page>
   );

@@ -14,8 +14,15 @@ import { formatLanguageName } from '@/i18n/formatters';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 
+const COMMON_CODES = ['de', 'it', 'pt', 'nl', 'pl', 'ru', 'zh', 'ja', 'ko', 'ar'];
+
 function listMatchingCodes(query: string, selectedCode: string): string[] {
-  const codes = new Set([selectedCode, ...APP_LANGUAGES, ...languageCodes.getAllCodes()]);
+  const codes = new Set([
+    selectedCode,
+    ...APP_LANGUAGES,
+    ...COMMON_CODES,
+    ...languageCodes.getAllCodes(),
+  ]);
   return [...codes].filter((code) =>
     foldText(`${formatLanguageName(code)} ${languageCodes.getName(code)}`).includes(
       foldText(query),

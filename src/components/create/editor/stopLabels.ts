@@ -1,4 +1,4 @@
-import type { DraftContent } from '@cobbletale/domain';
+import { countCharacters, LIMITS, type DraftContent } from '@cobbletale/domain';
 import { t } from 'i18next';
 
 /** `Stop 4`: by its label number in a museum, and by its position on a route. */
@@ -9,8 +9,9 @@ export function formatStopOrdinal({ type, stops }: DraftContent, stopIndex: numb
     : t('create:stop.unnumbered');
 }
 
-/** The quoted title, or the ordinal of a stop that has none. */
+/** The quoted title, or the ordinal of a stop whose title is missing or too long. */
 export function formatStopName(content: DraftContent, stopIndex: number): string {
-  const title = content.stops[stopIndex]?.title.trim();
-  return title ? t('create:stop.quotedTitle', { title }) : formatStopOrdinal(content, stopIndex);
+  const title = content.stops[stopIndex]?.title.trim() ?? '';
+  const isValid = title !== '' && countCharacters(title) <= LIMITS.stopTitle.max;
+  return isValid ? t('create:stop.quotedTitle', { title }) : formatStopOrdinal(content, stopIndex);
 }

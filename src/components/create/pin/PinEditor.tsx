@@ -19,7 +19,7 @@ import { MapHint } from './MapHint';
 import { StandingSheet } from './StandingSheet';
 import { useInitialCamera } from './useInitialCamera';
 
-const PIN_ZOOM = 17;
+const PIN_ZOOM = 17.7;
 
 type PinEditorProps = Pick<MapViewProps, 'markers' | 'circles'> & {
   title: string;

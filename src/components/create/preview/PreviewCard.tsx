@@ -1,5 +1,6 @@
 import { toPublishedContent } from '@cobbletale/domain';
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -18,7 +19,7 @@ import type { DraftScreenProps } from '../editor/DraftGate';
 export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation(['create', 'common']);
   const { formatDistance, formatDuration } = useFormatters();
-  const { files } = useRuntime().services;
+  const { services, listening } = useRuntime();
   const { user } = useSession();
   const launchTour = useTourLauncher();
   const isCompact = useIsCompact();
@@ -29,9 +30,18 @@ export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
   if (distanceM > 0) facts.push(formatDistance(distanceM));
   if (durationMin > 0) facts.push(formatDuration(durationMin));
 
+  // The editor has no now-playing bar, so coming back from the Player ends the rehearsal.
+  useFocusEffect(
+    useCallback(() => {
+      if (listening.store.getState().tour?.isRehearsal) listening.endTour();
+    }, [listening]),
+  );
+
   function startRehearsal(): void {
     if (!user) return;
-    const experience = toRehearsalExperience(draft, user, (media) => getMediaUri(files, media));
+    const experience = toRehearsalExperience(draft, user, (media) =>
+      getMediaUri(services.files, media),
+    );
     if (experience.stops.length === 0)
       return showToast(t('preview.nothingToTry'), { tone: 'info' });
     const omittedCount = stopCount - experience.stops.length;

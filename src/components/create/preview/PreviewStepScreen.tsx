@@ -69,7 +69,9 @@ export function PreviewStepScreen({ draft }: DraftScreenProps): ReactElement {
       {faults.length === 0 && <VerifyBanner />}
       <EditorFooter draft={draft}>
         <PublishButton
-          draftId={draft.id}
+          // Verifying remounts it, which clears an `email_unverified` error.
+          key={String(isVerified)}
+          draft={draft}
           isLive={creation?.status === 'published'}
           faults={faults}
         />

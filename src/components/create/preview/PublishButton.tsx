@@ -1,45 +1,68 @@
+import { endpoints, findStaleLabels, type StaleLabel } from '@cobbletale/domain';
 import { useMutation } from '@tanstack/react-query';
 import { router, useNavigation } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NetworkError } from '@/api/apiError';
-import { Button, showToast, Text } from '@/design-system';
+import type { ApiClient } from '@/api/client';
+import { isRefusal } from '@/authoring/draftSync';
+import type { LocalDraft } from '@/authoring/localDraft';
+import { TourButton } from '@/components/player/TourButton';
+import { StaleLabelsSheet } from '@/components/share/StaleLabelsSheet';
+import { showToast, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/i18n/errorMessages';
 
 import { MY_CREATIONS_HREF } from '../editorRoutes';
-import { useRehearsalEnd } from '../useRehearsalEnd';
 import type { Finding } from './checkRows';
 
-type PublishButtonProps = { draftId: string; isLive: boolean; faults: Finding[] };
+/** Bypasses the cache, because another device may have published since. */
+async function fetchStaleLabels(
+  api: ApiClient,
+  { id, content }: LocalDraft,
+): Promise<StaleLabel[]> {
+  try {
+    return findStaleLabels(await api.call(endpoints.getExperience, { params: { id } }), content);
+  } catch (error) {
+    if (isRefusal(error, 'not_found')) return [];
+    throw error;
+  }
+}
+
+type PublishButtonProps = { draft: LocalDraft; isLive: boolean; faults: Finding[] };
 
 /** Stays enabled while checks fail, and then says what blocks publishing. */
-export function PublishButton({ draftId, isLive, faults }: PublishButtonProps): ReactElement {
+export function PublishButton({ draft, isLive, faults }: PublishButtonProps): ReactElement {
   const { t } = useTranslation('create');
-  const { authoring } = useRuntime();
+  const { api, authoring } = useRuntime();
   const navigation = useNavigation();
-  const endRehearsal = useRehearsalEnd();
+  const [staleLabels, setStaleLabels] = useState<StaleLabel[]>([]);
 
-  const publication = useMutation({
-    mutationFn: () => authoring.publish(draftId),
-    onSuccess(outcome) {
-      if (outcome === 'needs_review')
-        return showToast(t('publish.needsReview'), { tone: 'danger' });
-      endRehearsal(draftId);
-      showToast(t('publish.done'));
-      if (navigation.isFocused()) router.dismissTo(MY_CREATIONS_HREF);
-    },
-  });
+  async function publishDraft({
+    shouldCheckLabels,
+  }: {
+    shouldCheckLabels: boolean;
+  }): Promise<void> {
+    const labels = shouldCheckLabels ? await fetchStaleLabels(api, draft) : [];
+    setStaleLabels(labels);
+    if (labels.length > 0) return;
+
+    const outcome = await authoring.publish(draft.id);
+    if (outcome === 'needs_review') return showToast(t('publish.needsReview'), { tone: 'danger' });
+    showToast(t('publish.done'));
+    if (navigation.isFocused()) router.dismissTo(MY_CREATIONS_HREF);
+  }
+
+  const { mutate, error, isPending } = useMutation({ mutationFn: publishDraft });
 
   function requestPublication(): void {
     const [firstFault] = faults;
     if (firstFault)
       showToast(t('publish.blocked', { fault: firstFault.title }), { tone: 'danger' });
-    else publication.mutate();
+    else mutate({ shouldCheckLabels: true });
   }
 
-  const { error } = publication;
   return (
     <>
       {error && (
@@ -58,12 +81,19 @@ export function PublishButton({ draftId, isLive, faults }: PublishButtonProps): 
           {t('publish.liveHint')}
         </Text>
       )}
-      <Button
+      <TourButton
         label={t(isLive ? 'publish.changes' : 'publish.action')}
         icon="upload-cloud"
-        isBusy={publication.isPending}
+        isBusy={isPending}
         onPress={requestPublication}
       />
+      {staleLabels.length > 0 && (
+        <StaleLabelsSheet
+          labels={staleLabels}
+          onConfirm={() => mutate({ shouldCheckLabels: false })}
+          onClose={() => setStaleLabels([])}
+        />
+      )}
     </>
   );
 }

@@ -1,9 +1,9 @@
-import { findAdvice, LIMITS, type StopAdvice } from '@cobbletale/domain';
+import { findAdvice, formatClock, LIMITS, type StopAdvice } from '@cobbletale/domain';
 import { t } from 'i18next';
 
 import { toMeasuredDraft } from '@/authoring/draftConversion';
 import { findMedia, type LocalDraft } from '@/authoring/localDraft';
-import { formatClock, type Formatters } from '@/i18n/formatters';
+import type { Formatters } from '@/i18n/formatters';
 
 import { formatStopName } from '../editor/stopLabels';
 import { getDraftHref, getStopHref } from '../editorRoutes';

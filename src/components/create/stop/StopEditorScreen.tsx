@@ -37,7 +37,7 @@ export function StopEditorScreen(props: StopScreenProps): ReactElement {
   const isRecording = useStore(recording, ({ phase }) => phase !== 'idle' && phase !== 'starting');
 
   // Leaving the screen ends a recording and keeps it as a take.
-  useFocusEffect(useCallback(() => (): void => void recording.finish(), [recording]));
+  useFocusEffect(useCallback(() => (): void => void recording.close(), [recording]));
 
   return (
     <Page>

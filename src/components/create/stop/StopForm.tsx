@@ -14,6 +14,7 @@ import { useStopActions } from '../stops/useStopActions';
 import { PhotoStrip } from './PhotoStrip';
 import { StopNumberField } from './StopNumberField';
 
+const SCRIPT_STYLE = { lineHeight: 23 };
 const QUIZ_STATE_KEYS = { blank: 'optional', incomplete: 'incomplete', complete: 'added' } as const;
 
 export function StopForm(props: StopScreenProps): ReactElement {
@@ -63,7 +64,8 @@ export function StopForm(props: StopScreenProps): ReactElement {
       <PhotoStrip draft={draft} stop={stop} />
       <TextField
         multiline
-        numberOfLines={7}
+        numberOfLines={6}
+        style={SCRIPT_STYLE}
         label={t('fields.text')}
         placeholder={t('stop.scriptPlaceholder')}
         value={stop.text}

@@ -1,15 +1,12 @@
-import type { LatLng } from '@cobbletale/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, ListRow, Sheet, Text, Touchable, type IconName } from '@/design-system';
+import { Icon, Text, Touchable, type IconName } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { pickAudioAndPhotoFiles } from '../editor/pickers';
-import { StandingSheet } from '../pin/StandingSheet';
-import { useStopActions } from './useStopActions';
 
 type AddRowProps = {
   icon: IconName;
@@ -51,18 +48,13 @@ function AddRow({
   );
 }
 
-export function AddStopActions({ draft }: DraftScreenProps): ReactElement {
+type AddStopActionsProps = DraftScreenProps & { onAdd: () => void };
+
+export function AddStopActions({ draft, onAdd }: AddStopActionsProps): ReactElement {
   const { t } = useTranslation('create');
   const { importer } = useRuntime().authoring;
-  const { addStop } = useStopActions(draft);
-  const [openSheet, setOpenSheet] = useState<'sources' | 'standing' | null>(null);
   const [copyingCount, setCopyingCount] = useState(0);
   const isMuseumGuide = draft.content.type === 'museum_guide';
-
-  function addAndClose(position: LatLng | null): void {
-    setOpenSheet(null);
-    addStop(position);
-  }
 
   async function importFiles(): Promise<void> {
     const pickedFiles = await pickAudioAndPhotoFiles();
@@ -79,7 +71,7 @@ export function AddStopActions({ draft }: DraftScreenProps): ReactElement {
         icon="plus"
         label={t('stops.add')}
         description={t(isMuseumGuide ? 'stops.addMuseumHint' : 'stops.addRouteHint')}
-        onPress={() => (isMuseumGuide ? addStop(null) : setOpenSheet('sources'))}
+        onPress={onAdd}
       />
       <AddRow
         icon="upload"
@@ -90,29 +82,6 @@ export function AddStopActions({ draft }: DraftScreenProps): ReactElement {
         disabled={copyingCount > 0}
         onPress={importFiles}
       />
-      {openSheet === 'sources' && (
-        <Sheet title={t('stops.add')} className="gap-1" onClose={() => setOpenSheet(null)}>
-          <ListRow
-            icon="crosshair"
-            label={t('pin.standing')}
-            description={t('stops.standingHint')}
-            onPress={() => setOpenSheet('standing')}
-          />
-          <ListRow
-            icon="map"
-            label={t('stops.onMap')}
-            description={t('stops.onMapHint')}
-            onPress={() => addAndClose(null)}
-          />
-        </Sheet>
-      )}
-      {openSheet === 'standing' && (
-        <StandingSheet
-          onPosition={addAndClose}
-          onUseMap={() => addAndClose(null)}
-          onClose={() => setOpenSheet(null)}
-        />
-      )}
     </View>
   );
 }

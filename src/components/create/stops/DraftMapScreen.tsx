@@ -7,15 +7,17 @@ import { Button, Page, PageFooter } from '@/design-system';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { EditorTitleBar } from '../editor/EditorTitleBar';
+import { MapHint } from '../pin/MapHint';
 import { DraftRouteMap } from './DraftRouteMap';
 
 export function DraftMapScreen({ draft }: DraftScreenProps): ReactElement {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'create']);
   return (
     <Page>
       <EditorTitleBar title={t('tabs.map')} draft={draft} />
       <View className="flex-1">
         <DraftRouteMap draft={draft} />
+        <MapHint text={t('create:stops.mapHint')} />
       </View>
       <PageFooter>
         <Button label={t('done')} onPress={navigateBack} />

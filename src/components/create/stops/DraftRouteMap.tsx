@@ -1,24 +1,19 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { createUserMarker } from '@/components/map/mapMarkers';
 import { palette } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
-import type { MapCamera, MapPadding } from '@/services/map';
+import type { MapCamera } from '@/services/map';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { createDraftMarkers, createRadiusCircles } from '../pin/draftMarkers';
-import { MapHint } from '../pin/MapHint';
 import { useInitialCamera } from '../pin/useInitialCamera';
 import { useStopActions } from './useStopActions';
 
-type DraftRouteMapProps = DraftScreenProps & { padding?: MapPadding };
-
 /** The draft's pins with their radii. Holding the map adds a stop there. */
-export function DraftRouteMap({ draft, padding }: DraftRouteMapProps): ReactElement {
-  const { t } = useTranslation('create');
+export function DraftRouteMap({ draft }: DraftScreenProps): ReactElement {
   const { addStop, openStop } = useStopActions(draft);
   const userPosition = useStore(useRuntime().position, (state) => state.position);
   const { stops, city } = draft.content;
@@ -29,21 +24,17 @@ export function DraftRouteMap({ draft, padding }: DraftRouteMapProps): ReactElem
   const hasPins = points.length > 0;
 
   return (
-    <>
-      <MapCanvas
-        isInteractive
-        camera={hasPins ? fitCamera : initialCamera}
-        padding={padding}
-        markers={
-          userPosition && !hasPins
-            ? [createUserMarker(userPosition)]
-            : createDraftMarkers(draft.content, { onPress: openStop })
-        }
-        lines={[{ id: 'route', points, color: palette.accent, style: 'dotted' }]}
-        circles={circles}
-        onLongPress={addStop}
-      />
-      <MapHint text={t('stops.mapHint')} />
-    </>
+    <MapCanvas
+      isInteractive
+      camera={hasPins ? fitCamera : initialCamera}
+      markers={
+        userPosition && !hasPins
+          ? [createUserMarker(userPosition)]
+          : createDraftMarkers(draft.content, { onPress: openStop })
+      }
+      lines={[{ id: 'route', points, color: palette.accent, style: 'dotted' }]}
+      circles={circles}
+      onLongPress={addStop}
+    />
   );
 }

@@ -1,11 +1,10 @@
-import type { DraftStopContent, PublishFault } from '@cobbletale/domain';
+import { formatClock, type DraftStopContent, type PublishFault } from '@cobbletale/domain';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { findMedia, type LocalDraft } from '@/authoring/localDraft';
 import { Icon, Text, type IconName, type Tone } from '@/design-system';
-import { formatClock } from '@/i18n/formatters';
 
 import { DraftPicture } from '../DraftPicture';
 

@@ -1,11 +1,12 @@
-import { toPublishedContent } from '@cobbletale/domain';
+import { toPublishedContent, type LatLng } from '@cobbletale/domain';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toMeasuredDraft } from '@/authoring/draftConversion';
-import { Button, Page, RoundButton, SectionHeading, useIsCompact } from '@/design-system';
+import { TourButton } from '@/components/player/TourButton';
+import { Page, RoundButton, SectionHeading, sizes, Text, useIsCompact } from '@/design-system';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
@@ -13,8 +14,13 @@ import { EditorFooter } from '../editor/EditorFooter';
 import { StepHeader } from '../editor/StepHeader';
 import { getDraftHref } from '../editorRoutes';
 import { AddStopActions } from './AddStopActions';
+import { AddStopSheet } from './AddStopSheet';
 import { DraftRouteMap } from './DraftRouteMap';
 import { SortableStopList } from './SortableStopList';
+import { useStopActions } from './useStopActions';
+
+/** From this many stops, the list's own Add row is below the fold, so the footer repeats it. */
+const FOOTER_ADD_MIN_STOP_COUNT = 4;
 
 function RouteOverview({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation(['create', 'common']);
@@ -27,17 +33,20 @@ function RouteOverview({ draft }: DraftScreenProps): ReactElement {
   return (
     <View className="gap-4 px-gutter pb-1.5">
       {type !== 'museum_guide' && (
-        <View
-          className={`items-end overflow-hidden rounded-card border border-line ${isCompact ? 'h-[160px]' : 'h-[210px]'}`}
-        >
-          <DraftRouteMap draft={draft} />
-          <RoundButton
-            icon="maximize-2"
-            variant="overlay"
-            label={t('stops.expandMap')}
-            className="m-2"
-            onPress={() => router.push(getDraftHref(draft.id, 'map'))}
-          />
+        <View className="overflow-hidden rounded-card border border-line bg-raised">
+          <View className={`items-end ${isCompact ? 'h-[140px]' : 'h-[190px]'}`}>
+            <DraftRouteMap draft={draft} />
+            <RoundButton
+              icon="maximize-2"
+              variant="overlay"
+              label={t('stops.expandMap')}
+              className="m-2"
+              onPress={() => router.push(getDraftHref(draft.id, 'map'))}
+            />
+          </View>
+          <Text variant="caption" tone="secondary" className="px-3 py-1.5 text-center">
+            {t('stops.mapHint')}
+          </Text>
         </View>
       )}
       <SectionHeading
@@ -50,20 +59,46 @@ function RouteOverview({ draft }: DraftScreenProps): ReactElement {
 
 export function StopsStepScreen({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation('create');
+  const { addStop } = useStopActions(draft);
+  const [isAdding, setIsAdding] = useState(false);
+
+  function requestStop(): void {
+    if (draft.content.type === 'museum_guide') addStop(null);
+    else setIsAdding(true);
+  }
+
+  function addAndClose(position: LatLng | null): void {
+    setIsAdding(false);
+    addStop(position);
+  }
+
   return (
     <Page>
       <StepHeader draft={draft} currentStep="stops" />
       <SortableStopList
         draft={draft}
         header={<RouteOverview draft={draft} />}
-        footer={<AddStopActions draft={draft} />}
+        footer={<AddStopActions draft={draft} onAdd={requestStop} />}
       />
       <EditorFooter draft={draft}>
-        <Button
-          label={t('stops.next')}
-          onPress={() => router.push(getDraftHref(draft.id, 'preview'))}
-        />
+        <View className="flex-row gap-2.5">
+          {draft.content.stops.length >= FOOTER_ADD_MIN_STOP_COUNT && (
+            <RoundButton
+              icon="plus"
+              variant="outline"
+              size={sizes.button}
+              label={t('stops.add')}
+              onPress={requestStop}
+            />
+          )}
+          <TourButton
+            label={t('stops.next')}
+            className="flex-1"
+            onPress={() => router.push(getDraftHref(draft.id, 'preview'))}
+          />
+        </View>
       </EditorFooter>
+      {isAdding && <AddStopSheet onAdd={addAndClose} onClose={() => setIsAdding(false)} />}
     </Page>
   );
 }

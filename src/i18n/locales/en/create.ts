@@ -420,6 +420,7 @@ export const create = {
     },
   },
   creations: {
+    heading: 'Made by you',
     empty: 'Your stories belong here',
     emptyBody: 'Walk a street you know, drop a pin and tell what happened there.',
     create: 'Create an experience',

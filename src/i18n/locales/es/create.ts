@@ -420,6 +420,7 @@ export const create: typeof english = {
     },
   },
   creations: {
+    heading: 'Hechas por ti',
     empty: 'Aquí van tus historias',
     emptyBody: 'Recorre una calle que conozcas, marca un punto y cuenta lo que pasó allí.',
     create: 'Crear una experiencia',

@@ -424,6 +424,7 @@ export const create: typeof english = {
     },
   },
   creations: {
+    heading: 'Vos créations',
     empty: 'Vos récits ont leur place ici',
     emptyBody: 'Parcourez une rue que vous connaissez, posez un repère et racontez.',
     create: 'Créer une visite',
