@@ -89,14 +89,11 @@ test('a stop that weak GPS missed is prompted and not played', async ({ page }) 
 test('a story that fails to load keeps its position for Retry', async ({ page }) => {
   const walk = await fetchWalk();
   await startTour(page, walk);
-  await playFromStopList(page, walk.stops[3]!);
-  await pauseAt(page, 30);
-  await playFromStopList(page, walk.stops[5]!);
-
   const reconnect = await disconnectApi(page);
-  await openApp(page, `/experience/${walk.id}`);
-  await page.getByRole('button', { name: /^Play 4\./ }).click();
+  await playFromStopList(page, walk.stops[3]!);
   await expect(getText(page, 'This story didn’t load')).toBeVisible();
+  await getScrubber(page).press('ArrowRight');
+  await getScrubber(page).press('ArrowRight');
   await reconnect();
   await getButton(page, 'Retry').click();
   expect((await expectAudioToAdvance(page, walk.stops[3])).currentTime).toBeGreaterThanOrEqual(

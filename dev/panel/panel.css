@@ -73,6 +73,7 @@ html {
   display: flex;
   flex: 1;
   flex-wrap: wrap;
+  align-items: flex-start;
   gap: 6px;
   min-width: 0;
 }

@@ -62,6 +62,7 @@ export function TextField({
             {
               fontFamily: fonts.medium,
               fontSize: 16,
+              lineHeight: props.multiline ? 23 : undefined,
               color: palette.primary,
               outlineWidth: 0,
               outlineStyle: 'solid',

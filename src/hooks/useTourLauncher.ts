@@ -15,8 +15,7 @@ export function useTourLauncher(): (experience: Experience, options?: TourOption
   const { listening } = useRuntime();
   return useCallback(
     (experience, options) => {
-      listening.startTour(experience, options);
-      openPlayer();
+      void listening.startTour(experience, options).then(openPlayer);
     },
     [listening],
   );

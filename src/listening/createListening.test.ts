@@ -104,7 +104,7 @@ async function startTour({
   const milestones: string[] = [];
   listening.onMilestone(({ kind }) => milestones.push(kind));
   await Promise.all([settings.update(initialSettings), progress.load(), listening.load()]);
-  listening.startTour(experience, tourOptions);
+  void listening.startTour(experience, tourOptions);
   await flushPromises();
 
   const [player, chime] = [fakePlayers[0]!, fakePlayers[1]!];
@@ -197,6 +197,21 @@ describe('playback', () => {
     player.changeStatus({ isLoaded: true });
     expect(player).toMatchObject({ uri: 'audio9', playing: true });
     expect(player.calls.filter((call) => call === 'play')).toHaveLength(1);
+  });
+
+  it('starts its sound before screens are told to draw the story', async () => {
+    const { listening, player } = await startTour();
+    const soundStates: boolean[] = [];
+    listening.store.subscribe(() => soundStates.push(player.playing));
+    listening.send({ type: 'play', stopId: 'stop0' });
+    player.changeStatus({ isLoaded: true });
+    expect(soundStates).toEqual([true]);
+  });
+
+  it('is shown as loading when the audio is slow', async () => {
+    const { listening } = await startTour({ stopId: 'stop0' });
+    await vi.advanceTimersByTimeAsync(150);
+    expect(listening.store.getState().tour?.isAudioLoading).toBe(true);
   });
 
   it('prefetches the next stop once the story plays', async () => {

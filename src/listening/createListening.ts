@@ -21,6 +21,7 @@ import type {
   TourMode,
   TourOptions,
 } from './listeningTypes';
+import { createScreenStore } from './screenStore';
 import { createTourLocation } from './tourLocation';
 import { createTourRecords, type TourRecords } from './tourRecords';
 import { runTour, type TourRunner } from './tourRunner';
@@ -30,8 +31,11 @@ export type Listening = Pick<
   'load' | 'onMilestone' | 'wasReviewRequested' | 'recordReviewRequest'
 > & {
   store: ReadonlyStore<ListeningState>;
-  /** Starts `experience`, ending any other tour, and plays `stopId` or the stop left unfinished. */
-  startTour: (experience: Experience, options?: TourOptions) => void;
+  /**
+   * Starts `experience`, ending any other tour, and plays `stopId` or the stop left unfinished.
+   * Resolves once `store` shows the tour.
+   */
+  startTour: (experience: Experience, options?: TourOptions) => Promise<void>;
   send: (command: TourCommand) => void;
   pause: () => void;
   /** Ends the tour, leaving a recap if any stop was heard. */
@@ -47,7 +51,8 @@ function isComplete({ experience, state }: ActiveTour): boolean {
 
 export function createListening(dependencies: ListeningDependencies): Listening {
   const { services, session, settings, progress, offline, onError } = dependencies;
-  const store = createStore<ListeningState>(() => ({ tour: null, recap: null }));
+  const liveStore = createStore<ListeningState>(() => ({ tour: null, recap: null }));
+  const screens = createScreenStore(liveStore);
   const records = createTourRecords(dependencies);
   const tourLocation = createTourLocation(services.location, onError);
   let runner: TourRunner | null = null;
@@ -59,17 +64,17 @@ export function createListening(dependencies: ListeningDependencies): Listening 
     releaseExperience?.();
     runner = null;
     releaseExperience = null;
-    store.setState({ tour: null, recap: null });
+    liveStore.setState({ tour: null, recap: null });
   }
 
   function closeWithRecap(): void {
-    const { tour } = store.getState();
+    const { tour } = liveStore.getState();
     if (!tour) return;
     const { experience, isRehearsal, state } = tour;
     discardTour();
     if (listHeardStops(experience.stops, state.progress).length === 0) return;
     if (!isRehearsal) records.recordRecap(state.progress);
-    store.setState({ recap: { experience, isRehearsal, progress: state.progress } });
+    liveStore.setState({ recap: { experience, isRehearsal, progress: state.progress } });
   }
 
   function loadProgress(experienceId: string, mode: TourMode): Progress {
@@ -104,7 +109,7 @@ export function createListening(dependencies: ListeningDependencies): Listening 
     runner = runTour(dependencies, {
       initialTour,
       tourLocation,
-      onChange: (tour) => store.setState({ tour }),
+      onChange: (tour) => liveStore.setState({ tour }),
       onRecordEffect(effect) {
         if (!isRehearsal) records.recordEffect(experience.id, effect);
       },
@@ -123,8 +128,25 @@ export function createListening(dependencies: ListeningDependencies): Listening 
     }
   }
 
+  function startTour(experience: Experience, { stopId, mode = 'continue' }: TourOptions): void {
+    const { tour } = liveStore.getState();
+    const isAlreadyOpen =
+      mode === 'continue' && tour?.experience.id === experience.id && !tour.isRehearsal;
+    if (!isAlreadyOpen) {
+      runner?.dispatch({ type: 'end' });
+      discardTour();
+      openTour(experience, mode);
+      // Sampling one stop, perhaps from home, is no reason to ask for permissions.
+      if (experience.type !== 'museum_guide' && !stopId) requestPermissions().catch(onError);
+    }
+    runner?.dispatch({ type: 'resume_location' });
+    const state = liveStore.getState().tour?.state;
+    const firstStopId = stopId ?? (state && findResumableStop(state.stops, state.progress)?.id);
+    if (firstStopId) runner?.dispatch({ type: 'play', stopId: firstStopId });
+  }
+
   progress.subscribe((recordsById) => {
-    const { tour } = store.getState();
+    const { tour } = liveStore.getState();
     const saved = tour && !tour.isRehearsal ? recordsById[tour.experience.id] : undefined;
     if (tour && saved && saved !== tour.state.progress)
       runner?.replaceProgress(mergeProgress(tour.state.progress, saved));
@@ -137,30 +159,15 @@ export function createListening(dependencies: ListeningDependencies): Listening 
 
   return {
     ...records,
-    store,
-    startTour(experience, { stopId, mode = 'continue' } = {}) {
-      const { tour } = store.getState();
-      const isAlreadyOpen =
-        mode === 'continue' && tour?.experience.id === experience.id && !tour.isRehearsal;
-      if (!isAlreadyOpen) {
-        runner?.dispatch({ type: 'end' });
-        discardTour();
-        openTour(experience, mode);
-        // Sampling one stop, perhaps from home, is no reason to ask for permissions.
-        if (experience.type !== 'museum_guide' && !stopId) requestPermissions().catch(onError);
-      }
-      runner?.dispatch({ type: 'resume_location' });
-      const state = store.getState().tour?.state;
-      const firstStopId = stopId ?? (state && findResumableStop(state.stops, state.progress)?.id);
-      if (firstStopId) runner?.dispatch({ type: 'play', stopId: firstStopId });
-    },
-    send: (command) => runner?.dispatch(command),
+    store: screens.store,
+    startTour: (experience, options = {}) => screens.runBatch(() => startTour(experience, options)),
+    send: (command) => void screens.runBatch(() => runner?.dispatch(command)),
     pause: () => runner?.dispatch({ type: 'pause' }),
     endTour() {
       runner?.dispatch({ type: 'end' });
       closeWithRecap();
     },
-    dismissRecap: () => store.setState({ recap: null }),
+    dismissRecap: () => liveStore.setState({ recap: null }),
     requestPermissions,
   };
 }

@@ -1,4 +1,5 @@
 import { findStop, getCurrentStopId, getLabelNumber } from '@cobbletale/domain';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,9 @@ import { BarFrame } from './BarFrame';
 type StoryProgressProps = { durationSec: number };
 
 function StoryProgress({ durationSec }: StoryProgressProps): ReactElement {
-  const positionSec = useTour(({ state }) => Math.floor(state.positionSec));
+  // A bar on a covered screen does not follow the playback.
+  const isFocused = useIsFocused();
+  const positionSec = useTour(({ state }) => (isFocused ? Math.floor(state.positionSec) : 0));
   return <ProgressBar fraction={positionSec / durationSec} />;
 }
 
