@@ -1,5 +1,6 @@
 import tokens from '@cobbletale/brand/tokens.json' with { type: 'json' };
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins.js';
 
 import englishPrompts from './src/i18n/native/en.json' with { type: 'json' };
 
@@ -18,12 +19,24 @@ function getLinkHost(apiUrl = ''): string | null {
   return null;
 }
 
+/** Removes what libraries add and the app never uses: background fetch and remote push. */
+function withoutUnusedCapabilities(config: ExpoConfig): ExpoConfig {
+  const configWithoutFetch = withInfoPlist(config, (mod) => {
+    mod.modResults.UIBackgroundModes = ['audio', 'location'];
+    return mod;
+  });
+  return withEntitlementsPlist(configWithoutFetch, (mod) => {
+    delete mod.modResults['aps-environment'];
+    return mod;
+  });
+}
+
 export default function createAppConfig(): ExpoConfig {
   const linkHost = getLinkHost(process.env.EXPO_PUBLIC_API_URL?.trim());
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_KEY;
   const iosGoogleMapsApiKey = process.env.GOOGLE_MAPS_IOS_KEY;
 
-  return {
+  return withoutUnusedCapabilities({
     name: 'Cobbletale',
     slug: 'cobbletale',
     version: '1.0.0',
@@ -41,6 +54,9 @@ export default function createAppConfig(): ExpoConfig {
     ios: {
       bundleIdentifier: APP_ID,
       associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
       config: { usesNonExemptEncryption: false },
     },
     android: {
@@ -105,5 +121,5 @@ export default function createAppConfig(): ExpoConfig {
     extra: {
       hasMapKey: { android: Boolean(androidGoogleMapsApiKey), ios: Boolean(iosGoogleMapsApiKey) },
     },
-  };
+  });
 }

@@ -1,16 +1,1 @@
-const path = require('node:path');
-
-const { getDefaultConfig } = require('expo/metro-config');
-const { withNativeWind } = require('nativewind/metro');
-
-const repositoryRoot = path.dirname(__dirname);
-const config = getDefaultConfig(__dirname);
-config.watchFolders = [repositoryRoot];
-config.resolver.assetExts.push('mvt');
-
-module.exports = withNativeWind(config, {
-  input: path.join(repositoryRoot, 'global.css'),
-  configPath: path.join(repositoryRoot, 'tailwind.config.cjs'),
-  inlineRem: 16,
-  disableTypeScriptGeneration: true,
-});
+module.exports = require('./metroConfig.cjs').createMetroConfig(__dirname);

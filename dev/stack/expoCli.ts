@@ -1,4 +1,5 @@
 import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
@@ -19,4 +20,10 @@ export function spawnExpo(args: string[], environment: Record<string, string> = 
     env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
     stdio: ['ignore', 'inherit', 'inherit'],
   });
+}
+
+/** Runs an Expo command to its end, and throws if it fails. */
+export async function runExpo(args: string[], environment?: Record<string, string>): Promise<void> {
+  const [exitCode] = await once(spawnExpo(args, environment), 'exit');
+  if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} exited with code ${exitCode}`);
 }

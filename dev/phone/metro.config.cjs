@@ -1,0 +1,1 @@
+module.exports = require('../metroConfig.cjs').createMetroConfig(__dirname);
