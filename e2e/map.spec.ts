@@ -3,8 +3,10 @@ import type { Locator } from '@playwright/test';
 import { alamoToHaight } from '../dev/demo/experiences/alamoToHaight';
 import { navigationMuseum } from '../dev/demo/experiences/navigationMuseum';
 import { piccoliNavigatori } from '../dev/demo/experiences/piccoliNavigatori';
+import { saveDraft } from './create.support';
 import { dragMap, getMarker, getPlaceRows, HAYES_STREET, LISBON, test } from './explore.support';
 import { disconnectApi, getButton, getText, openApp } from './support/app';
+import { createAccount } from './support/backend';
 import { expect } from './support/fixtures';
 
 /** The first place search on a new database imports the world's cities. */
@@ -99,4 +101,15 @@ test('offline, the map is a drawing that pans and zooms', async ({ page }) => {
   const initialLeftEdge = await getLeftEdge(userMarker);
   await dragMap(page, -120, 0);
   await expect.poll(() => getLeftEdge(userMarker)).toBeLessThan(initialLeftEdge - 60);
+});
+
+test('offline, a long press on the drawing drops a pin', async ({ page }) => {
+  const account = await createAccount({ isVerified: false });
+  await openApp(page, `/create/${(await saveDraft(account)).id}/stops`, { account });
+  await expect(page.getByTestId('map')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('img', { name: 'Map scale' })).toBeVisible();
+
+  await page.getByTestId('map').click({ position: { x: 60, y: 60 }, delay: 1000 });
+  await expect(page.getByRole('heading', { name: 'Stop 3' })).toBeVisible();
 });

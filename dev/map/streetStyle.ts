@@ -18,6 +18,8 @@ export const STYLED_LAYER_NAMES = [
 ];
 
 const PARK_CLASSES = ['park', 'grass', 'wood', 'pitch', 'cemetery'];
+/** Lighter than the sea of the world map, which is too dark to show as a river. */
+const RIVER_COLOR = '#0B2447';
 const PARK_PATH_COLOR = '#22454F';
 const PARK_LABEL_COLOR = '#6FB59C';
 const SCHEMATIC_COLORS = { block: '#12193B', street: '#212A56' };
@@ -71,9 +73,9 @@ function createLabelStyle(color: string, fontSize: number, options: TextOptions)
 
 const PARK = createAreaStyle(mapColors.park, 0);
 const SCHEMATIC_BLOCKS = createAreaStyle(SCHEMATIC_COLORS.block, 0);
-const WATER = createAreaStyle(mapColors.water, 1);
+const WATER = createAreaStyle(RIVER_COLOR, 1);
 const BUILDING = createAreaStyle(mapColors.building, 2);
-const STREET_NAME = createLabelStyle(mapColors.label, 11, {
+const STREET_NAME = createLabelStyle(tokens.colors.secondary, 11, {
   placement: 'line',
   maxAngle: Math.PI / 8,
 });

@@ -14,7 +14,7 @@ const DEFAULT_MAX_FIT_ZOOM = 17;
 const WORLD_POSE: MapPose = { centre: { lat: 30, lng: 0 }, zoom: MIN_ZOOM };
 
 /** Room around fitted points for their markers. A small map gives up a fraction of its size instead. */
-const FIT_MARGIN = 56;
+const FIT_MARGIN = 80;
 const MAX_FIT_MARGIN_FRACTION = 0.2;
 
 const MOVE_DURATION_MS = 350;

@@ -4,8 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, Page, PageBody, StateMessage, TitleBar } from '@/design-system';
-import { SearchField } from '@/design-system/SearchField';
+import { ListRow, Page, PageBody, SearchField, StateMessage, TitleBar } from '@/design-system';
 import { usePlaceMatches } from '@/hooks/usePlaceMatches';
 import { useBrowseStore } from '@/store/browseStore';
 

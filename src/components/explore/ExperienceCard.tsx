@@ -37,7 +37,7 @@ export const ExperienceCard = memo(function ExperienceCard({
       onPress={() => openExperience(experience.id)}
     >
       <MediaPicture url={experience.coverUrl} size="small" className="absolute inset-0" />
-      <View className="flex-row flex-wrap gap-1.5 p-3">
+      <View className="flex-row flex-wrap gap-1.5 px-3 pt-3">
         {facts.farCity !== '' && <CoverBadge icon="map-pin" label={facts.farCity} />}
         {experience.official && (
           <CoverBadge icon="check-circle" tone="info" label={t('official')} />
@@ -47,7 +47,7 @@ export const ExperienceCard = memo(function ExperienceCard({
         )}
         {facts.otherLanguage !== '' && <CoverBadge icon="globe" label={facts.otherLanguage} />}
       </View>
-      <View className="gap-0.5 px-3.5 pb-3 pt-12">
+      <View className="gap-0.5 px-3.5 pb-3 pt-16">
         <Scrim edge="bottom" height="100%" opacity={1} />
         <View className="flex-row items-end gap-3">
           <Text variant="heading" numberOfLines={2} className="flex-1">

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Page, SegmentedControl, TitleBar } from '@/design-system';
-import { SearchField } from '@/design-system/SearchField';
+import { Page, SearchField, SegmentedControl, TitleBar } from '@/design-system';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useBrowseStore } from '@/store/browseStore';
 
@@ -13,10 +12,15 @@ import { FilterBar } from './FilterBar';
 import { ResultList } from './ResultList';
 import { useExperienceSearch } from './useExperienceSearch';
 
+const LAYOUTS = ['list', 'map'] as const;
+/** In points at the default text size. A narrower title bar has no room for the toggle's icons. */
+const MIN_WIDTH_FOR_ICONS = 360;
+
 export function ExploreScreen(): ReactElement {
   const { t } = useTranslation('explore');
+  const { width, fontScale } = useWindowDimensions();
   const clearFilters = useBrowseStore((state) => state.clearFilters);
-  const [layout, setLayout] = useState<'list' | 'map'>('list');
+  const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>('list');
   const [searchText, setSearchText] = useState('');
   const searchState = useExperienceSearch(useDebouncedValue(searchText.trim()));
 
@@ -31,10 +35,11 @@ export function ExploreScreen(): ReactElement {
         title={t('title')}
         trailing={
           <SegmentedControl
-            segments={[
-              { value: 'list', label: t('layouts.list'), icon: 'list' },
-              { value: 'map', label: t('layouts.map'), icon: 'map' },
-            ]}
+            segments={LAYOUTS.map((value) => ({
+              value,
+              label: t(`layouts.${value}`),
+              icon: width / fontScale >= MIN_WIDTH_FOR_ICONS ? value : undefined,
+            }))}
             value={layout}
             onChange={setLayout}
           />

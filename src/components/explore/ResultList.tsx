@@ -74,6 +74,7 @@ export function ResultList({ searchState, onClearFilters }: ResultListProps): Re
     <FlashList
       ref={listRef}
       testID="result-list"
+      tabIndex={0}
       data={rows}
       keyExtractor={getRowKey}
       getItemType={(row) => row.kind}

@@ -11,8 +11,8 @@ type ResultsHeadingProps = { results: SearchResults };
 
 /** Says how the results are ordered, and offers another city. */
 export function ResultsHeading({
-  results: { search, isOffline },
-}: ResultsHeadingProps): ReactElement {
+  results: { search, items, isOffline },
+}: ResultsHeadingProps): ReactElement | null {
   const { t } = useTranslation('explore');
   const { origin } = search;
 
@@ -24,9 +24,10 @@ export function ResultsHeading({
       : t('heading.inCity', { city: origin.cityName });
   }
 
+  if (isOffline && items.length === 0) return null;
   return (
     <View className="min-h-target flex-row items-center">
-      <SectionHeading title={getTitle()} className="flex-1" />
+      <SectionHeading title={getTitle()} className="flex-1 py-2" />
       {!isOffline && (
         <Button
           icon="map-pin"

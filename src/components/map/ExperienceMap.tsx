@@ -29,7 +29,7 @@ import { useLocateUser } from './useLocateUser';
 import { usePinGroups } from './usePinGroups';
 import { useResultsCamera } from './useResultsCamera';
 
-const PLACE_ZOOMS = { city: CITY_ZOOM, venue: 16 };
+const PLACE_ZOOMS = { city: CITY_ZOOM, venue: 17 };
 const CREDIT_HEIGHT = 24;
 const NOTICE_MARGIN = 8;
 /** A fresh fix can take seconds, and must not undo a pan merely to correct GPS noise. */

@@ -1,11 +1,11 @@
 import type { Place } from '@cobbletale/domain';
+import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Page, PageBody, Scrim } from '@/design-system';
-import { SearchField } from '@/design-system/SearchField';
+import { Page, PageBody, Scrim, SearchField, useBackButton } from '@/design-system';
 import { usePlaceMatches } from '@/hooks/usePlaceMatches';
 
 import { FilterBar } from '../explore/FilterBar';
@@ -42,6 +42,8 @@ export function MapTabScreen(): ReactElement {
     if (place) showPlace(place);
   }
 
+  useBackButton(() => changePlaceText(''), useIsFocused() && isListingPlaces);
+
   return (
     <Page isEdgeToEdge>
       <View
@@ -76,7 +78,7 @@ export function MapTabScreen(): ReactElement {
       </View>
       {isListingPlaces && (
         <>
-          <View className="absolute inset-0 bg-ground/95" />
+          <View className="absolute inset-0 bg-ground" />
           <PageBody className="pt-2" bottomClearance={tabBarClearance}>
             <PlaceResults matches={matches} onSelect={showPlace} />
           </PageBody>

@@ -1,10 +1,11 @@
 import type { ExperienceSummary } from '@cobbletale/domain';
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { SearchOrigin } from '@/api/searchQueries';
-import { Icon, Text, Touchable, useIsCompact } from '@/design-system';
+import { Icon, Text, Touchable, useBackButton, useIsCompact } from '@/design-system';
 
 import { MediaPicture } from '../common/MediaPicture';
 import { openExperience } from '../explore/openExperience';
@@ -31,6 +32,7 @@ export function PinCard({
 }: PinCardProps): ReactElement {
   const facts = useExperienceFacts(experience, origin);
   const isCompact = useIsCompact();
+  useBackButton(onClose, useIsFocused());
 
   return (
     <BottomSheet

@@ -43,6 +43,10 @@ describe('groupPins', () => {
     ]);
   });
 
+  it('separates pins between whole zoom levels', () => {
+    expect(groupPins(neighbours, { bounds: ROME, zoom: 13.8 })).toHaveLength(2);
+  });
+
   it.each([2, 20])('lists the members of one spot at zoom %i', (zoom) => {
     const pins = [createPin('adults', 41.8986, 12.4769), createPin('children', 41.8986, 12.4769)];
     expect(groupPins(pins, { bounds: ROME, zoom })).toMatchObject([
@@ -53,7 +57,7 @@ describe('groupPins', () => {
   it('zooms in on a pin that the server merged', () => {
     const pins = [{ lat: 41.9, lng: 12.48, count: 60, experience: null }];
     expect(groupPins(pins, { bounds: ROME, zoom: 8.5 })).toMatchObject([
-      { kind: 'cluster', expansionZoom: 10 },
+      { kind: 'cluster', expansionZoom: 10.5 },
     ]);
   });
 

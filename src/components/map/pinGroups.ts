@@ -42,11 +42,13 @@ export function groupPins(pins: Pin[], area: PinArea): PinGroup[] {
   // Supercluster never merges across ±180°, so longitudes are measured from the area's centre.
   const centreLng = computeCentreLng(area);
   const halfWidthDeg = Math.abs(wrapLongitude(area.bounds.west - centreLng));
-  const zoom = Math.floor(area.zoom);
+  // It also knows only whole zoom levels, so the rest of the zoom shrinks the radius instead.
+  const wholeZoom = Math.floor(area.zoom);
+  const zoomFraction = area.zoom - wholeZoom;
   const index = new Supercluster<Pin, object>({
-    radius: CLUSTER_RADIUS,
+    radius: CLUSTER_RADIUS / 2 ** zoomFraction,
     extent: TILE_SIZE,
-    minZoom: zoom,
+    minZoom: wholeZoom,
     maxZoom: MAX_ZOOM,
   });
   index.load(
@@ -58,13 +60,13 @@ export function groupPins(pins: Pin[], area: PinArea): PinGroup[] {
   );
 
   return index
-    .getClusters([-halfWidthDeg, area.bounds.south, halfWidthDeg, area.bounds.north], zoom)
+    .getClusters([-halfWidthDeg, area.bounds.south, halfWidthDeg, area.bounds.north], wholeZoom)
     .map(({ geometry, properties }) => {
       if (!('cluster_id' in properties)) {
         return createGroup(
           [properties],
           { lat: properties.lat, lng: properties.lng },
-          zoom,
+          area.zoom,
           Infinity,
         );
       }
@@ -72,8 +74,8 @@ export function groupPins(pins: Pin[], area: PinArea): PinGroup[] {
       return createGroup(
         index.getLeaves(properties.cluster_id, Infinity).map((leaf) => leaf.properties),
         { lat, lng: wrapLongitude(relativeLng + centreLng) },
-        zoom,
-        index.getClusterExpansionZoom(properties.cluster_id),
+        area.zoom,
+        index.getClusterExpansionZoom(properties.cluster_id) + zoomFraction,
       );
     });
 }

@@ -64,6 +64,7 @@ export function NearbyIllustration(): ReactElement {
         <Picture
           key={classes}
           source={picture}
+          contentPosition="top"
           className={`absolute rounded-full border-[3px] ${classes}`}
         />
       ))}

@@ -33,7 +33,7 @@ export function PanelIllustration({
   return (
     <View aria-hidden className="flex-1 justify-end">
       <Picture source={picture} className="absolute inset-0 bottom-px" />
-      <Scrim edge="top" height="22%" opacity={0.8} />
+      <Scrim edge="top" height={130} opacity={0.9} />
       <Scrim edge="bottom" height="24%" opacity={1} />
       <View
         className={`flex-row items-center gap-3 rounded-card border border-line bg-raised pr-4 ${isCompact ? 'mx-gutter p-1.5' : 'mx-9 p-2.5'}`}

@@ -50,6 +50,7 @@ export const PhoneMapMarker = memo(function PhoneMapMarker({
 
   return (
     <Marker
+      ref={markerRef}
       identifier={marker.id}
       coordinate={toCoordinate(marker.position)}
       anchor={{ x: 0.5, y: getAnchorY(marker) / marker.height }}

@@ -15,7 +15,12 @@ type DrawnShapesProps = Pick<MapRendererProps, 'frame' | 'lines' | 'circles'> & 
 export function DrawnShapes({ pose, frame, lines, circles }: DrawnShapesProps): ReactElement {
   return (
     <Svg width={frame.width} height={frame.height}>
-      <Path d={buildGridPath(pose, frame)} stroke={mapColors.building} fill="none" />
+      <Path
+        d={buildGridPath(pose, frame)}
+        stroke={mapColors.street}
+        strokeOpacity={0.6}
+        fill="none"
+      />
       {circles.map(({ id, centre, radiusM }) => {
         const { x, y } = toScreenPoint(centre, pose, frame);
         return (

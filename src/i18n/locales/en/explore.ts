@@ -4,7 +4,7 @@ export const explore = {
     list: 'List',
     map: 'Map',
   },
-  search: 'Search walks, museums, places',
+  search: 'Search walks and museums',
   clearSearch: 'Clear search',
   offline: "You're offline — showing downloads",
   heading: {

@@ -6,7 +6,7 @@ export const explore: typeof english = {
     list: 'Lista',
     map: 'Mapa',
   },
-  search: 'Busca rutas, museos, lugares',
+  search: 'Busca rutas y museos',
   clearSearch: 'Borrar la búsqueda',
   offline: 'Sin conexión: se muestran tus descargas',
   heading: {
@@ -88,7 +88,7 @@ export const explore: typeof english = {
       title: 'Cuenta lo que\nsolo tú sabes',
       body: 'Marca unas paradas, graba tu voz y comparte tu propia ruta, gratis.',
       status: 'Grabando',
-      caption: 'El horno de la abuela',
+      caption: 'El viejo horno',
     },
     location: {
       title: 'Escucha lo que\nte rodea',

@@ -88,7 +88,7 @@ export const explore: typeof english = {
       title: 'Racontez vos\npropres histoires',
       body: 'Placez des étapes, enregistrez votre voix et partagez votre parcours, gratuitement.',
       status: 'Enregistrement',
-      caption: 'Le fournil de mamie',
+      caption: 'Le vieux fournil',
     },
     location: {
       title: 'Écoutez ce qui\nvous entoure',
