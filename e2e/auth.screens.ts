@@ -1,3 +1,4 @@
+import { alamoToHaight } from '../dev/demo/experiences/alamoToHaight';
 import { createListener, getField, revokeSession, submitSignIn } from './community/steps';
 import { getButton, getText, openApp } from './support/app';
 import { createLogin, waitForMailLink } from './support/backend';
@@ -47,3 +48,21 @@ test('a verification link', async ({ page }) => {
   await expect(getText(page, 'Your e-mail is verified')).toBeVisible();
   await captureScreen(page, 'auth-verified');
 });
+
+const GUEST_PATH_BY_SCREEN = {
+  'auth-forgot': '/forgot-password',
+  'auth-reset': '/reset?code=expired',
+  'auth-invalid-link': '/verify?code=expired',
+  'account-guest': '/account',
+  'reviews-form-guest': `/experience/${alamoToHaight.id}/review`,
+};
+
+for (const language of ['es', 'fr'] as const) {
+  test(`a guest's screens in ${language}`, async ({ page }) => {
+    for (const [name, path] of Object.entries(GUEST_PATH_BY_SCREEN)) {
+      await openApp(page, path, { settings: { language } });
+      await expect(page.getByRole('heading').first()).toBeVisible();
+      await captureScreen(page, `${name}-${language}`);
+    }
+  });
+}

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { t } from 'i18next';
 
+import { subscribeToResponses } from '@/services/phone/notificationResponses';
 import { pushSubjectSchema, type PushService, type PushSubject } from '@/services/push';
 
 import { getSubjectKey } from './subjectKey';
@@ -32,18 +33,8 @@ export const localPush: PushService = {
     });
   },
 
-  onMessage(listener) {
-    function handleResponse(response: Notifications.NotificationResponse | null): void {
-      const subject = response && readSubject(response.notification);
-      if (!subject) return;
-      Notifications.clearLastNotificationResponse();
-      listener(subject);
-    }
-    // The notification that launched the app was opened before any listener existed.
-    handleResponse(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    return () => subscription.remove();
-  },
+  onMessage: (listener) =>
+    subscribeToResponses(({ notification }) => readSubject(notification), listener),
 
   async schedule(subject, content) {
     const identifier = getSubjectKey(subject);

@@ -35,7 +35,7 @@ describe('profile sync', () => {
 
   it("sends the device's language for mails", async () => {
     const { profile, serverUser } = await createProfileHarness('es');
-    await profile.refresh();
+    await profile.refreshUser();
     expect(serverUser.language).toBe('es');
   });
 
@@ -56,7 +56,7 @@ describe('profile sync', () => {
       await expect.poll(() => serverUser.displayName).toBe('Robin Vale');
       return { status: 200, body: JSON.stringify(USER) };
     });
-    const slowRead = profile.refresh();
+    const slowRead = profile.refreshUser();
     await expect.poll(() => send.mock.calls).toHaveLength(1);
 
     await Promise.all([slowRead, profile.update({ displayName: 'Robin Vale' })]);
@@ -66,7 +66,7 @@ describe('profile sync', () => {
   it('makes no request for a guest', async () => {
     const { profile, session, send } = await createProfileHarness();
     await session.end();
-    await profile.refresh();
+    await profile.refreshUser();
     expect(send).not.toHaveBeenCalled();
   });
 });

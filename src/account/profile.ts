@@ -16,7 +16,7 @@ export type Profile = {
   /** Keeps the stored user current from now on. Call after the session and settings have loaded. */
   startSync: () => void;
   /** Re-reads the user and sends the mail language if it differs. Never rejects. */
-  refresh: () => Promise<void>;
+  refreshUser: () => Promise<void>;
   /** The language of the interface, which mails follow. */
   getLanguage: () => AppLanguage;
   update: (changes: EndpointInput<Endpoints['updateAccount']>['body']) => Promise<void>;
@@ -54,7 +54,7 @@ export function createProfile({
     session.updateUser(await api.call(endpoints.updateAccount, { body: { language } }));
   }
 
-  async function refresh(): Promise<void> {
+  async function refreshUser(): Promise<void> {
     if (runInOrder.pendingCount > 0) return;
     // After a failure the stored user stays, and the next trigger tries again.
     await runInOrder(syncUser).catch(() => undefined);
@@ -63,20 +63,20 @@ export function createProfile({
   return {
     startSync() {
       session.subscribe(({ token }, previous) => {
-        if (token !== previous.token) void refresh();
+        if (token !== previous.token) void refreshUser();
       });
       settings.subscribe(({ language }, previous) => {
-        if (language !== previous.language) void refresh();
+        if (language !== previous.language) void refreshUser();
       });
       connectivity.subscribe(({ isOnline }) => {
-        if (isOnline) void refresh();
+        if (isOnline) void refreshUser();
       });
       focusManager.subscribe((isFocused) => {
-        if (isFocused) void refresh();
+        if (isFocused) void refreshUser();
       });
-      void refresh();
+      void refreshUser();
     },
-    refresh,
+    refreshUser,
     getLanguage,
     async update(changes) {
       const user = await api.call(endpoints.updateAccount, { body: changes });

@@ -69,7 +69,7 @@ export function AccountScreen(): ReactElement {
   const [sendDiagnostics, setSendDiagnostics] = useSetting('sendDiagnostics');
   const bottomClearance = useTabBarClearance();
 
-  useFocusEffect(useCallback(() => void profile.refresh(), [profile]));
+  useFocusEffect(useCallback(() => void profile.refreshUser(), [profile]));
 
   return (
     <Page>

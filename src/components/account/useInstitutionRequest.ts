@@ -23,7 +23,7 @@ export function useInstitutionRequest(): InstitutionRequest {
 
   // The editor's Official switch reads `institutionId`.
   useEffect(() => {
-    if (isUserOutdated) void account.profile.refresh();
+    if (isUserOutdated) void account.profile.refreshUser();
   }, [isUserOutdated, account]);
 
   return { request, query };

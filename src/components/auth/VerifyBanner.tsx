@@ -25,7 +25,7 @@ export function VerifyBanner({ isFullWidth = true }: VerifyBannerProps): ReactEl
   useEffect(() => {
     if (!isUnverified || !isFocused) return;
     const timer = setInterval(() => {
-      if (focusManager.isFocused()) void profile.refresh();
+      if (focusManager.isFocused()) void profile.refreshUser();
     }, POLL_INTERVAL_MS);
     return (): void => clearInterval(timer);
   }, [isUnverified, isFocused, profile]);

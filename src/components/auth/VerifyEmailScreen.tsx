@@ -26,7 +26,7 @@ function VerificationOutcome({ code }: VerifyEmailScreenProps): ReactElement {
     isSuccess,
   } = useMutation({
     mutationFn: () => api.call(endpoints.verifyEmail, { body: { code } }),
-    onSettled: account.profile.refresh,
+    onSettled: account.profile.refreshUser,
   });
 
   useEffect(() => redeemCode(), [redeemCode]);

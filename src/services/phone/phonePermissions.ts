@@ -1,20 +1,26 @@
-import type { PermissionResponse } from 'expo';
 import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
-import { getPermissionsAsync, requestPermissionsAsync } from 'expo-notifications';
+import { getPermissionsAsync } from 'expo-notifications';
+import { t } from 'i18next';
 
-import type { PermissionAccess, PermissionService } from '../permissions';
+import type { PermissionAccess, PermissionName, PermissionService } from '../permissions';
+import { phoneAlerts } from './phoneAlerts';
 
-const SYSTEM_CALLS = {
-  microphone: { get: getRecordingPermissionsAsync, request: requestRecordingPermissionsAsync },
-  notifications: { get: getPermissionsAsync, request: requestPermissionsAsync },
-};
-
-function toAccess({ granted, canAskAgain }: PermissionResponse): PermissionAccess {
+async function getAccess(name: PermissionName): Promise<PermissionAccess> {
+  const readPermission = name === 'microphone' ? getRecordingPermissionsAsync : getPermissionsAsync;
+  const { granted, canAskAgain } = await readPermission();
   if (granted) return 'granted';
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
 export const phonePermissions: PermissionService = {
-  getAccess: async (name) => toAccess(await SYSTEM_CALLS[name].get()),
-  requestAccess: async (name) => toAccess(await SYSTEM_CALLS[name].request()),
+  getAccess,
+  async requestAccess(name) {
+    if (name === 'microphone') {
+      await requestRecordingPermissionsAsync();
+    } else {
+      // This also creates the notification channel, without which Android shows no prompt.
+      await phoneAlerts.requestPermission(t('player:alerts.channelName'));
+    }
+    return getAccess(name);
+  },
 };
