@@ -20,14 +20,14 @@ export function GuestHeader(): ReactElement {
         <Button
           label={t('auth:signIn.action')}
           size="small"
-          className="grow basis-32"
+          className="grow"
           onPress={() => router.navigate('/sign-in')}
         />
         <Button
           label={t('auth:signUp.action')}
           variant="secondary"
           size="small"
-          className="grow basis-32"
+          className="grow"
           onPress={() => router.navigate({ pathname: '/sign-in', params: { form: 'signUp' } })}
         />
       </View>
