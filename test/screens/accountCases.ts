@@ -1,0 +1,45 @@
+import { endpoints } from '@cobbletale/domain';
+
+import { castro } from '../../dev/demo/experiences/castro';
+import { TEST_LOGINS } from '../../dev/demo/testLogins';
+import type { ScreenCase } from './screenCase';
+
+export const ACCOUNT_CASES: ScreenCase[] = [
+  { route: '(tabs)/account', state: 'a guest', expectedTexts: ['Sign in'] },
+  {
+    route: '(tabs)/account',
+    login: 'unverified',
+    expectedTexts: [TEST_LOGINS.unverified.displayName, 'Verify your e-mail'],
+  },
+  { route: 'sign-in', expectedTexts: ['Welcome back'] },
+  {
+    route: 'sign-in',
+    state: 'sign-up',
+    params: { form: 'signUp' },
+    expectedTexts: ['Join Cobbletale'],
+  },
+  { route: 'forgot-password', expectedTexts: ['Send the link'] },
+  { route: 'reset', params: { code: 'unknown' }, expectedTexts: ['New password'] },
+  { route: 'verify', params: { code: 'unknown' }, expectedTexts: ['This link no longer works'] },
+  { route: 'settings/profile', login: 'listener', expectedTexts: ['Display name'] },
+  { route: 'settings/institution', login: 'listener', expectedTexts: ['Institution name'] },
+  { route: 'settings/notifications', expectedTexts: ['Arriving at a stop'] },
+  { route: 'settings/permissions', expectedTexts: ['Microphone', 'Allowed'] },
+  {
+    route: 'settings/delete-account',
+    login: 'creator',
+    expectedTexts: ['Unpublish them', 'Delete my account'],
+  },
+  { route: 'legal/credits', expectedTexts: ['OpenStreetMap'] },
+  { route: 'legal/privacy', expectedTexts: ['Not linked to you'] },
+  { route: 'legal/terms', expectedTexts: ['Community rules'] },
+  {
+    route: 'moderation',
+    login: 'moderator',
+    prepare: ({ api }) =>
+      api.call(endpoints.createReport, {
+        body: { targetType: 'experience', targetId: castro.id, reason: 'wrong' },
+      }),
+    expectedTexts: [castro.title, 'Hide', 'Dismiss'],
+  },
+];
