@@ -24,7 +24,7 @@ const ROUTES = (Object.keys(endpoints) as EndpointName[]).map((name) => ({
 }));
 
 /** The first entry of `endpoints` that matches. Throws a `not_found` refusal when none does. */
-export function matchRoute(method: HttpMethod, pathname: string): RouteMatch {
+function matchRoute(method: HttpMethod, pathname: string): RouteMatch {
   for (const { name, pattern } of ROUTES) {
     const match = endpoints[name].method === method && pattern.exec(pathname);
     if (match) return { name, params: { ...match.groups } };

@@ -25,9 +25,9 @@ export function DevPanel({ runtime }: DevPanelProps): ReactElement | null {
       <h1>Dev panel</h1>
       <WalkerSection runtime={runtime} />
       <LoginSection runtime={runtime} />
-      <Suspense>{isFakeSelected && <FakeSection runtime={runtime} />}</Suspense>
       <NetworkSection />
       <PushSection />
+      <Suspense>{isFakeSelected && <FakeSection runtime={runtime} />}</Suspense>
     </aside>
   );
 

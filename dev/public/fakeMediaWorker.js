@@ -23,7 +23,10 @@ async function serveUpload(request) {
   });
 }
 
-self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+// A page that opens after the activation asks to be claimed with a message.
+for (const eventName of ['activate', 'message']) {
+  self.addEventListener(eventName, (event) => event.waitUntil(self.clients.claim()));
+}
 
 self.addEventListener('fetch', (event) => {
   const { pathname } = new URL(event.request.url);

@@ -5,20 +5,20 @@ import { devSettings } from '../browser/devSettings';
 import { PanelChoice, PanelSection } from '../panel/panelControls';
 
 const CONNECTION_OPTIONS = [
-  { value: false, label: 'online' },
-  { value: true, label: 'offline' },
+  { value: false, label: 'Online' },
+  { value: true, label: 'Offline' },
 ];
 
 /** The last value exceeds the app's request timeout. */
 const LATENCY_OPTIONS = [
-  { value: 0, label: 'none' },
+  { value: 0, label: 'None' },
   { value: 400, label: '0.4 s' },
   { value: 3000, label: '3 s' },
   { value: 20_000, label: '20 s' },
 ];
 
 const REFUSAL_OPTIONS = [
-  { value: null, label: 'none' },
+  { value: null, label: 'None' },
   { value: 401, label: '401' },
   { value: 403, label: '403' },
   { value: 422, label: '422' },

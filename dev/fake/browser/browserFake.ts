@@ -11,7 +11,7 @@ import { browserMediaStore, deleteUploads, startMediaWorker } from './browserMed
 import { demoAssets } from './demoAssets';
 
 /** Change the version when `FakeState` changes shape: a browser then seeds afresh. */
-const STATE_KEY = 'state-v1';
+const STATE_KEY = 'fake-state-v1';
 const database = createDatabase('cobbletale-fake', 'state');
 
 export const fakeInbox = createStore<{ mails: FakeMail[] }>(() => ({ mails: [] }));
@@ -28,7 +28,16 @@ export async function startBrowserFake(): Promise<Transport> {
 
   const updateInbox = (): void => fakeInbox.setState({ mails: [...state.mails] });
   updateInbox();
+
+  // Without this, a second tab would overwrite the first one's writes with its own copy.
+  const tabChannel = new BroadcastChannel(STATE_KEY);
+  tabChannel.addEventListener('message', ({ data }: MessageEvent<FakeState>) => {
+    Object.assign(state, data);
+    updateInbox();
+  });
+
   return createFakeTransport(context, async () => {
+    tabChannel.postMessage(state);
     await set(STATE_KEY, state, database);
     updateInbox();
   });

@@ -20,6 +20,7 @@ export async function startMediaWorker(): Promise<void> {
   const { serviceWorker } = navigator;
   const registration = await serviceWorker.register('/fakeMediaWorker.js');
   if (!serviceWorker.controller) {
+    registration.active?.postMessage('claim');
     await new Promise((resolve) => serviceWorker.addEventListener('controllerchange', resolve));
   }
   // The worker keeps controlling this page, and a later page on the real server starts without it.
