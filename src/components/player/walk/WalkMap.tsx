@@ -10,7 +10,7 @@ import {
 } from '@/components/experience/routeOverlays';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { createUserMarker } from '@/components/map/mapMarkers';
-import { RoundButton } from '@/design-system';
+import { RoundButton, useIsCompact } from '@/design-system';
 import { getListenerPosition } from '@/listening/guidanceText';
 import type { MapCamera } from '@/services/map';
 
@@ -36,10 +36,11 @@ function createRouteCamera(points: RoutePoint[]): MapCamera {
   return { kind: 'fit', points: points.map(({ position }) => position), maxZoom: MAX_ZOOM };
 }
 
-/** The leg that leads to the next stop, or the whole route when no leg does. */
+/** The leg that ends at the next stop, or starts there when it is the first. */
 function listCurrentLeg(points: RoutePoint[]): RoutePoint[] {
   const nextIndex = points.findIndex(({ state }) => state === 'next');
-  return nextIndex > 0 ? points.slice(nextIndex - 1, nextIndex + 1) : points;
+  const startIndex = Math.max(0, nextIndex - 1);
+  return nextIndex < 0 ? points : points.slice(startIndex, startIndex + 2);
 }
 
 type WalkMapProps = {
@@ -63,6 +64,8 @@ export function WalkMap({
   const stops = useTour(({ experience }) => experience.stops);
   const heardStopIds = useTour(({ state }) => state.progress.completedStopIds);
   const position = useTour((tour) => (isCovered ? null : getListenerPosition(tour)));
+  const isCompact = useIsCompact();
+  const hasStarted = heardStopIds.length > 0;
   const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
 
   const points = useMemo(
@@ -79,8 +82,8 @@ export function WalkMap({
   const camera = useMemo((): MapCamera => {
     if (frozenCamera) return frozenCamera;
     if (focus && nearbyPosition) return createFollowCamera(focus, nearbyPosition);
-    return createRouteCamera(listCurrentLeg(points));
-  }, [frozenCamera, focus, nearbyPosition, points]);
+    return createRouteCamera(isCompact || hasStarted ? listCurrentLeg(points) : points);
+  }, [frozenCamera, focus, nearbyPosition, points, isCompact, hasStarted]);
 
   const stopMarkers = useMemo(
     () =>

@@ -13,7 +13,6 @@ import { StopActionsSheet } from './StopActionsSheet';
 import { WalkingPanel } from './WalkingPanel';
 import { WalkMap } from './WalkMap';
 
-const HEADER_HEIGHT = 68;
 const SCRIM_OVERHANG = 40;
 
 type WalkViewProps = {
@@ -36,7 +35,8 @@ export function WalkView({
   const nextStop = useTour(getNextStop);
   const [panelHeight, setPanelHeight] = useState(0);
   const [selectedStop, setSelectedStop] = useState<Stop | null>(null);
-  const topInset = insets.top + HEADER_HEIGHT;
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const topInset = insets.top + headerHeight;
 
   return (
     <View aria-hidden={isCovered} className="flex-1 justify-end">
@@ -52,12 +52,18 @@ export function WalkView({
       {!isCovered && (
         <>
           <Scrim edge="top" height={topInset + SCRIM_OVERHANG} />
-          <View className="absolute inset-x-0" style={{ top: insets.top }}>
+          <View
+            className="absolute inset-x-0"
+            style={{ top: insets.top }}
+            onLayout={({ nativeEvent }) =>
+              setHeaderHeight(nativeEvent.layout.height || headerHeight)
+            }
+          >
             <PlayerHeader trailing={stopsButton} />
             {notice}
           </View>
           <View
-            className="max-h-[64%] rounded-t-sheet border border-b-0 border-line bg-raised"
+            className="max-h-[58%] rounded-t-sheet border border-b-0 border-line bg-raised"
             onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height || panelHeight)}
           >
             {offeredStop ? (

@@ -10,7 +10,7 @@ export const experience: typeof english = {
   startOver: 'Recommencer',
   startOverQuestion: 'Reprendre depuis le début ?',
   startOverWarning: 'Toutes les étapes redeviendront non écoutées.',
-  withAudio: 'audio compris',
+  withAudio: 'avec audio',
   ofAudio: 'd’audio',
   byNumber: 'à numéro',
   unrated: 'Nouveau',
