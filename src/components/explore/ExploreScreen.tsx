@@ -34,15 +34,17 @@ export function ExploreScreen(): ReactElement {
       <TitleBar
         title={t('title')}
         trailing={
-          <SegmentedControl
-            segments={LAYOUTS.map((value) => ({
-              value,
-              label: t(`layouts.${value}`),
-              icon: width / fontScale >= MIN_WIDTH_FOR_ICONS ? value : undefined,
-            }))}
-            value={layout}
-            onChange={setLayout}
-          />
+          <View className="min-w-32">
+            <SegmentedControl
+              segments={LAYOUTS.map((value) => ({
+                value,
+                label: t(`layouts.${value}`),
+                icon: width / fontScale >= MIN_WIDTH_FOR_ICONS ? value : undefined,
+              }))}
+              value={layout}
+              onChange={setLayout}
+            />
+          </View>
         }
       />
       <View className="px-gutter">

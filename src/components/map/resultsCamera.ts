@@ -1,4 +1,4 @@
-import type { LatLng } from '@cobbletale/domain';
+import { computeDistanceM, type ExperienceSummary, type LatLng } from '@cobbletale/domain';
 
 import type { MapCamera } from '@/services/map';
 
@@ -7,31 +7,41 @@ import { getStart, isNearby, type SearchResults } from '../explore/searchResults
 export const CITY_ZOOM = 12;
 export const STREET_ZOOM = 15;
 const MAX_FITTED_STARTS = 8;
+const WALKING_DISTANCE_M = 2000;
 
-const WORLD_CAMERA: MapCamera = { kind: 'fit', points: [] };
+function listNearbyStarts(experiences: ExperienceSummary[], point: LatLng): LatLng[] {
+  return experiences
+    .filter((experience) => isNearby(experience, point))
+    .slice(0, MAX_FITTED_STARTS)
+    .flatMap((experience) => getStart(experience) ?? []);
+}
 
-/** Frames the results nearest the origin, or else the city of the first result. */
+function createFitCamera(points: LatLng[]): MapCamera {
+  return { kind: 'fit', points, maxZoom: STREET_ZOOM };
+}
+
+/** Frames the results nearest the origin, or else the city of the first result, or else the world. */
 export function chooseResultsCamera({
   search: { origin, filters },
   items,
   isOffline,
 }: SearchResults): MapCamera {
-  const listStartsNear = (point: LatLng): LatLng[] =>
-    items
-      .filter((experience) => isNearby(experience, point))
-      .slice(0, MAX_FITTED_STARTS)
-      .flatMap((experience) => getStart(experience) ?? []);
-
-  const nearbyStarts = origin ? listStartsNear(origin) : [];
+  const nearbyStarts = origin ? listNearbyStarts(items, origin) : [];
   if (origin && nearbyStarts.length > 0) {
-    const points = origin.cityName === null ? [origin, ...nearbyStarts] : nearbyStarts;
-    return { kind: 'fit', points, maxZoom: STREET_ZOOM };
+    if (origin.cityName !== null || filters.query) return createFitCamera(nearbyStarts);
+    const walkableStarts = nearbyStarts.filter(
+      (start) => computeDistanceM(origin, start) <= WALKING_DISTANCE_M,
+    );
+    return createFitCamera([
+      origin,
+      ...(walkableStarts.length > 0 ? walkableStarts : nearbyStarts),
+    ]);
   }
 
   // Someone who only browses stays where they are; a text search goes to what it found.
   const firstStart = items[0] && getStart(items[0]);
   if (firstStart && (!origin || filters.query || isOffline)) {
-    return { kind: 'fit', points: listStartsNear(firstStart), maxZoom: STREET_ZOOM };
+    return createFitCamera(listNearbyStarts(items, firstStart));
   }
-  return origin ? { kind: 'centre', centre: origin, zoom: CITY_ZOOM } : WORLD_CAMERA;
+  return origin ? { kind: 'centre', centre: origin, zoom: CITY_ZOOM } : createFitCamera([]);
 }

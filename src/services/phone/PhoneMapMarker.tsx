@@ -4,7 +4,7 @@ import { Marker, type MapMarker as NativeMarker } from 'react-native-maps';
 import type { MapMarker } from '../map';
 import { getAnchorY, RedrawMarkerContext } from '../mapMarkerLayout';
 import { MarkerContent } from '../MarkerContent';
-import { toCoordinate } from './mapCoordinates';
+import { toNativeCoordinate } from './mapCoordinates';
 
 /** Covers layout and a picture's fade-in. */
 const TRACKING_DURATION_MS = 600;
@@ -52,7 +52,7 @@ export const PhoneMapMarker = memo(function PhoneMapMarker({
     <Marker
       ref={markerRef}
       identifier={marker.id}
-      coordinate={toCoordinate(marker.position)}
+      coordinate={toNativeCoordinate(marker.position)}
       anchor={{ x: 0.5, y: getAnchorY(marker) / marker.height }}
       zIndex={marker.zIndex}
       accessibilityLabel={marker.accessibilityLabel}

@@ -5,7 +5,7 @@ import MapView, { Circle, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import type { MapRendererProps } from '../map';
 import { computeMoveDurationMs, MAX_ZOOM, MIN_ZOOM } from '../mapCamera';
 import { CIRCLE_STYLE, DOT_SPACING, LINE_WIDTH, mapColors } from '../mapTheme';
-import { fromCoordinate, toCoordinate, toNativeCamera } from './mapCoordinates';
+import { fromNativeCoordinate, toNativeCoordinate, toNativeCamera } from './mapCoordinates';
 import { NIGHT_MAP_STYLE } from './nightMapStyle';
 import { PhoneMapMarker } from './PhoneMapMarker';
 
@@ -53,7 +53,7 @@ export function PhoneMapView({
     // `getCamera` rejects when the map unmounts first, and then there is nothing to report.
     const camera = await mapRef.current?.getCamera().catch(() => undefined);
     if (camera?.zoom === undefined) return;
-    poseRef.current = { centre: fromCoordinate(camera.center), zoom: camera.zoom };
+    poseRef.current = { centre: fromNativeCoordinate(camera.center), zoom: camera.zoom };
     onMoveEnd(poseRef.current);
   }
 
@@ -87,18 +87,18 @@ export function PhoneMapView({
       }
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press')
-          onPress?.(fromCoordinate(nativeEvent.coordinate));
+          onPress?.(fromNativeCoordinate(nativeEvent.coordinate));
       }}
-      onPoiClick={({ nativeEvent }) => onPress?.(fromCoordinate(nativeEvent.coordinate))}
-      onLongPress={({ nativeEvent }) => onLongPress?.(fromCoordinate(nativeEvent.coordinate))}
+      onPoiClick={({ nativeEvent }) => onPress?.(fromNativeCoordinate(nativeEvent.coordinate))}
+      onLongPress={({ nativeEvent }) => onLongPress?.(fromNativeCoordinate(nativeEvent.coordinate))}
     >
       {circles.map(({ id, centre, radiusM }) => (
-        <Circle key={id} center={toCoordinate(centre)} radius={radiusM} {...CIRCLE_STYLE} />
+        <Circle key={id} center={toNativeCoordinate(centre)} radius={radiusM} {...CIRCLE_STYLE} />
       ))}
       {lines.map(({ id, points, color, style }) => (
         <Polyline
           key={`${id}/${style}`}
-          coordinates={points.map(toCoordinate)}
+          coordinates={points.map(toNativeCoordinate)}
           strokeColor={color}
           {...LINE_STYLES[style]}
         />

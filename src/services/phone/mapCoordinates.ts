@@ -3,14 +3,14 @@ import type { Camera, LatLng as Coordinate } from 'react-native-maps';
 
 import type { MapPose } from '../map';
 
-export function toCoordinate({ lat, lng }: LatLng): Coordinate {
+export function toNativeCoordinate({ lat, lng }: LatLng): Coordinate {
   return { latitude: lat, longitude: lng };
 }
 
-export function fromCoordinate({ latitude, longitude }: Coordinate): LatLng {
+export function fromNativeCoordinate({ latitude, longitude }: Coordinate): LatLng {
   return { lat: latitude, lng: longitude };
 }
 
 export function toNativeCamera({ centre, zoom }: MapPose): Camera {
-  return { center: toCoordinate(centre), zoom, heading: 0, pitch: 0 };
+  return { center: toNativeCoordinate(centre), zoom, heading: 0, pitch: 0 };
 }

@@ -6,7 +6,7 @@ import type { ReadonlyStore } from '@/store/readonlyStore';
 
 import { interpolatePose } from './drawingGeometry';
 
-export type PoseController = ReadonlyStore<{ pose: MapPose; isMoving: boolean }> & {
+type PoseController = ReadonlyStore<{ pose: MapPose; isMoving: boolean }> & {
   /** Applies one step of a gesture, which `stopMoving` ends. */
   updatePose: (update: (pose: MapPose) => MapPose) => void;
   animateTo: (targetPose: MapPose, isMotionReduced: boolean) => void;
