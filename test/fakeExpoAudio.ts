@@ -32,6 +32,8 @@ function createFakePlayer() {
     },
     setPlaybackRate: (...args: Parameters<AudioPlayer['setPlaybackRate']>) =>
       void player.calls.push(`setPlaybackRate ${args}`),
+    remove: vi.fn<AudioPlayer['remove']>(),
+    release: vi.fn<AudioPlayer['release']>(),
     setActiveForLockScreen: vi.fn<AudioPlayer['setActiveForLockScreen']>(),
     updateLockScreenMetadata: vi.fn<AudioPlayer['updateLockScreenMetadata']>(),
     addListener(_name: string, listener: StatusListener) {

@@ -22,7 +22,7 @@ import { createListening } from './createListening';
 import type { TourOptions } from './listeningTypes';
 
 vi.mock('expo-audio', () => import('../../test/fakeExpoAudio'));
-vi.mock('react-native', () => ({ Platform: { OS: 'android' } }));
+vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 
 const createPoint = (eastM: number) => computeDestination({ lat: 10, lng: 10 }, 90, eastM);
 const flushPromises = () => vi.advanceTimersByTimeAsync(0);
@@ -64,12 +64,13 @@ async function startTour({
   const phone = {
     access,
     isRecording: false,
+    wasTrackingAtPrompt: false,
     fixListener: null as ((fixes: Fix[]) => void) | null,
   };
   const services = {
     audio: createPhoneAudio(),
     alerts: {
-      requestPermission: vi.fn(),
+      requestPermission: async () => void (phone.wasTrackingAtPrompt = phone.fixListener !== null),
       vibrate: vi.fn(),
       show: vi.fn(async () => {}),
       dismiss: async () => {},
@@ -170,6 +171,14 @@ describe('an arrival', () => {
     expect(player.playing).toBe(true);
   });
 
+  it('that auto-plays posts a notification that cannot replay the stop', async () => {
+    const { standAt, services } = await startTour({ settings: { autoPlay: true } });
+    standAt(0);
+    expect(services.alerts.show).toHaveBeenCalledWith(
+      expect.objectContaining({ target: { experienceId: WALK.id } }),
+    );
+  });
+
   it('is accepted by Play on the lock screen', async () => {
     const { standAt, player, listening } = await startTour();
     standAt(0);
@@ -227,6 +236,13 @@ describe('location', () => {
     const { services, phone } = await startTour({ experience: { ...WALK, type: 'museum_guide' } });
     expect(services.location.requestAccess).not.toHaveBeenCalled();
     expect(phone.fixListener).toBeNull();
+  });
+
+  it('starts before the notification prompt pauses the Android activity', async () => {
+    const { listening, phone } = await startTour({ access: 'undetermined' });
+    phone.access = 'granted';
+    await listening.requestPermissions();
+    expect(phone.wasTrackingAtPrompt).toBe(true);
   });
 
   it('stops when the tour ends', async () => {

@@ -122,7 +122,8 @@ export function createListening(dependencies: ListeningDependencies): Listening 
 
   async function requestPermissions(): Promise<void> {
     const access = await services.location.requestAccess();
-    tourLocation.refresh();
+    // Android refuses to start location updates while the next prompt covers the app.
+    await tourLocation.refresh();
     if (access === 'granted' && settings.getState().notifyOnArrival) {
       await services.alerts.requestPermission(t('player:alerts.channelName'));
     }

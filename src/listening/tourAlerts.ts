@@ -30,7 +30,7 @@ export async function alertDetection(
       title,
       body: experience.title,
       actionLabel: t(isAutoPlaying ? 'player:openPlayer' : 'player:play'),
-      target: { experienceId: experience.id, stopId: detection.stopId },
+      target: { experienceId: experience.id, stopId: isAutoPlaying ? undefined : detection.stopId },
     });
   }
   if (chimeOnArrival && !isSilent) await services.audio.playChime();

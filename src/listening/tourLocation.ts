@@ -15,7 +15,7 @@ export type TourLocation = {
   /** Runs location updates for `subscriber` whenever access allows. Null stops them. */
   setSubscriber: (subscriber: LocationSubscriber | null) => void;
   /** Re-reads the permission, and starts or stops updates to match it. */
-  refresh: () => void;
+  refresh: () => Promise<void>;
 };
 
 /** Starts and stops run one at a time, so a tour that ends during a slow start leaves nothing on. */
@@ -41,14 +41,14 @@ export function createTourLocation(
     runningSubscriber = expected;
   }
 
-  function refresh(): void {
-    runInOrder(reconcileUpdates).catch(onError);
+  function refresh(): Promise<void> {
+    return runInOrder(reconcileUpdates).catch(onError);
   }
 
   return {
     setSubscriber(nextSubscriber) {
       subscriber = nextSubscriber;
-      refresh();
+      void refresh();
     },
     refresh,
   };

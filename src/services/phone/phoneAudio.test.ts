@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { fakePlayers, setAudioModeAsync } from '../../../test/fakeExpoAudio';
+import { fakePlayers, setAudioModeAsync, setIsAudioActiveAsync } from '../../../test/fakeExpoAudio';
 import { createPhoneAudio } from './phoneAudio';
 
 vi.mock('expo-audio', () => import('../../../test/fakeExpoAudio'));
@@ -11,7 +11,9 @@ const METADATA = { title: 'Stop', artist: 'Walk' };
 
 beforeEach(() => {
   vi.useFakeTimers();
+  vi.clearAllMocks();
   fakePlayers.length = 0;
+  Platform.OS = 'ios';
 });
 
 function loadStory(startSec = 0) {
@@ -58,16 +60,26 @@ describe('loading', () => {
   });
 
   it('reports an error once', () => {
-    const { player, reportTypes } = loadStory();
+    const { audio, player, reportTypes } = loadStory();
+    audio.play();
     player.emitStatus({ error: 'Source error' });
     vi.advanceTimersByTime(15_000);
     expect(reportTypes).toEqual(['audio_failed']);
   });
 
   it('fails after 15 s without a result', () => {
-    const { reportTypes } = loadStory();
+    const { audio, reportTypes } = loadStory();
+    audio.play();
     vi.advanceTimersByTime(15_000);
     expect(reportTypes).toEqual(['audio_failed']);
+  });
+
+  it('lets a headset start an offered track that took over 15 s to load', () => {
+    const { player, reportTypes } = loadStory();
+    vi.advanceTimersByTime(20_000);
+    player.changeStatus({ isLoaded: true });
+    player.changeStatus({ playing: true });
+    expect(reportTypes).toEqual(['audio_resumed']);
   });
 });
 
@@ -94,7 +106,54 @@ describe('playing', () => {
     expect(reportTypes).toEqual([]);
   });
 
-  it('retries with a shared session when iOS refuses an exclusive one', async () => {
+  it('fails when a stream has stalled for 15 s', () => {
+    const { player, reportTypes } = playStory();
+    player.playing = false;
+    player.emitStatus({ timeControlStatus: 'waitingToPlayAtSpecifiedRate' });
+    vi.advanceTimersByTime(15_000);
+    expect(reportTypes).toEqual(['audio_failed']);
+  });
+
+  it('does not fail when only the status events are late', () => {
+    const { reportTypes } = playStory();
+    vi.advanceTimersByTime(60_000);
+    expect(reportTypes).toEqual([]);
+  });
+
+  it('stays silent when a failed stream recovers', () => {
+    const { player } = playStory();
+    player.emitStatus({ error: 'Source error' });
+    player.changeStatus({ playing: true });
+    expect(player.playing).toBe(false);
+  });
+});
+
+describe('finishing', () => {
+  it('is not reported as a pause when the last tick precedes the end event', () => {
+    const { player, reportTypes } = playStory();
+    player.playing = false;
+    player.emitStatus({ currentTime: 60, duration: 60 });
+    player.emitStatus({ currentTime: 60, duration: 60, didJustFinish: true });
+    expect(reportTypes).toEqual(['audio_finished']);
+  });
+
+  it("is reported when the end event arrives after the app's own pause", () => {
+    const { audio, player, reportTypes } = playStory();
+    audio.pause();
+    player.emitStatus({ didJustFinish: true });
+    expect(reportTypes).toEqual(['audio_finished']);
+  });
+
+  it('is reported once', () => {
+    const { player, reportTypes } = playStory();
+    player.changeStatus({ playing: false, didJustFinish: true });
+    player.emitStatus({ didJustFinish: true });
+    expect(reportTypes).toEqual(['audio_finished']);
+  });
+});
+
+describe('when iOS refuses an exclusive session', () => {
+  async function playAfterRefusal() {
     const { audio, player } = loadStory();
     vi.spyOn(player, 'play').mockImplementationOnce(() => {
       throw new Error('cannotInterruptOthers');
@@ -102,14 +161,43 @@ describe('playing', () => {
     player.changeStatus({ isLoaded: true });
     audio.play();
     await vi.advanceTimersByTimeAsync(0);
+    return player;
+  }
+
+  it('the story plays in a shared one', async () => {
+    const player = await playAfterRefusal();
     expect(setAudioModeAsync).toHaveBeenLastCalledWith(
       expect.objectContaining({ interruptionMode: 'duckOthers', shouldPlayInBackground: true }),
     );
     expect(player.playing).toBe(true);
   });
+
+  it('the shared session ends with the story', async () => {
+    const player = await playAfterRefusal();
+    player.changeStatus({ playing: false, didJustFinish: true });
+    expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(false);
+    expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ interruptionMode: 'doNotMix' }),
+    );
+  });
 });
 
 describe('the lock screen', () => {
+  it('does not treat a story that is still loading as a live stream', async () => {
+    const { audio, player } = loadStory();
+    await audio.activate(METADATA);
+    expect(player.setActiveForLockScreen.mock.lastCall?.[2]).toMatchObject({ isLiveStream: false });
+  });
+
+  it("does not keep the chime's media session on Android", async () => {
+    Platform.OS = 'android';
+    const chimeEnd = createPhoneAudio().playChime();
+    const chimePlayer = fakePlayers[1]!;
+    chimePlayer.changeStatus({ playing: false, didJustFinish: true });
+    await chimeEnd;
+    expect(chimePlayer.release).toHaveBeenCalledOnce();
+  });
+
   it.each([
     ['ios', [true]],
     ['android', [true, false, true]],

@@ -1,45 +1,16 @@
-import {
-  createAudioPlayer,
-  setAudioModeAsync,
-  setIsAudioActiveAsync,
-  type AudioPlayer,
-} from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 
-import chimeAsset from '../../../assets/chime.mp3';
 import type { AudioMetadata, AudioService } from '../audio';
 import { PLAYBACK_AUDIO_MODE } from '../audioMode';
+import { createChime } from './chime';
 import { loadTrack, type TrackPlayback } from './trackPlayback';
 
-const CHIME_TIMEOUT_MS = 2000;
 /** Without this, iOS gives up the session at each pause and may refuse it back while locked. */
 const PLAYER_OPTIONS = { keepAudioSessionActive: true };
 
-function playToEnd(player: AudioPlayer): Promise<void> {
-  return new Promise((resolve) => {
-    function finishChime(): void {
-      clearTimeout(timer);
-      subscription.remove();
-      player.pause();
-      void player.seekTo(0);
-      resolve();
-    }
-    const timer = setTimeout(finishChime, CHIME_TIMEOUT_MS);
-    const subscription = player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
-      if (didJustFinish || error) finishChime();
-    });
-    try {
-      player.play();
-    } catch {
-      // iOS refused the audio session. The vibration and the notification still signal the arrival.
-      finishChime();
-    }
-  });
-}
-
 export function createPhoneAudio(): AudioService {
   const player = createAudioPlayer(null, PLAYER_OPTIONS);
-  const chimePlayer = createAudioPlayer(chimeAsset, PLAYER_OPTIONS);
   let playback: TrackPlayback | null = null;
   let trackMetadata: AudioMetadata | null = null;
   let rate = 1;
@@ -49,9 +20,9 @@ export function createPhoneAudio(): AudioService {
     player.setPlaybackRate(rate, 'high');
   }
 
-  // On iOS the lock-screen controls outlive a tour, and must not restart its last story.
+  // The lock-screen controls must not start a track that failed or, on iOS, whose tour has ended.
   player.addListener('playbackStatusUpdate', ({ playing }) => {
-    if (playing && !playback) player.pause();
+    if (playing && !playback?.isActive()) player.pause();
   });
 
   return {
@@ -63,6 +34,8 @@ export function createPhoneAudio(): AudioService {
       player.setActiveForLockScreen(true, trackMetadata ?? metadata, {
         showSeekForward: true,
         showSeekBackward: true,
+        // iOS otherwise infers a live stream from the unknown duration of a loading track.
+        isLiveStream: false,
       });
     },
     deactivate() {
@@ -95,6 +68,6 @@ export function createPhoneAudio(): AudioService {
       player.volume = 1;
       void setAudioModeAsync(PLAYBACK_AUDIO_MODE);
     },
-    playChime: () => playToEnd(chimePlayer),
+    playChime: createChime(PLAYER_OPTIONS),
   };
 }

@@ -1,9 +1,16 @@
-import { setAudioModeAsync, type AudioPlayer, type AudioStatus } from 'expo-audio';
+import {
+  setAudioModeAsync,
+  setIsAudioActiveAsync,
+  type AudioPlayer,
+  type AudioStatus,
+} from 'expo-audio';
 
 import type { AudioListener, AudioTrack } from '../audio';
 import { PLAYBACK_AUDIO_MODE } from '../audioMode';
 
-const LOAD_TIMEOUT_MS = 15_000;
+/** iOS reports no error for a stream that stops delivering data. */
+const STALL_TIMEOUT_MS = 15_000;
+const END_TOLERANCE_SEC = 0.1;
 
 export type TrackPlayback = {
   play: () => void;
@@ -11,6 +18,8 @@ export type TrackPlayback = {
   seek: (positionSec: number) => void;
   /** Stops listening to the player. Nothing is reported afterwards. */
   release: () => void;
+  /** False after `release` or a failure. */
+  isActive: () => boolean;
 };
 
 type TrackOptions = {
@@ -19,6 +28,17 @@ type TrackOptions = {
   listener: AudioListener;
   applyRate: () => void;
 };
+
+/** Excludes buffering, and the stop at a track's end, which iOS can report before `didJustFinish`. */
+function isPausedStatus(status: AudioStatus): boolean {
+  const isAtEnd = status.duration > 0 && status.duration - status.currentTime < END_TOLERANCE_SEC;
+  return (
+    !status.playing &&
+    status.timeControlStatus === 'paused' &&
+    status.playbackState !== 'buffering' &&
+    !isAtEnd
+  );
+}
 
 /**
  * Loads `track` into `player` in the order that expo-audio needs (pause, replace, wait for
@@ -30,11 +50,38 @@ export function loadTrack({ player, track, listener, applyRate }: TrackOptions):
   let shouldPlay = false;
   let hasSounded = false;
   let pendingSeekCount = 0;
+  let isSessionShared = false;
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartStallTimer(): void {
+    clearTimeout(stallTimer);
+    if (shouldPlay) stallTimer = setTimeout(handleStallTimeout, STALL_TIMEOUT_MS);
+  }
+
+  function handleStallTimeout(): void {
+    if (phase === 'ready' && player.playing) restartStallTimer();
+    else reportFailure();
+  }
+
+  /** A shared session keeps other apps ducked and has no lock-screen controls. */
+  function endSharedSession(): void {
+    isSessionShared = false;
+    // An interruption halves the volume in a shared session.
+    player.volume = 1;
+    void Promise.allSettled([setIsAudioActiveAsync(false), setAudioModeAsync(PLAYBACK_AUDIO_MODE)]);
+  }
+
+  function setShouldPlay(value: boolean): void {
+    shouldPlay = value;
+    restartStallTimer();
+    if (!shouldPlay && isSessionShared) endSharedSession();
+  }
 
   function release(): void {
     phase = 'released';
-    clearTimeout(loadTimer);
     subscription.remove();
+    if (shouldPlay) player.pause();
+    setShouldPlay(false);
   }
 
   function reportFailure(): void {
@@ -44,14 +91,15 @@ export function loadTrack({ player, track, listener, applyRate }: TrackOptions):
   }
 
   function reportPause(): void {
-    shouldPlay = false;
+    setShouldPlay(false);
     listener.onReport({ type: 'audio_paused' });
   }
 
   /** iOS can refuse an exclusive session in the background, yet grant one that ducks other apps. */
   async function playWithSharedSession(): Promise<void> {
+    isSessionShared = true;
     await setAudioModeAsync({ ...PLAYBACK_AUDIO_MODE, interruptionMode: 'duckOthers' });
-    if (phase === 'ready' && shouldPlay) player.play();
+    if (shouldPlay) player.play();
   }
 
   function startSound(): void {
@@ -72,7 +120,6 @@ export function loadTrack({ player, track, listener, applyRate }: TrackOptions):
     }
     if (phase !== 'positioning') return;
     phase = 'ready';
-    clearTimeout(loadTimer);
     applyRate();
     if (shouldPlay) startSound();
     listener.onReady();
@@ -81,24 +128,24 @@ export function loadTrack({ player, track, listener, applyRate }: TrackOptions):
   /** An event can be older than the last command, so the player's live state confirms each change. */
   function reportPlayback(status: AudioStatus): void {
     if (status.playing && !shouldPlay && player.playing) {
-      shouldPlay = true;
+      setShouldPlay(true);
       applyRate();
       listener.onReport({ type: 'audio_resumed' });
     }
-    if (!shouldPlay) return;
-    if (status.didJustFinish) {
-      shouldPlay = false;
+    if (status.didJustFinish && (shouldPlay || hasSounded)) {
+      hasSounded = false;
+      setShouldPlay(false);
       listener.onReport({ type: 'audio_finished' });
       return;
     }
-    hasSounded ||= status.playing;
+    if (!shouldPlay) return;
+    if (status.playing) {
+      hasSounded = true;
+      restartStallTimer();
+    }
     if (pendingSeekCount === 0 && hasSounded)
       listener.onReport({ type: 'audio_position', positionSec: status.currentTime });
-    const isPaused =
-      !status.playing &&
-      status.timeControlStatus === 'paused' &&
-      status.playbackState !== 'buffering';
-    if (hasSounded && isPaused && !player.playing) reportPause();
+    if (hasSounded && isPausedStatus(status) && !player.playing) reportPause();
   }
 
   function handleStatus(status: AudioStatus): void {
@@ -116,24 +163,24 @@ export function loadTrack({ player, track, listener, applyRate }: TrackOptions):
   player.pause();
   player.replace({ uri: track.uri });
   const subscription = player.addListener('playbackStatusUpdate', handleStatus);
-  const loadTimer = setTimeout(reportFailure, LOAD_TIMEOUT_MS);
 
   return {
     play() {
       if (shouldPlay) return;
-      shouldPlay = true;
+      setShouldPlay(true);
       if (phase === 'ready') startSound();
     },
     pause() {
       // A pause of our own would cancel the resume that the system makes after a call.
       if (!shouldPlay) return;
-      shouldPlay = false;
       player.pause();
+      setShouldPlay(false);
     },
     seek(positionSec) {
       startSec = positionSec;
       if (phase === 'ready') void seekLoadedTrack(positionSec);
     },
     release,
+    isActive: () => phase !== 'released',
   };
 }
