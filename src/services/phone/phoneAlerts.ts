@@ -3,6 +3,7 @@ import { AppState, Vibration } from 'react-native';
 import { z } from 'zod';
 
 import type { AlertResponse, AlertService } from '../alerts';
+import { subscribeToResponses } from './notificationResponses';
 
 const CHANNEL_ID = 'tour';
 const CATEGORY_ID = 'tour';
@@ -47,15 +48,5 @@ export const phoneAlerts: AlertService = {
     });
   },
   dismiss: () => Notifications.dismissNotificationAsync(NOTIFICATION_ID),
-  onResponse(listener) {
-    function handleResponse(response: Notifications.NotificationResponse | null): void {
-      const alertResponse = response && toAlertResponse(response);
-      if (!alertResponse) return;
-      Notifications.clearLastNotificationResponse();
-      listener(alertResponse);
-    }
-    handleResponse(Notifications.getLastNotificationResponse());
-    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-    return () => subscription.remove();
-  },
+  onResponse: (listener) => subscribeToResponses(toAlertResponse, listener),
 };

@@ -11,6 +11,7 @@ vi.mock('expo-location', () => ({
   PermissionStatus: { UNDETERMINED: 'undetermined' },
   hasServicesEnabledAsync: vi.fn(async () => true),
   getForegroundPermissionsAsync: vi.fn(),
+  requestForegroundPermissionsAsync: vi.fn(),
   hasStartedLocationUpdatesAsync: vi.fn(async () => true),
   startLocationUpdatesAsync: vi.fn(),
   stopLocationUpdatesAsync: vi.fn(),
@@ -46,6 +47,14 @@ it.each([
 it('reports that location services are off', async () => {
   vi.mocked(Location.hasServicesEnabledAsync).mockResolvedValueOnce(false);
   expect(await location.getAccess()).toBe('services_off');
+});
+
+it('does not request a permission that is already granted', async () => {
+  vi.mocked(Location.getForegroundPermissionsAsync).mockResolvedValue({
+    granted: true,
+  } as Location.LocationPermissionResponse);
+  await location.requestAccess();
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('starts unfiltered updates that continue while locked', async () => {

@@ -35,6 +35,16 @@ async function toAccess(permission: Location.LocationPermissionResponse): Promis
   return isApproximate ? 'approximate' : 'granted';
 }
 
+async function getAccess(): Promise<LocationAccess> {
+  return toAccess(await Location.getForegroundPermissionsAsync());
+}
+
+/** Even a redundant request can pause the Android activity, when location updates cannot start. */
+async function requestAccess(): Promise<LocationAccess> {
+  if ((await getAccess()) === 'granted') return 'granted';
+  return toAccess(await Location.requestForegroundPermissionsAsync());
+}
+
 async function stopUnusedTask(): Promise<void> {
   if ((await Location.hasStartedLocationUpdatesAsync(TOUR_TASK_NAME)) && !tourListener) {
     await Location.stopLocationUpdatesAsync(TOUR_TASK_NAME);
@@ -51,8 +61,8 @@ export function createPhoneLocation(): LocationService {
   void stopUnusedTask();
 
   return {
-    getAccess: async () => toAccess(await Location.getForegroundPermissionsAsync()),
-    requestAccess: async () => toAccess(await Location.requestForegroundPermissionsAsync()),
+    getAccess,
+    requestAccess,
     async getCurrentFix() {
       try {
         const lastKnown = await Location.getLastKnownPositionAsync({
