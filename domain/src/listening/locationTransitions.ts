@@ -1,5 +1,6 @@
 import { computeDistanceM } from '../geo';
 import { getAccuracyM, type Fix } from './fix';
+import { isAnotherDay } from './offerHistory';
 import { enqueueOffer } from './offerQueue';
 import { detectStops } from './stopDetector';
 import { createTourState, type TourState } from './tourState';
@@ -23,7 +24,10 @@ function recordMovement(state: TourState, nowMs: number): TourState {
 /** Applies a batch of fixes, which a phone can deliver late, repeated and out of order. */
 export function applyFixes(initial: TourState, fixes: readonly Fix[], nowMs: number): TourState {
   if (initial.isLocationSuspended) return initial;
-  let state = initial;
+  // A frozen app can reach another day without ever suspending location.
+  let state = isAnotherDay(initial.offerHistory.updatedAtMs, nowMs)
+    ? restartDetection(initial, nowMs)
+    : initial;
   for (const fix of [...fixes].sort((first, second) => first.timestampMs - second.timestampMs)) {
     const { detector, detections } = detectStops(state.detector, fix);
     const source = nowMs - fix.timestampMs > MAX_FRESH_FIX_AGE_MS ? 'delayed_fix' : 'fix';

@@ -14,7 +14,7 @@ export const offerHistorySchema = z.object({
 });
 export type OfferHistory = z.infer<typeof offerHistorySchema>;
 
-function isAnotherDay(earlierMs: number, nowMs: number): boolean {
+export function isAnotherDay(earlierMs: number, nowMs: number): boolean {
   const isSameDate = new Date(earlierMs).toDateString() === new Date(nowMs).toDateString();
   return !isSameDate && nowMs - earlierMs >= MIN_SESSION_GAP_MS;
 }

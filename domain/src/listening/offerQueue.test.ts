@@ -42,6 +42,16 @@ describe('an offer', () => {
     expect(tour.listAlerts()).toEqual([]);
   });
 
+  it('is made again on another day when the app was frozen but not restarted', () => {
+    const tour = createTourDriver();
+    tour.standAt(0);
+    tour.send({ type: 'dismiss_offer' });
+    tour.nowMs += 24 * HOUR_MS;
+    tour.sendFix(-500);
+    tour.standAt(0);
+    expect(tour.listAlerts()).toEqual(['arrived a', 'arrived a']);
+  });
+
   it('is followed by an overlapping stop once it is dismissed', () => {
     const tour = createTourDriver({ eastMByStopId: { a: 0, b: 20 } });
     tour.standAt(15);
@@ -142,6 +152,21 @@ describe('auto-play', () => {
     },
   );
 
+  it('continues at the next arrival after a failure', () => {
+    const tour = createTourDriver({ autoPlay: true });
+    tour.standAt(0);
+    tour.send({ type: 'audio_failed', stopId: 'a' });
+    tour.standAt(200);
+    expect(tour.state.playback).toEqual({ kind: 'playing', stopId: 'b' });
+  });
+
+  it('offers a queued arrival when the last fix is too old to show that it is near', () => {
+    const tour = arriveDuringStory();
+    tour.nowMs += 120_000;
+    tour.send({ type: 'audio_finished', stopId: 'a' });
+    expect(tour.state).toMatchObject({ playback: { kind: 'idle' }, offer: { stopId: 'b' } });
+  });
+
   it('keeps a story that a call paused in the player', () => {
     const tour = arriveDuringStory();
     expect(tour.send({ type: 'audio_paused', stopId: 'a' })).toContainEqual(
@@ -220,6 +245,14 @@ describe('a manual arrival', () => {
     tour.send({ type: 'dismiss_offer' });
     tour.send({ type: 'arrive_manually', stopId: 'a' });
     expect(tour.state.offer?.stopId).toBe('a');
+  });
+
+  it('keeps its offer when poor fixes show that another stop was passed', () => {
+    const tour = createTourDriver();
+    tour.sendFix(0, 90);
+    tour.send({ type: 'arrive_manually', stopId: 'b' });
+    tour.sendFix(120, 90);
+    expect(tour.state).toMatchObject({ offer: { stopId: 'b' }, queuedOffers: [{ stopId: 'a' }] });
   });
 
   it('plays at once with auto-play', () => {

@@ -7,6 +7,8 @@ import { findStop, type Offer, type TourContext, type TourState } from './tourSt
 const FAR_BEHIND_MARGIN_M = 60;
 /** Beyond its radius by this much, an unanswered offer gives way to a newer one. */
 const LEFT_STOP_MARGIN_M = 15;
+/** After this long without a fix, the listener may have walked beyond `FAR_BEHIND_MARGIN_M`. */
+const MAX_POSITION_AGE_MS = 60_000;
 
 function isArrivalWithin(state: TourState, offer: Offer, marginM: number): boolean {
   const stop = findStop(state.stops, offer.stopId);
@@ -54,7 +56,10 @@ export function enqueueOffer(state: TourState, offer: Offer, nowMs: number): Tou
   if (playback.kind === 'playing' && playback.stopId === offer.stopId) {
     return { ...state, offerHistory: recordOffer(offerHistory, offer, nowMs) };
   }
-  const cleared = dropOfferLeftBehind(withdrawOffers(state, offer.stopId));
+  const withdrawn = withdrawOffers(state, offer.stopId);
+  // "I'm here" is used when the position is wrong, so only an arrival overrules it.
+  const shouldKeepOffer = withdrawn.offer?.source === 'listener' && offer.kind === 'passed';
+  const cleared = shouldKeepOffer ? withdrawn : dropOfferLeftBehind(withdrawn);
   return { ...cleared, queuedOffers: [...cleared.queuedOffers, offer], quizStopId: null };
 }
 
@@ -74,13 +79,15 @@ export function arriveManually(
   return { ...pausePlayback(recorded, 'listener', nowMs), offer, quizStopId: null };
 }
 
-function canAutoPlay(state: TourState, offer: Offer): boolean {
+function canAutoPlay(state: TourState, offer: Offer, nowMs: number): boolean {
   const isWaitingForStory = state.playback.kind === 'idle' || state.playback.kind === 'failed';
   const isListenerBusy = state.isReading || state.quizStopId !== null;
+  const positionAgeMs = nowMs - (state.detector.lastTrackFix?.timestampMs ?? -Infinity);
   return (
     isWaitingForStory &&
     !isListenerBusy &&
     offer.source !== 'delayed_fix' &&
+    positionAgeMs <= MAX_POSITION_AGE_MS &&
     isArrivalWithin(state, offer, FAR_BEHIND_MARGIN_M)
   );
 }
@@ -109,7 +116,7 @@ export function presentNextOffer(
   };
   return {
     state:
-      autoPlay && canAutoPlay(state, offer)
+      autoPlay && canAutoPlay(state, offer, nowMs)
         ? playStop(dequeued, offer.stopId, nowMs)
         : { ...dequeued, offer },
     newOffer: wasOffered(state.offerHistory, offer) ? null : offer,

@@ -87,6 +87,13 @@ describe('a stop', () => {
     expect(tour.send({ type: 'audio_finished', stopId: 'a' })).toEqual([]);
   });
 
+  it('is completed by an end report that arrives just after a pause', () => {
+    const tour = playUntil(119);
+    tour.send({ type: 'pause' });
+    tour.send({ type: 'audio_finished', stopId: 'a' });
+    expect(tour.saved.progress.completedStopIds).toEqual(['a']);
+  });
+
   it('keeps playing when another is marked as read', () => {
     const tour = playUntil(10);
     tour.send({ type: 'mark_read', stopId: 'b' });

@@ -81,9 +81,11 @@ function isOutdatedReport({ playback }: TourState, event: TourEvent): boolean {
   switch (event.type) {
     case 'audio_position':
     case 'audio_paused':
-    case 'audio_finished':
     case 'audio_failed':
       return playback.kind !== 'playing' || playback.stopId !== event.stopId;
+    case 'audio_finished':
+      // The end report can follow a pause that was made in the story's last moment.
+      return getCurrentStopId({ playback }) !== event.stopId;
     default:
       return false;
   }
