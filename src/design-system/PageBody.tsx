@@ -1,4 +1,5 @@
 import {
+  useCallback,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -36,7 +37,7 @@ export function PageBody({
   const viewport = useRef({ offset: 0, height: 0 });
   useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scrollRef.current);
 
-  useEffect(() => {
+  const revealFocusedField = useCallback(() => {
     function revealField(_left: number, top: number, _width: number, height: number): void {
       const offset = Math.min(
         top - FIELD_MARGIN,
@@ -44,12 +45,14 @@ export function PageBody({
       );
       if (offset > viewport.current.offset) scrollRef.current?.scrollTo({ y: offset });
     }
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      if (contentRef.current)
-        TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, revealField);
-    });
-    return (): void => subscription.remove();
+    if (contentRef.current)
+      TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, revealField);
   }, []);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedField);
+    return (): void => subscription.remove();
+  }, [revealFocusedField]);
 
   return (
     <ScrollView
@@ -60,7 +63,11 @@ export function PageBody({
       contentContainerClassName="grow"
       scrollEventThrottle={100}
       onScroll={({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y)}
-      onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => {
+        viewport.current.height = nativeEvent.layout.height;
+        // On Android the viewport shrinks only after `keyboardDidShow`.
+        if (Keyboard.isVisible()) revealFocusedField();
+      }}
     >
       <View
         ref={contentRef}

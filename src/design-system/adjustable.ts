@@ -36,7 +36,8 @@ export function getAdjustableProps({
   return {
     accessible: true,
     tabIndex: 0,
-    role: 'slider',
+    // iOS maps `role="slider"` to no trait, so VoiceOver could not change the value.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuemin': min,
     'aria-valuemax': max,
