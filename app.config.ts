@@ -64,10 +64,10 @@ export default function createAppConfig(): ExpoConfig {
       adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: ground },
       // expo-task-manager schedules persistent jobs, which crash without this permission.
       permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+      // WRITE_EXTERNAL_STORAGE stays, because the camera picker requires it below Android 10.
       blockedPermissions: [
         'android.permission.SYSTEM_ALERT_WINDOW',
         'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
       ],
       intentFilters: linkHost
         ? [

@@ -60,6 +60,7 @@ it('requests exactly the Android permissions that the app needs', () => {
     'RECEIVE_BOOT_COMPLETED',
     'RECORD_AUDIO',
     'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
   ]);
 });
 

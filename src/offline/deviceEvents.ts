@@ -8,6 +8,7 @@ import { describeErrorCode } from '@/i18n/errorMessages';
 import { createFormatters } from '@/i18n/formatters';
 
 import type { Offline } from './createOffline';
+import { keepAwakeDuringTransfers } from './downloadWakeLock';
 import type { OfflineNotice } from './notices';
 
 function describeNotice(notice: OfflineNotice): string {
@@ -24,5 +25,6 @@ export function connectOfflineToDevice(offline: Offline): void {
   AppState.addEventListener('change', (status) =>
     offline.handleAppStateChange(status === 'active'),
   );
+  keepAwakeDuringTransfers(offline.downloads.transferStore);
   offline.onNotice((notice) => showToast(describeNotice(notice), { tone: 'danger' }));
 }
