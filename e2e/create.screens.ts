@@ -7,6 +7,8 @@ import {
   AUDIO_PATH,
   chooseFiles,
   createFile,
+  fetchDraft,
+  getField,
   PHOTO_PATH,
   publishDraft,
   refuseMicrophoneOnce,
@@ -104,6 +106,9 @@ test('editing a route', async ({ page }) => {
   await captureScreen(page, 'create-recording');
   await getButton(page, 'Stop').click();
   await captureScreen(page, 'create-take');
+  await getButton(page, 'Discard').click();
+  await getButton(page, 'Undo').click();
+  await expect(getText(page, 'New take')).toBeVisible();
 });
 
 test('importing a museum guide', async ({ page }) => {
@@ -117,6 +122,13 @@ test('importing a museum guide', async ({ page }) => {
   await openApp(page, `/create/${id}`, { account });
   await page.getByRole('switch', { name: /Published as Harbour Trust Museum/ }).click();
   await captureScreen(page, 'create-details-official');
+  await getButton(page, /^Venue on the map/).click();
+  await getField(page, 'Coordinates').fill('37.7726, -122.4602');
+  await captureScreen(page, 'create-venue');
+  await getButton(page, 'Done').click();
+  await expect
+    .poll(() => fetchDraft(account, id))
+    .toMatchObject({ official: true, startLat: 37.7726 });
   await getButton(page, 'Next: stops').click();
 
   const reconnectApi = await disconnectApi(page);

@@ -48,6 +48,10 @@ export function attachMedia(draft: LocalDraft, slot: MediaSlot, media: DraftMedi
   return setContent(draft, updateStop(content, stop.id, toPhotoFields(photos)));
 }
 
+export function putTake(draft: LocalDraft, stopId: string, take: DraftMedia): LocalDraft {
+  return { ...putMedia(draft, [take]), takes: { ...draft.takes, [stopId]: take.id } };
+}
+
 export function discardTake(draft: LocalDraft, stopId: string): LocalDraft {
   const { [stopId]: _discarded, ...takes } = draft.takes;
   return { ...draft, takes };

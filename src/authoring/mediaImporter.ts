@@ -14,7 +14,7 @@ import {
   type FileRefusal,
   type LocalDraft,
 } from './localDraft';
-import { addRefusals, attachMedia, type MediaSlot } from './mediaEdits';
+import { addRefusals, attachMedia, putTake, type MediaSlot } from './mediaEdits';
 import { getMediaDirectory } from './mediaFiles';
 
 const MAX_BYTES = { audio: LIMITS.audioBytes.max, photo: LIMITS.photoBytes.max };
@@ -129,10 +129,7 @@ export function createMediaImporter({
     async importTake({ draftId, stopId }, { uri, extension, durationSec }) {
       const take = { ...createLocalMedia('audio', extension), audioSec: Math.floor(durationSec) };
       await files.importFile(uri, take.path);
-      await drafts.update(draftId, (draft) => ({
-        ...putMedia(draft, [take]),
-        takes: { ...draft.takes, [stopId]: take.id },
-      }));
+      await drafts.update(draftId, (draft) => putTake(draft, stopId, take));
     },
   };
 }

@@ -12,8 +12,8 @@ import recordPicture from '../../../assets/onboarding/record.webp';
 /** `top` selects the band of each portrait picture that shows its subject. */
 const PICTURES = {
   route: { source: recordPicture, top: '72%' },
-  guided_tour: { source: arrivePicture, top: '60%' },
-  museum_guide: { source: museumPicture, top: '31%' },
+  guided_tour: { source: arrivePicture, top: '64%' },
+  museum_guide: { source: museumPicture, top: '28%' },
 } as const;
 
 type TypeCardProps = { type: ExperienceType; onPress: () => void };

@@ -33,10 +33,13 @@ async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
 }
 
 async function startRecording(): Promise<ActiveRecording> {
-  const recorder = new AudioModule.AudioRecorder(SPEECH_OPTIONS);
+  // The native constructor reads the platform's options from the top level.
+  const platformOptions =
+    process.env.EXPO_OS === 'ios' ? SPEECH_OPTIONS.ios : SPEECH_OPTIONS.android;
+  const recorder = new AudioModule.AudioRecorder({ ...SPEECH_OPTIONS, ...platformOptions });
   try {
     await setAudioModeAsync({ ...PLAYBACK_AUDIO_MODE, allowsRecording: true });
-    // Passing the options applies their platform-specific part, and creates a new file.
+    // Without the options, iOS overwrites the previous file.
     await recorder.prepareToRecordAsync(SPEECH_OPTIONS);
     recorder.record();
   } catch (error) {

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { findMedia, type DraftMedia, type LocalDraft } from '@/authoring/localDraft';
-import { discardTake, keepTake } from '@/authoring/mediaEdits';
+import { findMedia, type DraftMedia } from '@/authoring/localDraft';
+import { discardTake, keepTake, putTake } from '@/authoring/mediaEdits';
+import { FormError } from '@/components/forms/FormError';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { TourButton } from '@/components/player/TourButton';
-import { Button, RoundButton, Text } from '@/design-system';
+import { Button, RoundButton, showToast, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import type { StopScreenProps } from '../editor/DraftGate';
@@ -23,19 +24,28 @@ function TakeReview({ draft, stop, take }: TakeReviewProps): ReactElement {
   const { drafts, recording } = useRuntime().authoring;
   const isTooShort = (take.audioSec ?? 0) < LIMITS.audioSec.min;
 
-  function settleTake(settle: (current: LocalDraft, stopId: string) => LocalDraft): void {
+  function keepReviewedTake(): void {
     recording.clearNotice();
-    void drafts.update(draft.id, (current) => settle(current, stop.id));
+    void drafts.update(draft.id, (current) => keepTake(current, stop.id));
+  }
+
+  function restoreTake(): void {
+    void drafts.update(draft.id, (current) => putTake(current, stop.id, take));
+  }
+
+  function discardReviewedTake(): void {
+    recording.clearNotice();
+    void drafts.update(draft.id, (current) => discardTake(current, stop.id));
+    showToast(t('audio.discarded'), {
+      tone: 'info',
+      action: { label: t('undo'), onPress: restoreTake },
+    });
   }
 
   return (
     <>
       <AudioPreview key={take.id} media={take} label={t('audio.newTake')} tone="accent" />
-      {isTooShort && (
-        <Text role="alert" variant="small" tone="danger">
-          {t('errors:codes.audio_too_short')}
-        </Text>
-      )}
+      {isTooShort && <FormError message={t('errors:codes.audio_too_short')} />}
       {!isTooShort && stop.audioUrl !== null && (
         <Text variant="small" tone="secondary">
           {t('audio.replaces')}
@@ -46,14 +56,14 @@ function TakeReview({ draft, stop, take }: TakeReviewProps): ReactElement {
           label={t('audio.discard')}
           variant="secondary"
           className="shrink grow"
-          onPress={() => settleTake(discardTake)}
+          onPress={discardReviewedTake}
         />
         <TourButton
           label={t('audio.keep')}
           icon="check"
           disabled={isTooShort}
           className="shrink grow-[3]"
-          onPress={() => settleTake(keepTake)}
+          onPress={keepReviewedTake}
         />
       </View>
     </>

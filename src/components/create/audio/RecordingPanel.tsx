@@ -24,12 +24,7 @@ export function RecordingPanel(): ReactElement {
     <View className={isCompact ? 'gap-2' : 'gap-3'}>
       <View className="flex-row items-center gap-2">
         <View className={`h-2.5 w-2.5 rounded-full ${isPaused ? 'bg-muted' : 'bg-danger'}`} />
-        <Text
-          aria-live="polite"
-          variant="label"
-          tone={isPaused ? 'secondary' : 'danger'}
-          className="flex-1"
-        >
+        <Text variant="label" tone={isPaused ? 'secondary' : 'danger'} className="flex-1">
           {t(isPaused ? 'audio.paused' : 'audio.recording')}
         </Text>
         <Text role="timer" variant="page" style={{ fontVariant: ['tabular-nums'] }}>

@@ -11,6 +11,7 @@ import { ScrollView, View } from 'react-native';
 import type { LocalDraft } from '@/authoring/localDraft';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { navigateBack } from '@/components/navigation/navigateBack';
+import { TourButton } from '@/components/player/TourButton';
 import { Button, Page, PageFooter, TextField } from '@/design-system';
 import type { MapCamera, MapViewProps } from '@/services/map';
 
@@ -126,7 +127,7 @@ export function PinEditor({
         {children}
       </ScrollView>
       <PageFooter>
-        <Button label={t('common:done')} onPress={closeIfValid} />
+        <TourButton label={t('common:done')} onPress={closeIfValid} />
       </PageFooter>
       {isLocating && (
         <StandingSheet

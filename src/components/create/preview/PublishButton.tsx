@@ -8,6 +8,7 @@ import { NetworkError } from '@/api/apiError';
 import type { ApiClient } from '@/api/client';
 import { isRefusal } from '@/authoring/draftSync';
 import type { LocalDraft } from '@/authoring/localDraft';
+import { FormError } from '@/components/forms/FormError';
 import { TourButton } from '@/components/player/TourButton';
 import { StaleLabelsSheet } from '@/components/share/StaleLabelsSheet';
 import { showToast, Text } from '@/design-system';
@@ -66,15 +67,10 @@ export function PublishButton({ draft, isLive, faults }: PublishButtonProps): Re
   return (
     <>
       {error && (
-        <Text
-          role="alert"
-          aria-live="assertive"
-          variant="small"
-          tone="danger"
+        <FormError
+          message={error instanceof NetworkError ? t('publish.offline') : describeError(error)}
           className="text-center"
-        >
-          {error instanceof NetworkError ? t('publish.offline') : describeError(error)}
-        </Text>
+        />
       )}
       {isLive && !error && (
         <Text variant="small" tone="secondary" className="text-center">

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/components/navigation/navigateBack';
-import { Button, Page, PageBody, Text } from '@/design-system';
+import { TourButton } from '@/components/player/TourButton';
+import { Page, PageBody, Text } from '@/design-system';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { EditorFooter } from '../editor/EditorFooter';
@@ -29,7 +30,7 @@ export function StopSubpage({
         {children}
       </PageBody>
       <EditorFooter draft={draft}>
-        <Button label={t('done')} onPress={navigateBack} />
+        <TourButton label={t('done')} onPress={navigateBack} />
       </EditorFooter>
     </Page>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { LocalDraft } from '@/authoring/localDraft';
 import { ListRow, Sheet, Text } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
 
 import { formatStopName } from '../editor/stopLabels';
 import { useStopActions } from './useStopActions';
@@ -13,6 +14,7 @@ type StopMenuSheetProps = { draft: LocalDraft; stopId: string; onClose: () => vo
 export function StopMenuSheet({ draft, stopId, onClose }: StopMenuSheetProps): ReactElement {
   const { t } = useTranslation('create');
   const { reorderStop, deleteStop } = useStopActions(draft);
+  const { device } = useRuntime().services;
   const { stops } = draft.content;
   const stopIndex = stops.findIndex(({ id }) => id === stopId);
   const lastIndex = stops.length - 1;
@@ -27,6 +29,11 @@ export function StopMenuSheet({ draft, stopId, onClose }: StopMenuSheetProps): R
     { icon: 'chevrons-down', label: t('stops.moveLast'), targetIndex: lastIndex },
   ] as const;
 
+  function moveToIndex(targetIndex: number): void {
+    reorderStop(stopId, targetIndex);
+    void device.announce(t('stops.position', { position: targetIndex + 1, total: stops.length }));
+  }
+
   function deleteAndClose(): void {
     onClose();
     deleteStop(stopIndex);
@@ -34,7 +41,7 @@ export function StopMenuSheet({ draft, stopId, onClose }: StopMenuSheetProps): R
 
   return (
     <Sheet title={formatStopName(draft.content, stopIndex)} onClose={onClose}>
-      <Text role="status" aria-live="polite" tone="secondary" className="mb-1">
+      <Text tone="secondary" className="mb-1">
         {t('stops.position', { position: stopIndex + 1, total: stops.length })}
       </Text>
       {moves.map(({ icon, label, targetIndex }) => (
@@ -44,7 +51,7 @@ export function StopMenuSheet({ draft, stopId, onClose }: StopMenuSheetProps): R
           label={label}
           trailing={null}
           disabled={targetIndex === stopIndex}
-          onPress={() => reorderStop(stopId, targetIndex)}
+          onPress={() => moveToIndex(targetIndex)}
         />
       ))}
       <ListRow

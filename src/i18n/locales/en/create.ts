@@ -216,6 +216,7 @@ export const create = {
     unplayable: 'Can’t play this',
     replaces: 'Your earlier audio stays until you keep this take.',
     keep: 'Keep',
+    discarded: 'Take discarded',
     discard: 'Discard',
     notices: {
       microphone_denied: {

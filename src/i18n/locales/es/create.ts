@@ -215,6 +215,7 @@ export const create: typeof english = {
     unplayable: 'No se reproduce',
     replaces: 'Tu audio anterior sigue ahí hasta que guardes esta toma.',
     keep: 'Guardar',
+    discarded: 'Toma descartada',
     discard: 'Descartar',
     notices: {
       microphone_denied: {

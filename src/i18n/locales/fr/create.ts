@@ -218,6 +218,7 @@ export const create: typeof english = {
     unplayable: 'Lecture impossible',
     replaces: 'L’audio précédent reste tant que vous ne gardez pas cette prise.',
     keep: 'Garder',
+    discarded: 'Prise effacée',
     discard: 'Effacer',
     notices: {
       microphone_denied: {
