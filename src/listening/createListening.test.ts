@@ -73,7 +73,7 @@ async function startTour({
       requestPermission: async () => void (phone.wasTrackingAtPrompt = phone.fixListener !== null),
       vibrate: vi.fn(),
       show: vi.fn(async () => {}),
-      dismiss: async () => {},
+      dismiss: vi.fn(async () => {}),
       onResponse: vi.fn(),
     },
     device: {
@@ -190,6 +190,14 @@ describe('an arrival', () => {
     });
   });
 
+  it('loses its notification once it is answered', async () => {
+    const { standAt, listening, services } = await startTour();
+    standAt(0);
+    expect(services.alerts.dismiss).not.toHaveBeenCalled();
+    listening.send({ type: 'dismiss_offer' });
+    expect(services.alerts.dismiss).toHaveBeenCalledOnce();
+  });
+
   it('makes no sound while the microphone records', async () => {
     const { standAt, phone, chime, listening } = await startTour({ settings: { autoPlay: true } });
     phone.isRecording = true;
@@ -287,6 +295,36 @@ describe('a screen reader', () => {
       '190\u00a0m east',
       '90\u00a0m east',
     ]);
+  });
+
+  it("hears the first stop's directions at Start, also without location", async () => {
+    const { services } = await startTour({ access: 'denied' });
+    expect(services.device.announce).toHaveBeenCalledWith('Next: Stop 0. Directions 0');
+  });
+
+  it('hears nothing over a story that Start plays', async () => {
+    const { services } = await startTour({ stopId: 'stop0' });
+    expect(services.device.announce).not.toHaveBeenCalled();
+  });
+
+  it('hears the directions to a chosen stop', async () => {
+    const { listening, services } = await startTour();
+    listening.send({ type: 'choose_next', stopId: 'stop4' });
+    expect(services.device.announce).toHaveBeenLastCalledWith('Next: Stop 4. Directions 4');
+  });
+
+  it('hears that a story failed', async () => {
+    const { player, services } = await startTour({ stopId: 'stop0' });
+    player.emitStatus({ error: 'Source error' });
+    expect(services.device.announce).toHaveBeenCalledExactlyOnceWith(
+      expect.stringContaining('This story didn’t load'),
+    );
+  });
+
+  it('hears that the tour is complete', async () => {
+    const { playToEnd, services } = await startTour();
+    WALK.stops.forEach(({ id }) => playToEnd(id));
+    expect(services.device.announce).toHaveBeenLastCalledWith('You heard it all');
   });
 
   it('hears that the signal is lost', async () => {

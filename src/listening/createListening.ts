@@ -75,6 +75,9 @@ export function createListening(dependencies: ListeningDependencies): Listening 
     if (listHeardStops(experience.stops, state.progress).length === 0) return;
     if (!isRehearsal) records.recordRecap(state.progress);
     liveStore.setState({ recap: { experience, isRehearsal, progress: state.progress } });
+    void services.device.announce(
+      t(isComplete(tour) ? 'player:recap.complete' : 'player:recap.partial'),
+    );
   }
 
   function loadProgress(experienceId: string, mode: TourMode): Progress {
@@ -140,10 +143,10 @@ export function createListening(dependencies: ListeningDependencies): Listening 
       // Sampling one stop, perhaps from home, is no reason to ask for permissions.
       if (experience.type !== 'museum_guide' && !stopId) requestPermissions().catch(onError);
     }
-    runner?.dispatch({ type: 'resume_location' });
     const state = liveStore.getState().tour?.state;
     const firstStopId = stopId ?? (state && findResumableStop(state.stops, state.progress)?.id);
     if (firstStopId) runner?.dispatch({ type: 'play', stopId: firstStopId });
+    runner?.dispatch({ type: 'resume_location' });
   }
 
   progress.subscribe((recordsById) => {

@@ -37,6 +37,11 @@ export async function alertDetection(
   await services.device.announce(title);
 }
 
+export function alertAudioFailure({ services }: ListeningDependencies): void {
+  services.alerts.vibrate();
+  void services.device.announce(`${t('player:audioFailed')}. ${t('player:audioFailedAdvice')}`);
+}
+
 export function alertSuspension(dependencies: ListeningDependencies, experience: Experience): void {
   showAlert(dependencies, {
     title: t('player:alerts.suspendedTitle'),

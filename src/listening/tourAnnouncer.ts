@@ -10,7 +10,7 @@ const MIN_SIGNAL_ANNOUNCEMENT_GAP_MS = 15_000;
 export type TourAnnouncer = {
   /** Speaks the next stop and its directions. */
   announceNextStop: (tour: ActiveTour) => void;
-  /** Speaks a changed signal or a newly reached distance milestone, but never over a story. */
+  /** Speaks a changed signal or next stop, or a newly reached milestone, but never over a story. */
   announceChanges: (tour: ActiveTour) => void;
 };
 
@@ -20,6 +20,7 @@ export function createTourAnnouncer({
 }: ListeningDependencies): TourAnnouncer {
   let lastSignal: { signal: Signal; atMs: number } = { signal: 'searching', atMs: -Infinity };
   let lastMilestone: { stopId: string; distanceM: number } | null = null;
+  let lastNamedStopId: string | undefined;
 
   /** Describes the way to the next stop, and records its milestone as spoken. */
   function takeGuidanceText(tour: ActiveTour): string | null {
@@ -36,18 +37,21 @@ export function createTourAnnouncer({
     return device.isScreenReaderEnabled() && state.playback.kind !== 'playing' && !state.offer;
   }
 
+  function announceNextStop(tour: ActiveTour): void {
+    const stop = getNextStop(tour);
+    if (!stop || !canSpeak(tour)) return;
+    lastNamedStopId = stop.id;
+    lastMilestone = null;
+    const sentences = [
+      t('player:nextStopNamed', { title: stop.title }),
+      takeGuidanceText(tour),
+      stop.directions,
+    ];
+    void device.announce(sentences.filter(Boolean).join('. '));
+  }
+
   return {
-    announceNextStop(tour) {
-      const stop = getNextStop(tour);
-      if (!stop || !canSpeak(tour)) return;
-      lastMilestone = null;
-      const sentences = [
-        t('player:nextStopNamed', { title: stop.title }),
-        takeGuidanceText(tour),
-        stop.directions,
-      ];
-      void device.announce(sentences.filter(Boolean).join('. '));
-    },
+    announceNextStop,
     announceChanges(tour) {
       if (!canSpeak(tour)) return;
       const nowMs = Date.now();
@@ -60,6 +64,9 @@ export function createTourAnnouncer({
           `${t(`player:signal.${tour.signal}.title`)}. ${t(`player:signal.${tour.signal}.advice`)}`,
         );
       }
+      // A pause in a story is no reason to speak the next stop's directions.
+      const isWalking = tour.state.playback.kind === 'idle' || tour.state.chosenStopId !== null;
+      if (isWalking && getNextStop(tour)?.id !== lastNamedStopId) announceNextStop(tour);
       const guidanceText = takeGuidanceText(tour);
       if (guidanceText) void device.announce(guidanceText);
     },

@@ -1,5 +1,6 @@
 import {
   classifySignal,
+  getCurrentStopId,
   reduceTour,
   type TourEffect,
   type TourEvent,
@@ -9,7 +10,7 @@ import { t } from 'i18next';
 
 import { getNextStop } from './guidanceText';
 import type { ActiveTour, ListeningDependencies } from './listeningTypes';
-import { alertDetection, alertSuspension } from './tourAlerts';
+import { alertAudioFailure, alertDetection, alertSuspension } from './tourAlerts';
 import { createTourAnnouncer } from './tourAnnouncer';
 import { openTourAudio } from './tourAudio';
 import type { LocationStatus, LocationSubscriber, TourLocation } from './tourLocation';
@@ -50,6 +51,7 @@ export function runTour(
   let tour = initialTour;
   let locationStatus: LocationStatus = { access: 'granted', startedAtMs: Date.now() };
   let prefetchedStopId: string | undefined;
+  let alertedStopId: string | null = null;
   let isClosed = false;
 
   const announcer = createTourAnnouncer(dependencies);
@@ -72,9 +74,20 @@ export function runTour(
     onChange(tour);
   }
 
+  function dismissAlert(): void {
+    alertedStopId = null;
+    services.alerts.dismiss().catch(onError);
+  }
+
+  function dismissAnsweredAlert({ state }: ActiveTour): void {
+    const openStopIds = [state.offer?.stopId, getCurrentStopId(state)];
+    if (alertedStopId !== null && !openStopIds.includes(alertedStopId)) dismissAlert();
+  }
+
   function runEffect(effect: TourEffect): void {
     switch (effect.kind) {
       case 'alert': {
+        alertedStopId = effect.detection.stopId;
         const prelude = alertDetection(dependencies, experience, effect).catch(onError);
         if (effect.isAutoPlaying) audio.delayNextPlay(prelude);
         return;
@@ -87,8 +100,10 @@ export function runTour(
         return audio.seek(effect.stopId, effect.positionSec);
       case 'suspend_location':
         tourLocation.setSubscriber(null);
+        alertedStopId = null;
         return alertSuspension(dependencies, experience);
       case 'resume_location':
+        dismissAlert();
         return tourLocation.setSubscriber(locationSubscriber);
       case 'complete_stop':
         if (isWalk) announcer.announceNextStop(tour);
@@ -123,8 +138,12 @@ export function runTour(
       lastFix: state.detector.lastFix,
       nowMs,
     });
+    const hasAudioFailed =
+      state.playback.kind === 'failed' && tour.state.playback.kind !== 'failed';
     updateTour({ state, signal });
+    if (hasAudioFailed) alertAudioFailure(dependencies);
     effects.forEach(runEffect);
+    dismissAnsweredAlert(tour);
     if (isWalk) announcer.announceChanges(tour);
     prefetchNextStop();
     onSettled(tour);
@@ -143,7 +162,7 @@ export function runTour(
       audio.close();
       if (!isWalk) return;
       tourLocation.setSubscriber(null);
-      services.alerts.dismiss().catch(onError);
+      dismissAlert();
     },
   };
 }
