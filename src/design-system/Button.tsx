@@ -21,8 +21,6 @@ export type ButtonProps = Omit<TouchableProps, 'children'> & {
   size?: keyof typeof SIZES;
   /** Shows that the action is under way, and ignores further presses. */
   isBusy?: boolean;
-  /** Ignores presses for a moment without looking disabled. */
-  isLocked?: boolean;
 };
 
 export function Button({
@@ -31,7 +29,6 @@ export function Button({
   variant = 'primary',
   size = 'large',
   isBusy = false,
-  isLocked = false,
   disabled,
   className = '',
   ...props
@@ -42,7 +39,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
-      disabled={disabled || isBusy || isLocked}
+      disabled={disabled || isBusy}
       className={`flex-row items-center justify-center gap-2 rounded-full py-1 ${box} ${surface} ${className}`}
       {...props}
     >

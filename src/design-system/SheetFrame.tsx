@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -41,6 +41,8 @@ export function SheetFrame({
 }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const registerSheet = use(RegisterSheetContext);
+  // The second tap of a double tap lands on the backdrop while the sheet is still opening.
+  const hasOpened = useRef(false);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -61,7 +63,9 @@ export function SheetFrame({
         <View
           className="absolute inset-0 bg-black/60"
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={() => {
+            if (hasOpened.current) onClose();
+          }}
         />
         <BottomSheet
           accessible={false}
@@ -74,6 +78,7 @@ export function SheetFrame({
           animationConfigs={ANIMATION}
           backgroundComponent={SheetBackground}
           handleComponent={SheetHandle}
+          onChange={() => (hasOpened.current = true)}
           onClose={onClose}
         >
           {children}
