@@ -33,6 +33,8 @@ export function createAudioPlayer() {
     replace: () => changeStatus({ isLoaded: true, currentTime: 0 }),
     seekTo: async (currentTime: number) => changeStatus({ currentTime }),
     setPlaybackRate: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
     setActiveForLockScreen: jest.fn(),
     updateLockScreenMetadata: jest.fn(),
     addListener(_eventName: string, listener: StatusListener) {
