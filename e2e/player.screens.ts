@@ -13,6 +13,7 @@ import {
   fetchWalk,
   getDetailUrl,
   getPointNear,
+  pauseAt,
   playFromStopList,
   pressKeys,
   startTour,
@@ -102,6 +103,42 @@ test('a walk that goes wrong', async ({ page }) => {
   await getButton(page, 'Minimise player').click();
   await getButton(page, 'Back').click();
   await captureScreen(page, 'player-bar');
+});
+
+test('a walk on weak GPS', async ({ page }) => {
+  const walk = await fetchWalk();
+  const firstStop = walk.stops[0]!;
+  await startTour(page, walk, { position: getPointNear(firstStop, 200) });
+  await getButton(page, 'Keep streaming').click();
+  await moveTo(page, getPointNear(firstStop, 10), 70);
+  await getText(page, 'Weak GPS · within 70 m').waitFor();
+  await captureScreen(page, 'player-weak-gps');
+  await moveTo(page, getPointNear(firstStop, 130));
+  await getText(page, 'Behind you').waitFor();
+  await captureScreen(page, 'player-passed');
+  await disconnectApi(page);
+  await playFromStopList(page, walk.stops[4]!);
+  await getText(page, 'This story didn’t load').waitFor();
+  await getButton(page, 'Map').click();
+  await captureScreen(page, 'player-offer-with-story');
+  await getButton(page, 'Later').click();
+  await page.getByRole('img', { name: /^Map scale/ }).waitFor();
+  await captureScreen(page, 'player-offline-position');
+});
+
+test('a walk left in the middle of a story', async ({ page }) => {
+  const walk = await fetchWalk();
+  await startTour(page, walk, { position: getPointNear(walk.stops[1]!, 10) });
+  await getButton(page, 'Play').click();
+  await moveTo(page, getPointNear(walk.stops[2]!, 10));
+  await getText(page, 'Waiting for this story to end').waitFor();
+  await pauseAt(page, 90);
+  await captureScreen(page, 'player-waiting-stop');
+  await getButton(page, /^Speed/).click();
+  await captureScreen(page, 'player-speed');
+  await openApp(page, `/experience/${walk.id}`);
+  await getButton(page, 'Continue').waitFor();
+  await captureScreen(page, 'detail-continue');
 });
 
 test('a museum guide', async ({ page }) => {

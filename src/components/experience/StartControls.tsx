@@ -36,7 +36,7 @@ function ContinueControls({
     <>
       <Text variant="caption" tone="secondary" numberOfLines={1} className="text-center">
         {stop
-          ? t('continueAt', {
+          ? t(progress.positionSec > 0 ? 'continueAt' : 'continueWith', {
               number: getLabelNumber(stop),
               title: stop.title,
               position: formatClock(progress.positionSec),

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
+import { create, useStore } from 'zustand';
 
 import { Button, RoundButton, showToast } from '@/design-system';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -9,12 +9,12 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { sumBytes } from '@/offline/mediaFiles';
 
-import { useTour } from './useTour';
+import { InitialTourContext, useTour } from './useTour';
 
-type DownloadOfferProps = { onDismiss: () => void };
+const useDismissedExperienceId = create<string | null>(() => null);
 
-/** Offers to download an experience that is being streamed. The tour plays meanwhile. */
-export function DownloadOffer({ onDismiss }: DownloadOfferProps): ReactElement | null {
+/** Offers to download an experience that is being streamed, until it is dismissed or a story ends. */
+export function DownloadOffer(): ReactElement | null {
   const { t } = useTranslation('player');
   const { formatBytes } = useFormatters();
   const { downloads } = useRuntime().offline;
@@ -22,7 +22,12 @@ export function DownloadOffer({ onDismiss }: DownloadOfferProps): ReactElement |
   const experience = useTour((tour) => tour.experience);
   const isRehearsal = useTour((tour) => tour.isRehearsal);
   const hasDownload = useStore(downloads.store, (records) => experience.id in records);
-  if (hasDownload || isRehearsal || !isOnline) return null;
+  const isDismissed = useDismissedExperienceId() === experience.id;
+  const initialHeardCount = use(InitialTourContext)?.state.progress.completedStopIds.length;
+  const hasExpired = useTour(
+    ({ state }) => state.progress.completedStopIds.length !== initialHeardCount,
+  );
+  if (hasDownload || isRehearsal || !isOnline || isDismissed || hasExpired) return null;
 
   function startDownload(): void {
     downloads.start(experience);
@@ -39,7 +44,12 @@ export function DownloadOffer({ onDismiss }: DownloadOfferProps): ReactElement |
         className="-mr-3 shrink"
         onPress={startDownload}
       />
-      <RoundButton icon="x" variant="plain" label={t('download.dismiss')} onPress={onDismiss} />
+      <RoundButton
+        icon="x"
+        variant="plain"
+        label={t('download.dismiss')}
+        onPress={() => useDismissedExperienceId.setState(experience.id)}
+      />
     </View>
   );
 }

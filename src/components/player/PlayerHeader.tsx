@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { RoundButton, Text } from '@/design-system';
+import { ignoreSecondTap } from '@/hooks/useDoubleTapGuard';
 
 import { useTour } from './useTour';
 
@@ -32,9 +33,14 @@ export function PlayerHeader({
   const heading = title ?? experience.title;
   const heardCount = listHeardStops(experience.stops, { completedStopIds }).length;
 
+  function closeScreen(): void {
+    ignoreSecondTap();
+    navigateBack();
+  }
+
   return (
     <View className="flex-row items-center gap-1.5 px-gutter py-3">
-      <RoundButton icon="chevron-down" label={closeLabel ?? t('minimise')} onPress={navigateBack} />
+      <RoundButton icon="chevron-down" label={closeLabel ?? t('minimise')} onPress={closeScreen} />
       <View className="flex-1">
         <Text
           role="heading"

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, PageFooter, RoundButton, SwitchRow } from '@/design-system';
+import { PageFooter, RoundButton, SwitchRow } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useSetting';
 
@@ -11,19 +11,35 @@ import { AutoPlaySwitch } from './AutoPlaySwitch';
 import { openTranscript } from './playerNavigation';
 import { StopListSheet } from './StopListSheet';
 import { StopRow, type StopRowState } from './StopRow';
+import { TourButton } from './TourButton';
+import { useFamilyMode } from './useFamilyMode';
 import { useTour } from './useTour';
 
-function ArrivalSettings(): ReactElement {
+type TourSettingsProps = { isWalk: boolean };
+
+function TourSettings({ isWalk }: TourSettingsProps): ReactElement {
   const { t } = useTranslation('player');
   const [chimeOnArrival, setChimeOnArrival] = useSetting('chimeOnArrival');
+  const [familyMode, setFamilyMode] = useFamilyMode();
   return (
-    <View className="mt-2 border-t border-line pt-2">
-      <AutoPlaySwitch />
+    <View className="mt-2 border-t border-line py-2">
+      {isWalk && (
+        <>
+          <AutoPlaySwitch />
+          <SwitchRow
+            icon="bell"
+            label={t('chime')}
+            isOn={chimeOnArrival}
+            onChange={setChimeOnArrival}
+          />
+        </>
+      )}
       <SwitchRow
-        icon="bell"
-        label={t('chime')}
-        isOn={chimeOnArrival}
-        onChange={setChimeOnArrival}
+        icon="users"
+        label={t('familyMode')}
+        description={t('familyHint')}
+        isOn={familyMode}
+        onChange={setFamilyMode}
       />
     </View>
   );
@@ -86,11 +102,16 @@ export function TourStopsSheet({ onPlay, onClose }: TourStopsSheetProps): ReactE
     <StopListSheet
       stops={stops}
       renderStop={renderStop}
-      listFooter={isWalk ? <ArrivalSettings /> : undefined}
+      listFooter={<TourSettings isWalk={isWalk} />}
       onClose={onClose}
     >
       <PageFooter className="border-t border-line">
-        <Button label={t('endTour')} icon="flag" variant="secondary" onPress={listening.endTour} />
+        <TourButton
+          label={t('endTour')}
+          icon="flag"
+          variant="secondary"
+          onPress={listening.endTour}
+        />
       </PageFooter>
     </StopListSheet>
   );

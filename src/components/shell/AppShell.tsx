@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SheetHost, ToastHost } from '@/design-system';
 
+import { DoubleTapOverlay } from './DoubleTapOverlay';
 import { RootNavigator } from './RootNavigator';
 import { useIsAppReady } from './useIsAppReady';
 
@@ -26,6 +27,7 @@ export function AppShell(): ReactElement | null {
       <SheetHost>
         <RootNavigator />
       </SheetHost>
+      <DoubleTapOverlay />
       <ToastHost />
     </GestureHandlerRootView>
   );

@@ -9,6 +9,7 @@ import { openPlayer } from '@/hooks/useTourLauncher';
 import { getNextStop } from '@/listening/guidanceText';
 
 import { TourScope } from '../TourScope';
+import { useOfferPriority } from '../useOfferPriority';
 import { useStatusLine } from '../useStatusLine';
 import { useTour } from '../useTour';
 import { BarFrame } from './BarFrame';
@@ -62,7 +63,8 @@ function TourBar(): ReactElement {
     findStop(experience.stops, state.offer?.stopId),
   );
   const hasStory = useTour(({ state }) => state.playback.kind !== 'idle');
-  if (offeredStop) return <OfferBar stop={offeredStop} />;
+  const { shouldShowOffer } = useOfferPriority();
+  if (offeredStop && shouldShowOffer) return <OfferBar stop={offeredStop} />;
   return hasStory ? <StoryBar onPress={openPlayer} /> : <BetweenStoriesBar />;
 }
 

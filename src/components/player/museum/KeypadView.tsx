@@ -16,29 +16,26 @@ import {
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { StoryBar } from '../bar/StoryBar';
+import { DownloadOffer } from '../DownloadOffer';
 import { PlayerHeader } from '../PlayerHeader';
 import { openTranscript } from '../playerNavigation';
 import { TourButton } from '../TourButton';
+import { useTour } from '../useTour';
 import { Keypad } from './Keypad';
 import { MatchPreview } from './MatchPreview';
 import { useKeypadEntry } from './useKeypadEntry';
 
 type KeypadViewProps = {
   stopsButton: ReactNode;
-  notice: ReactNode;
   onPlay: (stopId: string) => void;
   onShowStory: () => void;
 };
 
-export function KeypadView({
-  stopsButton,
-  notice,
-  onPlay,
-  onShowStory,
-}: KeypadViewProps): ReactElement {
+export function KeypadView({ stopsButton, onPlay, onShowStory }: KeypadViewProps): ReactElement {
   const { t } = useTranslation('player');
   const { device } = useRuntime().services;
   const isCompact = useIsCompact();
+  const hasStory = useTour(({ state }) => state.playback.kind !== 'idle');
   const inputRef = useRef<TextInput>(null);
   const { entry, match, changeEntry, submitEntry } = useKeypadEntry(onPlay);
 
@@ -56,7 +53,7 @@ export function KeypadView({
   return (
     <Page>
       <PlayerHeader trailing={stopsButton} />
-      {notice}
+      {!hasStory && <DownloadOffer />}
       <PageBody bottomClearance={0}>
         <MatchPreview match={match} entry={entry} />
         {!isCompact && (

@@ -5,7 +5,7 @@ import {
   type Stop,
 } from '@cobbletale/domain';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/hooks/useRuntime';
@@ -13,6 +13,8 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useTour } from '../useTour';
 
 const AUTO_START_DELAY_MS = 1000;
+/** A digit that follows a missing number by this long is a new attempt. */
+const NEW_ATTEMPT_DELAY_MS = 1000;
 
 type KeypadEntry = {
   entry: string;
@@ -33,16 +35,28 @@ export function useKeypadEntry(onPlay: (stopId: string) => void): KeypadEntry {
     entry: '',
     match: { kind: 'empty' },
   });
+  const shownAtMs = useRef(0);
 
   function showResult(nextEntry: string, nextMatch: KeypadMatch<Stop>): void {
+    shownAtMs.current = Date.now();
     setResult({ entry: nextEntry, match: nextMatch });
     if (nextMatch.kind === 'missing')
       void device.announce(t('keypad.missingTitle', { number: nextEntry }));
     if (nextMatch.kind === 'found') void device.announce(nextMatch.stop.title);
   }
 
+  function isNewAttempt(addedDigits: string): boolean {
+    const { kind } = matchKeypadEntry(stops, addedDigits);
+    return (
+      match.kind === 'missing' &&
+      Date.now() - shownAtMs.current >= NEW_ATTEMPT_DELAY_MS &&
+      (kind === 'found' || kind === 'incomplete')
+    );
+  }
+
   function changeEntry(text: string): void {
-    const nextEntry = normaliseKeypadEntry(text);
+    const addedDigits = normaliseKeypadEntry(text.slice(entry.length));
+    const nextEntry = isNewAttempt(addedDigits) ? addedDigits : normaliseKeypadEntry(text);
     showResult(nextEntry, matchKeypadEntry(stops, nextEntry));
   }
 

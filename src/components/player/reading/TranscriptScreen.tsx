@@ -24,6 +24,7 @@ function Transcript({ stopId }: TranscriptScreenProps): ReactElement {
   const { listening } = useRuntime();
   const experience = useTour((tour) => tour.experience);
   const isInPlayer = useTour(({ state }) => getCurrentStopId(state) === stopId);
+  const isHeard = useTour(({ state }) => state.progress.completedStopIds.includes(stopId));
   const stop = findStop(experience.stops, stopId);
   if (!stop) return <BackRedirect />;
 
@@ -66,10 +67,10 @@ function Transcript({ stopId }: TranscriptScreenProps): ReactElement {
                 onPress={() => listening.send({ type: 'play', stopId })}
               />
               <TourButton
-                label={t('reading.markRead')}
+                label={t(isHeard ? 'common:done' : 'reading.markRead')}
                 icon="check"
                 className="flex-1"
-                onPress={markAsRead}
+                onPress={isHeard ? navigateBack : markAsRead}
               />
             </View>
           </>

@@ -50,6 +50,7 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
   const shareExperience = useShareExperience();
   const [stars, setStars] = useState(0);
   const { experience, progress, isRehearsal } = recap;
+  const canContinue = !progress.finishedAt && !isRehearsal;
 
   function openReviewForm(): void {
     router.replace({
@@ -60,6 +61,19 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
 
   return (
     <Page isEdgeToEdge>
+      <View className="absolute left-gutter z-10 mt-3" style={{ top: insets.top }}>
+        <RoundButton icon="x" variant="overlay" label={t('common:close')} onPress={navigateBack} />
+      </View>
+      {!isRehearsal && (
+        <View className="absolute right-gutter z-10 mt-3" style={{ top: insets.top }}>
+          <RoundButton
+            icon="share"
+            variant="overlay"
+            label={t('share:action')}
+            onPress={() => shareExperience(experience)}
+          />
+        </View>
+      )}
       <PageBody className={isCompact ? 'gap-3' : 'gap-5'} bottomClearance={8}>
         <MediaPicture
           url={experience.coverUrl}
@@ -70,6 +84,11 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
           <Scrim edge="bottom" height="35%" opacity={1} />
         </MediaPicture>
         <RecapSummary recap={recap} />
+        {canContinue && !(isCompact && shouldAskForReview) && (
+          <Text tone="secondary" className="text-center">
+            {t('recap.saved')}
+          </Text>
+        )}
         {shouldAskForReview && (
           <View className={`border-t border-line ${isCompact ? 'pt-3' : 'gap-1 pt-5'}`}>
             <Text role="heading" variant="section" tone="accent" className="text-center">
@@ -78,25 +97,7 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
             <StarPicker value={stars} onChange={setStars} />
           </View>
         )}
-        {!shouldAskForReview && !progress.finishedAt && !isRehearsal && (
-          <Text tone="secondary" className="text-center">
-            {t('recap.saved')}
-          </Text>
-        )}
       </PageBody>
-      <View className="absolute left-gutter mt-3" style={{ top: insets.top }}>
-        <RoundButton icon="x" variant="overlay" label={t('common:close')} onPress={navigateBack} />
-      </View>
-      {!isRehearsal && (
-        <View className="absolute right-gutter mt-3" style={{ top: insets.top }}>
-          <RoundButton
-            icon="share"
-            variant="overlay"
-            label={t('share:action')}
-            onPress={() => shareExperience(experience)}
-          />
-        </View>
-      )}
       <PageFooter className="flex-row">
         {shouldAskForReview ? (
           <>

@@ -50,7 +50,9 @@ export function RecapSummary({ recap: { experience, progress } }: RecapSummaryPr
           tone="secondary"
           numberOfLines={isCompact ? 1 : 2}
           className="text-center"
-        >{`${experience.title} · ${experience.creatorName}`}</Text>
+        >
+          {isCompact ? experience.title : `${experience.title} · ${experience.creatorName}`}
+        </Text>
       </View>
       <StatGroup stats={stats} />
       {!isCompact && (

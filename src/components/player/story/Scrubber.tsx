@@ -33,6 +33,12 @@ export function Scrubber({ durationSec, isInline = false }: ScrubberProps): Reac
     return Math.round(Math.min(1, Math.max(0, (pageX - trackLeft) / trackWidth)) * durationSec);
   }
 
+  /** Returns true, which keeps Android's scroll view from taking over the drag. */
+  function startDrag({ nativeEvent: { pageX, locationX } }: GestureResponderEvent): boolean {
+    setDrag({ trackLeft: pageX - locationX, pageX });
+    return true;
+  }
+
   function finishDrag({ nativeEvent: { pageX } }: GestureResponderEvent): void {
     if (drag) listening.send({ type: 'seek', positionSec: getDragSec({ ...drag, pageX }) });
     setDrag(null);
@@ -73,9 +79,7 @@ export function Scrubber({ durationSec, isInline = false }: ScrubberProps): Reac
         onLayout={({ nativeEvent }) => setTrackWidth(nativeEvent.layout.width || trackWidth)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={({ nativeEvent: { pageX, locationX } }) =>
-          setDrag({ trackLeft: pageX - locationX, pageX })
-        }
+        onResponderGrant={startDrag}
         onResponderMove={({ nativeEvent: { pageX } }) =>
           setDrag((current) => current && { ...current, pageX })
         }

@@ -16,6 +16,7 @@ import {
 } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
+import { DownloadOffer } from '../DownloadOffer';
 import { PhotoPager } from '../photos/PhotoPager';
 import { PlayerHeader } from '../PlayerHeader';
 import { openTranscript } from '../playerNavigation';
@@ -78,6 +79,9 @@ export function StoryView({ stop, onMinimise, onOpenStops }: StoryViewProps): Re
   const isCompact = useIsCompact();
   const experience = useTour((tour) => tour.experience);
   const isMuseum = experience.type === 'museum_guide';
+  const hasWaitingStop = useTour(
+    ({ state }) => state.offer !== null || state.queuedOffers.length > 0,
+  );
   const roomyTitleVariant = stop.title.length > SHORT_TITLE_LENGTH ? 'title' : 'page';
 
   return (
@@ -92,6 +96,8 @@ export function StoryView({ stop, onMinimise, onOpenStops }: StoryViewProps): Re
           />
         }
       />
+      {/* A short phone has room for the download offer or the waiting stop, but not both. */}
+      {!(isCompact && hasWaitingStop) && <DownloadOffer />}
       <PageBody className={isCompact ? 'gap-2' : 'gap-4'}>
         <PhotoPager key={stop.id} stop={stop} fallbackUrl={experience.coverUrl} />
         <View>
@@ -123,7 +129,7 @@ export function StoryView({ stop, onMinimise, onOpenStops }: StoryViewProps): Re
             onPress={onMinimise}
           />
         )}
-        {!isCompact && !isMuseum && <NextStopCard onPress={onMinimise} />}
+        {!isMuseum && (!isCompact || hasWaitingStop) && <NextStopCard onPress={onMinimise} />}
       </PageBody>
     </Page>
   );

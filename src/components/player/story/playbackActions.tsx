@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CaptionedAction, Icon, showToast, Text } from '@/design-system';
+import { CaptionedAction, Icon, Text } from '@/design-system';
 import { useSetting } from '@/hooks/useSetting';
 
+import { useFamilyMode } from '../useFamilyMode';
 import { SpeedSheet } from './SpeedSheet';
 
 type PlaybackActionProps = { isCaptionHidden?: boolean };
@@ -32,13 +33,7 @@ export function SpeedAction({ isCaptionHidden }: PlaybackActionProps): ReactElem
 
 export function FamilyModeAction({ isCaptionHidden }: PlaybackActionProps): ReactElement {
   const { t } = useTranslation('player');
-  const [isOn, setIsOn] = useSetting('familyMode');
-
-  function toggleFamilyMode(): void {
-    setIsOn(!isOn);
-    if (!isOn) showToast(t('familyNotice'), { tone: 'info' });
-  }
-
+  const [isOn, setIsOn] = useFamilyMode();
   return (
     <CaptionedAction
       role="switch"
@@ -46,7 +41,7 @@ export function FamilyModeAction({ isCaptionHidden }: PlaybackActionProps): Reac
       label={t('familyMode')}
       isActive={isOn}
       isCaptionHidden={isCaptionHidden}
-      onPress={toggleFamilyMode}
+      onPress={() => setIsOn(!isOn)}
     >
       <Icon name="users" tone={isOn ? 'accent' : 'primary'} />
     </CaptionedAction>

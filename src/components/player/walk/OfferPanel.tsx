@@ -1,4 +1,4 @@
-import { isOfferBehind, type Stop } from '@cobbletale/domain';
+import { getCurrentStopId, isOfferBehind, type Stop } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -8,6 +8,7 @@ import { Icon, PageFooter, Text, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { formatClock } from '@/i18n/formatters';
 
+import { StoryBar } from '../bar/StoryBar';
 import { openTranscript } from '../playerNavigation';
 import { describeStopNumber } from '../stopLabels';
 import { TourButton } from '../TourButton';
@@ -16,15 +17,17 @@ import { useTour } from '../useTour';
 /** Three buttons share the row. */
 const NARROW_PADDING = { paddingHorizontal: 12 };
 
-type OfferPanelProps = { stop: Stop };
+type OfferPanelProps = { stop: Stop; onShowStory: () => void };
 
-export function OfferPanel({ stop }: OfferPanelProps): ReactElement {
+export function OfferPanel({ stop, onShowStory }: OfferPanelProps): ReactElement {
   const { t } = useTranslation('player');
   const { listening } = useRuntime();
   const isCompact = useIsCompact();
   const experience = useTour((tour) => tour.experience);
   const isBehind = useTour(({ state }) => isOfferBehind(state));
-  const photoUrl = stop.photoUrls[0];
+  const currentStopId = useTour(({ state }) => getCurrentStopId(state));
+  const hasOtherStory = currentStopId !== null && currentStopId !== stop.id;
+  const photoUrl = hasOtherStory ? undefined : stop.photoUrls[0];
   const tone = isBehind ? 'accent' : 'success';
   const teaser =
     stop.callouts.find(({ kind }) => kind === 'look_for')?.text ?? stop.photoCaptions[0];
@@ -58,28 +61,31 @@ export function OfferPanel({ stop }: OfferPanelProps): ReactElement {
           </Text>
         ) : null}
       </ScrollView>
-      <PageFooter className="flex-row">
-        <TourButton
-          label={t('later')}
-          variant="secondary"
-          className="shrink grow"
-          style={NARROW_PADDING}
-          onPress={() => listening.send({ type: 'dismiss_offer' })}
-        />
-        <TourButton
-          label={t('read')}
-          variant="secondary"
-          className="shrink grow"
-          style={NARROW_PADDING}
-          onPress={() => openTranscript(stop.id)}
-        />
-        <TourButton
-          label={t('play')}
-          icon="play"
-          className="shrink grow-[4]"
-          style={NARROW_PADDING}
-          onPress={() => listening.send({ type: 'play', stopId: stop.id })}
-        />
+      <PageFooter>
+        {hasOtherStory && <StoryBar onPress={onShowStory} />}
+        <View className="flex-row gap-2.5">
+          <TourButton
+            label={t('later')}
+            variant="secondary"
+            className="shrink grow"
+            style={NARROW_PADDING}
+            onPress={() => listening.send({ type: 'dismiss_offer' })}
+          />
+          <TourButton
+            label={t('read')}
+            variant="secondary"
+            className="shrink grow"
+            style={NARROW_PADDING}
+            onPress={() => openTranscript(stop.id)}
+          />
+          <TourButton
+            label={t('play')}
+            icon="play"
+            className="shrink grow-[4]"
+            style={NARROW_PADDING}
+            onPress={() => listening.send({ type: 'play', stopId: stop.id })}
+          />
+        </View>
       </PageFooter>
     </>
   );

@@ -32,6 +32,8 @@ export function SignalAdvice(): ReactElement | null {
 
   const content = (
     <Text variant="small">
+      {/* Weak GPS still gives a distance, so the status line does not name it. */}
+      {signal === 'weak' && <Text variant="smallStrong">{`${t('signal.weak.title')}. `}</Text>}
       {t(`signal.${signal}.advice`)}{' '}
       <Text variant="smallStrong" tone="accent">
         {action?.label}

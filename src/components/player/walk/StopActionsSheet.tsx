@@ -9,10 +9,10 @@ import { formatClock } from '@/i18n/formatters';
 import { openTranscript } from '../playerNavigation';
 import { useTour } from '../useTour';
 
-type StopActionsSheetProps = { stop: Stop; onClose: () => void };
+type StopActionsSheetProps = { stop: Stop; onPlay: (stopId: string) => void; onClose: () => void };
 
 /** What a tap on a stop's pin offers. */
-export function StopActionsSheet({ stop, onClose }: StopActionsSheetProps): ReactElement {
+export function StopActionsSheet({ stop, onPlay, onClose }: StopActionsSheetProps): ReactElement {
   const { t } = useTranslation('player');
   const { listening } = useRuntime();
   const stopId = stop.id;
@@ -36,7 +36,7 @@ export function StopActionsSheet({ stop, onClose }: StopActionsSheetProps): Reac
         icon="play"
         label={t('play')}
         value={formatClock(stop.audioSec)}
-        onPress={closeAndRun(() => listening.send({ type: 'play', stopId }))}
+        onPress={closeAndRun(() => onPlay(stopId))}
       />
       <ListRow
         icon="file-text"

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Scrim } from '@/design-system';
 import { getNextStop } from '@/listening/guidanceText';
 
+import { DownloadOffer } from '../DownloadOffer';
 import { PlayerHeader } from '../PlayerHeader';
 import { useTour } from '../useTour';
 import { OfferPanel } from './OfferPanel';
@@ -18,14 +19,14 @@ const SCRIM_OVERHANG = 40;
 type WalkViewProps = {
   isCovered: boolean;
   stopsButton: ReactNode;
-  notice: ReactNode;
+  onPlay: (stopId: string) => void;
   onShowStory: () => void;
 };
 
 export function WalkView({
   isCovered,
   stopsButton,
-  notice,
+  onPlay,
   onShowStory,
 }: WalkViewProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -39,7 +40,32 @@ export function WalkView({
   const topInset = insets.top + headerHeight;
 
   return (
-    <View aria-hidden={isCovered} className="flex-1 justify-end">
+    <View aria-hidden={isCovered} collapsable={false} className="flex-1 justify-end">
+      {!isCovered && (
+        <>
+          <View
+            className="absolute inset-x-0 z-10"
+            style={{ top: insets.top }}
+            onLayout={({ nativeEvent }) =>
+              setHeaderHeight(nativeEvent.layout.height || headerHeight)
+            }
+          >
+            <PlayerHeader trailing={stopsButton} />
+            <DownloadOffer />
+          </View>
+          <View
+            className="z-10 max-h-[58%] rounded-t-sheet border border-b-0 border-line bg-raised"
+            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height || panelHeight)}
+          >
+            {offeredStop ? (
+              <OfferPanel stop={offeredStop} onShowStory={onShowStory} />
+            ) : (
+              <WalkingPanel nextStop={nextStop} onShowStory={onShowStory} />
+            )}
+          </View>
+        </>
+      )}
+      {/* The map comes last, so that a screen reader or a keyboard reaches its pins last. */}
       {panelHeight > 0 && (
         <WalkMap
           focusedStop={offeredStop ?? nextStop}
@@ -49,33 +75,13 @@ export function WalkView({
           onSelectStop={setSelectedStop}
         />
       )}
-      {!isCovered && (
-        <>
-          <Scrim edge="top" height={topInset + SCRIM_OVERHANG} />
-          <View
-            className="absolute inset-x-0"
-            style={{ top: insets.top }}
-            onLayout={({ nativeEvent }) =>
-              setHeaderHeight(nativeEvent.layout.height || headerHeight)
-            }
-          >
-            <PlayerHeader trailing={stopsButton} />
-            {notice}
-          </View>
-          <View
-            className="max-h-[58%] rounded-t-sheet border border-b-0 border-line bg-raised"
-            onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height || panelHeight)}
-          >
-            {offeredStop ? (
-              <OfferPanel stop={offeredStop} />
-            ) : (
-              <WalkingPanel nextStop={nextStop} onShowStory={onShowStory} />
-            )}
-          </View>
-        </>
-      )}
+      <Scrim edge="top" height={topInset + SCRIM_OVERHANG} />
       {selectedStop && (
-        <StopActionsSheet stop={selectedStop} onClose={() => setSelectedStop(null)} />
+        <StopActionsSheet
+          stop={selectedStop}
+          onPlay={onPlay}
+          onClose={() => setSelectedStop(null)}
+        />
       )}
     </View>
   );

@@ -3,6 +3,7 @@ export const experience = {
   startGuide: 'Start guide',
   continue: 'Continue',
   continueAt: 'Stop {{number}} at {{position}} · {{title}}',
+  continueWith: 'Stop {{number}} · {{title}}',
   walkAgain: 'Walk again',
   visitAgain: 'Visit again',
   startOver: 'Start over',

@@ -16,6 +16,7 @@ export const player = {
   speed: 'Speed',
   rate: '{{rate, number}}×',
   familyMode: 'Family mode',
+  familyHint: 'Loudspeaker, and a quiz after the story',
   familyNotice: 'Disconnect headphones so everyone can hear.',
   skipBack: 'Back 15 seconds',
   skipForward: 'Forward 15 seconds',
@@ -24,6 +25,7 @@ export const player = {
   audioLoading: 'Loading the story…',
   audioFailed: 'This story didn’t load',
   audioFailedAdvice: 'Your place is kept.',
+  previousTourSaved: 'Your place in “{{title}}” is saved in the Library.',
   rehearsal: 'Rehearsal · nothing is saved',
   heardCount: '{{heard}} of {{total}} stops heard',
   stopOfTotal: 'Stop {{number}} of {{total}}',
@@ -68,7 +70,7 @@ export const player = {
     },
     weak: {
       title: 'Weak GPS',
-      advice: 'Weak GPS. Step away from tall buildings, or tap “I’m here”.',
+      advice: 'Step away from tall buildings, or tap “I’m here”.',
     },
     lost: {
       title: 'No GPS signal',

@@ -5,6 +5,7 @@ export const experience: typeof english = {
   startGuide: 'Empezar guía',
   continue: 'Continuar',
   continueAt: 'Parada {{number}}, {{position}} · {{title}}',
+  continueWith: 'Parada {{number}} · {{title}}',
   walkAgain: 'Repetir el paseo',
   visitAgain: 'Repetir la visita',
   startOver: 'Empezar de nuevo',

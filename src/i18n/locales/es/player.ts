@@ -18,6 +18,7 @@ export const player: typeof english = {
   speed: 'Velocidad',
   rate: '{{rate, number}}×',
   familyMode: 'En familia',
+  familyHint: 'Altavoz y una pregunta tras la historia',
   familyNotice: 'Desconecta los auriculares para que todos oigan.',
   skipBack: 'Retroceder 15 segundos',
   skipForward: 'Avanzar 15 segundos',
@@ -26,6 +27,7 @@ export const player: typeof english = {
   audioLoading: 'Cargando la historia…',
   audioFailed: 'La historia no se cargó',
   audioFailedAdvice: 'Seguirás donde lo dejaste.',
+  previousTourSaved: 'Tu progreso en «{{title}}» queda guardado en la Biblioteca.',
   rehearsal: 'Ensayo · no se guarda nada',
   heardCount: '{{heard}} de {{total}} paradas oídas',
   stopOfTotal: 'Parada {{number}} de {{total}}',
@@ -70,7 +72,7 @@ export const player: typeof english = {
     },
     weak: {
       title: 'GPS débil',
-      advice: 'GPS débil. Aléjate de los edificios altos o toca «Ya estoy aquí».',
+      advice: 'Aléjate de los edificios altos o toca «Ya estoy aquí».',
     },
     lost: {
       title: 'Sin señal GPS',

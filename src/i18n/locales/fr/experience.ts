@@ -5,6 +5,7 @@ export const experience: typeof english = {
   startGuide: 'Commencer le guide',
   continue: 'Continuer',
   continueAt: 'Étape {{number}} à {{position}} · {{title}}',
+  continueWith: 'Étape {{number}} · {{title}}',
   walkAgain: 'Refaire la balade',
   visitAgain: 'Refaire la visite',
   startOver: 'Recommencer',

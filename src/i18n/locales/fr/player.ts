@@ -18,6 +18,7 @@ export const player: typeof english = {
   speed: 'Vitesse',
   rate: '{{rate, number}}×',
   familyMode: 'En famille',
+  familyHint: 'Haut-parleur, et un quiz après le récit',
   familyNotice: 'Débranchez les écouteurs pour que tous entendent.',
   skipBack: 'Reculer de 15 secondes',
   skipForward: 'Avancer de 15 secondes',
@@ -26,6 +27,7 @@ export const player: typeof english = {
   audioLoading: 'Chargement du récit…',
   audioFailed: 'Le récit n’a pas pu être chargé',
   audioFailedAdvice: 'Votre position est conservée.',
+  previousTourSaved: 'Votre progression dans « {{title}} » est enregistrée dans la Collection.',
   rehearsal: 'Répétition · rien n’est enregistré',
   heardCount: 'Étapes écoutées : {{heard}} sur {{total}}',
   stopOfTotal: 'Étape {{number}} sur {{total}}',
@@ -70,7 +72,7 @@ export const player: typeof english = {
     },
     weak: {
       title: 'GPS faible',
-      advice: 'GPS faible. Éloignez-vous des immeubles ou touchez « J’y suis ».',
+      advice: 'Éloignez-vous des immeubles ou touchez « J’y suis ».',
     },
     lost: {
       title: 'Aucun signal GPS',

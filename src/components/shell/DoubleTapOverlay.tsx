@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+
+/** Takes every touch for a moment after `ignoreSecondTap`. */
+export function DoubleTapOverlay(): ReactElement | null {
+  const isGuarded = useDoubleTapGuard();
+  if (!isGuarded) return null;
+  return (
+    <View collapsable={false} className="absolute inset-0" onStartShouldSetResponder={() => true} />
+  );
+}
