@@ -1,7 +1,12 @@
+import { createStore } from 'zustand/vanilla';
+
 import { showToast } from '@/design-system';
 import type { DeviceService } from '@/services/device';
 
 import { devSettings } from './devSettings';
+
+/** What a screen reader last said. The dev panel displays it. */
+export const lastAnnouncement = createStore(() => '');
 
 export function createBrowserDevice(): DeviceService {
   const liveRegion = document.createElement('div');
@@ -22,6 +27,7 @@ export function createBrowserDevice(): DeviceService {
       const line = document.createElement('p');
       line.textContent = text;
       liveRegion.append(line);
+      lastAnnouncement.setState(text);
     },
   };
 }

@@ -10,6 +10,7 @@ import { NetworkSection } from '../switches/NetworkSection';
 import { PANEL_SLOT_ID } from './DesktopStage';
 import { LoginSection } from './LoginSection';
 import { PANEL_THEME } from './panelTheme';
+import { PhoneSection } from './PhoneSection';
 import { WalkerSection } from './WalkerSection';
 
 const FakeSection = lazy(async () => ({ default: (await loadFake()).FakeSection }));
@@ -28,6 +29,7 @@ export function DevPanel({ runtime }: DevPanelProps): ReactElement | null {
       <NetworkSection />
       <PushSection />
       <Suspense>{isFakeSelected && <FakeSection runtime={runtime} />}</Suspense>
+      <PhoneSection />
     </aside>
   );
 

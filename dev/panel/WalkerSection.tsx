@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 
 import type { Runtime } from '@/runtime/createRuntime';
 
-import { pressAlertAction, shownAlert } from '../browser/browserAlerts';
 import { devSettings, type DevSettings } from '../browser/devSettings';
 import { moveWalkerTo, walkerState } from '../walker/walkerSource';
 import { PanelChoice, PanelRow, PanelSection } from './panelControls';
@@ -25,10 +24,6 @@ const PERMISSIONS = [
   { value: 'approximate', label: 'Approximate' },
   { value: 'services_off', label: 'Off' },
 ] as const;
-const SWITCH_STATES = [
-  { value: false, label: 'Off' },
-  { value: true, label: 'On' },
-];
 
 type WalkerSectionProps = { runtime: Runtime };
 
@@ -37,7 +32,6 @@ export function WalkerSection({
 }: WalkerSectionProps): ReactElement {
   const settings = useStore(devSettings);
   const isPaused = useStore(walkerState, (state) => state.isPaused);
-  const alert = useStore(shownAlert);
   const stops =
     useStore(listening.store, ({ tour }) => tour?.experience.stops)?.filter(toLatLng) ?? [];
   const isPlaying = useStore(
@@ -114,19 +108,6 @@ export function WalkerSection({
             onChange={(locationAccess) => updateSettings({ locationAccess })}
           />
         </>
-      )}
-      <PanelChoice
-        label="Screen reader"
-        options={SWITCH_STATES}
-        value={settings.isScreenReaderEnabled}
-        onChange={(isScreenReaderEnabled) => updateSettings({ isScreenReaderEnabled })}
-      />
-      {alert && (
-        <PanelRow label="Lock screen">
-          <button onClick={() => pressAlertAction(alert)}>
-            {alert.title} · {alert.actionLabel}
-          </button>
-        </PanelRow>
       )}
     </PanelSection>
   );

@@ -34,7 +34,7 @@ html {
 }
 .dev-panel {
   box-sizing: border-box;
-  width: min(400px, 100vw - 32px);
+  width: min(460px, 100vw - 32px);
   max-height: 100vh;
   overflow-y: auto;
   padding: 16px;
@@ -42,6 +42,11 @@ html {
   font:
     13px/18px Figtree_500Medium,
     sans-serif;
+}
+/* A fixed height, so that a row that appears moves no control above it. */
+.dev-stage .dev-panel {
+  width: min(460px, 100vw - 460px);
+  height: min(864px, 100vh);
 }
 .dev-panel h1,
 .dev-panel h2 {
@@ -66,7 +71,7 @@ html {
 }
 .dev-row > span {
   flex: none;
-  width: 72px;
+  width: 84px;
   padding-top: 6px;
 }
 .dev-row > div {
@@ -87,6 +92,12 @@ html {
   font: inherit;
   text-decoration: none;
   cursor: pointer;
+}
+.dev-panel select {
+  max-width: 150px;
+}
+.dev-row p {
+  margin: 6px 0;
 }
 .dev-panel button[aria-pressed='true'] {
   background: var(--accent);

@@ -20,6 +20,8 @@ import { walkerState } from './walkerSource';
 const STEP_INTERVAL_MS = 1000;
 /** How far from its first stop the walker appears when a tour starts. */
 const APPROACH_DISTANCE_M = 45;
+/** After this many steps at a stop that does not play, the walker goes on to the following one. */
+const MAX_IDLE_STEP_COUNT = 4;
 
 /** Moves `distanceM` along `path`, and returns the rest of it, beginning at the new position. */
 function advanceAlongPath([position, waypoint, ...rest]: LatLng[], distanceM: number): LatLng[] {
@@ -67,29 +69,65 @@ function shouldLinger({ state }: ActiveTour): boolean {
   return state.playback.kind !== 'idle' || state.offer !== null || state.quizStopId !== null;
 }
 
+/** Without fixes the walker would wander off unseen, so it waits at its stop instead. */
+function isWalkerTracked({ signal }: ActiveTour): boolean {
+  const { locationSource, gpsQuality } = devSettings.getState();
+  return (
+    locationSource === 'walker' && gpsQuality !== 'none' && (signal === 'good' || signal === 'weak')
+  );
+}
+
+/** `nextStop`, or the unheard stop that comes `skippedCount` after it. */
+function findDestinationStop(
+  { experience, state }: ActiveTour,
+  nextStop: Stop,
+  skippedCount: number,
+): Stop | undefined {
+  return experience.stops
+    .slice(nextStop.order)
+    .filter(({ id }) => !state.progress.completedStopIds.includes(id))[skippedCount];
+}
+
+/** Changes with another experience, and with "Start over". */
+function getTourKey(tour: ActiveTour | null): string | null {
+  return tour && `${tour.experience.id}/${tour.state.progress.round}`;
+}
+
 /** Walks to each next stop of whatever tour is running, and lingers while a story is on. */
-export function startWalker({ store }: Listening): void {
-  let plan: { stopId: string; path: LatLng[] } | null = null;
+export function startWalker({ store }: Pick<Listening, 'store'>): void {
+  let plan: { stopId: string; path: LatLng[]; idleStepCount: number } | null = null;
+  let skippedCount = 0;
 
   function takeStep(): void {
     const { tour } = store.getState();
-    const { position, isPaused } = walkerState.getState();
-    const stop = tour && !isPaused && !shouldLinger(tour) ? getNextStop(tour) : undefined;
+    const { position, isPaused, restUntilMs } = walkerState.getState();
+    if (!tour || isPaused || shouldLinger(tour) || Date.now() < restUntilMs) return;
+    const nextStop = getNextStop(tour);
+    const stop = nextStop && findDestinationStop(tour, nextStop, skippedCount);
     const destination = stop && toLatLng(stop);
-    if (!tour || !destination || Date.now() < walkerState.getState().restUntilMs) return;
+    if (!destination) return;
 
     if (plan?.stopId !== stop.id || plan.path[0] !== position) {
-      plan = { stopId: stop.id, path: planPath(tour.experience, position, destination) };
+      const path = planPath(tour.experience, position, destination);
+      plan = { stopId: stop.id, path, idleStepCount: 0 };
     }
     const stepM =
       (WALKING_M_PER_MIN / 60_000) * STEP_INTERVAL_MS * devSettings.getState().paceFactor;
     plan.path = advanceAlongPath(plan.path, stepM);
     walkerState.setState({ position: plan.path[0] });
+
+    if (plan.path.length === 1 && isWalkerTracked(tour)) plan.idleStepCount += 1;
+    if (plan.idleStepCount > MAX_IDLE_STEP_COUNT) {
+      skippedCount += 1;
+      plan = null;
+    }
   }
 
   store.subscribe(({ tour }, previous) => {
-    const stop = tour && !previous.tour ? getNextStop(tour) : undefined;
-    const position = tour && stop && findApproachPoint(tour.experience, stop);
+    const nextStop = tour && getNextStop(tour);
+    if (nextStop !== (previous.tour && getNextStop(previous.tour))) skippedCount = 0;
+    if (!nextStop || getTourKey(tour) === getTourKey(previous.tour)) return;
+    const position = findApproachPoint(tour.experience, nextStop);
     if (position) walkerState.setState({ position, isPaused: false });
   });
   setInterval(takeStep, STEP_INTERVAL_MS);

@@ -2,7 +2,7 @@ import { computeDestination, type LatLng } from '@cobbletale/domain';
 import { createStore } from 'zustand/vanilla';
 
 import { devSettings } from '../browser/devSettings';
-import type { PositionSource } from '../browser/geolocationSource';
+import type { PositionSource, Reading } from '../browser/geolocationSource';
 
 /** Hayes Street at Fillmore, a block east of Alamo Square. */
 const INITIAL_POSITION: LatLng = { lat: 37.77589, lng: -122.43111 };
@@ -11,6 +11,7 @@ const GPS_PROFILES = {
   good: { accuracyM: { min: 5, max: 9 }, maxErrorM: 1.5 },
   poor: { accuracyM: { min: 45, max: 90 }, maxErrorM: 25 },
 };
+const APPROXIMATE_ACCURACY_M = 2000;
 
 type WalkerState = { position: LatLng; isPaused: boolean; restUntilMs: number };
 
@@ -27,6 +28,15 @@ export function moveWalkerTo(position: LatLng): void {
   walkerState.setState({ position, restUntilMs: Date.now() + JUMP_REST_MS });
 }
 
+/** Rounds to a grid of about a kilometre, as a phone does without Precise Location. */
+function createApproximateReading({ lat, lng }: LatLng): Reading {
+  return {
+    lat: Number(lat.toFixed(2)),
+    lng: Number(lng.toFixed(2)),
+    accuracyM: APPROXIMATE_ACCURACY_M,
+  };
+}
+
 /** The simulated walker's position, with the dev panel's permission and GPS error applied. */
 export const walkerSource: PositionSource = {
   getAccess: async () => devSettings.getState().locationAccess,
@@ -37,7 +47,10 @@ export const walkerSource: PositionSource = {
   },
   async readPosition() {
     const { locationAccess, gpsQuality } = devSettings.getState();
-    if (locationAccess !== 'granted' || gpsQuality === 'none') return null;
+    if (gpsQuality === 'none') return null;
+    if (locationAccess === 'approximate')
+      return createApproximateReading(walkerState.getState().position);
+    if (locationAccess !== 'granted') return null;
     const { accuracyM, maxErrorM } = GPS_PROFILES[gpsQuality];
     return {
       ...computeDestination(
