@@ -3,12 +3,14 @@ import pLimit from 'p-limit';
 
 import { convertAudio, createAudioSizeRefusal, type ConvertedAudio } from './convertAudio';
 import { convertPhoto, readImageHeader, type ConvertedPhoto } from './convertPhoto';
-import { identifyTracks, MAX_PARALLEL_CONVERSIONS } from './mediaTasks';
+import { identifyTracks } from './mediaTasks';
 import type { ReceivedFile } from './receiveUpload';
 import { createUploadRefusal, refuseIfDamaged } from './uploadRefusals';
 
 export type ConvertedMedia = ConvertedAudio | ConvertedPhoto;
 
+/** Bounds the CPU and memory that uploads take from other requests. */
+const MAX_PARALLEL_CONVERSIONS = 2;
 const limitConversions = pLimit(MAX_PARALLEL_CONVERSIONS);
 
 async function convertByContent(file: ReceivedFile): Promise<ConvertedMedia> {

@@ -3,19 +3,19 @@ import type { ResizeOptions } from 'sharp';
 
 import { resolveAssetPath } from '../assets';
 
-/** Bounds the CPU and memory that uploads take from other requests. */
-export const MAX_PARALLEL_CONVERSIONS = 2;
 const TASK_TIMEOUT_MS = 120_000;
 
-/** Idle threads exit, which returns the memory that a decoded photo or a long recording took. */
+/** The thread exits when idle, which returns the memory that a decoded photo or a long recording took. */
 const pool = new Piscina({
   filename: resolveAssetPath('media/mediaWorker.mjs'),
   // The worker is plain JavaScript, and starts faster without an inherited TypeScript loader.
   execArgv: [],
   minThreads: 0,
-  maxThreads: MAX_PARALLEL_CONVERSIONS,
+  maxThreads: 1,
   // V8 collects garbage sooner in a small heap. Pixels and file contents are outside it.
   resourceLimits: { maxYoungGenerationSizeMb: 6, maxOldGenerationSizeMb: 160 },
+  // Requests get the CPU first. Only Linux sets priority for a thread rather than its process.
+  niceIncrement: process.platform === 'linux' ? 5 : 0,
   idleTimeout: 10_000,
 });
 

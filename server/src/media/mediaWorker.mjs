@@ -111,7 +111,7 @@ export async function remuxAudio({ inputPath, outputPath, maxDurationSec }) {
 }
 
 export async function decodeHeic({ inputPath, outputPath, resizeOptions }) {
-  // Loaded on demand: both are large, and most threads only ever see audio.
+  // Loaded on demand: both are large, and most tasks are audio.
   const { default: sharp } = await import('sharp');
   const { default: decode } = await import('heic-decode');
   const { width, height, data } = await decode({ buffer: await readFile(inputPath) });
