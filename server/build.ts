@@ -20,7 +20,7 @@ async function copyAssets(): Promise<void> {
 
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
-  entryPoints: ['main.ts', 'staff.ts'].map((name) => join(sourceDirectory, name)),
+  entryPoints: ['main.ts', 'staff.ts', 'printWorker.ts'].map((name) => join(sourceDirectory, name)),
   outdir: outputDirectory,
   bundle: true,
   platform: 'node',

@@ -5,6 +5,6 @@ export function resolveAssetPath(pathInSource: string): string {
   return fileURLToPath(new URL(pathInSource, import.meta.url));
 }
 
-const IS_BUNDLED = import.meta.url.endsWith('.js');
+export const IS_BUNDLED = import.meta.url.endsWith('.js');
 
 export const MIGRATIONS_DIRECTORY = resolveAssetPath(IS_BUNDLED ? 'migrations' : '../migrations');

@@ -105,7 +105,7 @@ svg {
   stroke: var(--color-accent);
 }
 
-.notice-icon-done {
+.notice-icon-check {
   stroke: var(--color-success);
 }
 

@@ -35,27 +35,23 @@ const PREFERRED_FAMILIES: Partial<Record<string, FontFamily[]>> = {
 const JOINERS = ['\u200C', '\u200D'];
 
 const { resolve } = createRequire(import.meta.url);
-const fontByFamily = new Map<FontFamily, Font>();
+const charactersByFamily = new Map<FontFamily, Set<string>>();
 
 export function resolveFontPath(family: FontFamily, weight: FontWeight): string {
   const weightName = WEIGHT_NAMES[weight];
   return resolve(`${PACKAGE_BY_FAMILY[family]}/${weightName}/${family}_${weightName}.ttf`);
 }
 
-function loadFont(family: FontFamily): Font {
-  const font =
-    fontByFamily.get(family) ??
-    (parseFont(readFileSync(resolveFontPath(family, 'regular'))) as Font);
-  fontByFamily.set(family, font);
-  return font;
+function readCharacters(family: FontFamily): Set<string> {
+  const font = parseFont(readFileSync(resolveFontPath(family, 'regular'))) as Font;
+  const codePoints = font.characterSet.filter((codePoint) => font.hasGlyphForCodePoint(codePoint));
+  return new Set([...codePoints.map((codePoint) => String.fromCodePoint(codePoint)), ...JOINERS]);
 }
 
 export function hasGlyphs(family: FontFamily, text: string): boolean {
-  const font = loadFont(family);
-  return Array.from(text).every(
-    (character) =>
-      JOINERS.includes(character) || font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0),
-  );
+  const characters = charactersByFamily.get(family) ?? readCharacters(family);
+  charactersByFamily.set(family, characters);
+  return Array.from(text).every((character) => characters.has(character));
 }
 
 /** The first family that can print `grapheme` within text in `language`. */

@@ -1,4 +1,6 @@
-import type { Experience } from '@cobbletale/domain';
+import type { MessagePort } from 'node:worker_threads';
+
+import type { Experience, PrintChoice } from '@cobbletale/domain';
 
 import type { PrintText } from './printText';
 import type { Typesetter } from './typesetter';
@@ -13,11 +15,13 @@ export type PrintSource = {
   coverPath: string;
 };
 
+export type PrintTask = { source: PrintSource; choice: PrintChoice; port: MessagePort };
+
 export type PrintJob = PrintSource & {
   document: PDFKit.PDFDocument;
   typesetter: Typesetter;
   text: PrintText;
 };
 
-/** Draws a small part of a document, such as one stop. Other requests are served between steps. */
+/** Draws a small part of a document, such as one stop. Other documents advance between steps. */
 export type DrawingStep = () => void | Promise<void>;

@@ -1,3 +1,6 @@
+import { rm } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+
 import { getPrintPath, PRINT_ITEMS, type PaperSize, type PrintItem } from '@cobbletale/domain';
 import { afterAll, describe, expect, it } from 'vitest';
 
@@ -5,6 +8,7 @@ import { publishTestExperience, type DraftOverrides } from '../../test/catalogue
 import { createMuseumGuide, listStopNumbers } from '../../test/museumGuides';
 import { decodeLabel, decodeQrCode, readPdfPages, readPdfText } from '../../test/pdfReader';
 import { startTestServer } from '../../test/testServer';
+import { getStoredPath } from '../media/mediaFiles';
 
 const PUBLIC_URL = 'https://walks.example.com';
 
@@ -122,6 +126,12 @@ describe('the print route', () => {
     const { experience, owner, requestPdf } = await createKit();
     await server.call('unpublishExperience', { params: { id: experience.id } }, owner);
     expect((await requestPdf('labels')).status).toBe(404);
+  });
+
+  it('aborts the download when drawing fails part-way', async () => {
+    const { experience, downloadPdf } = await createKit();
+    await rm(join(server.mediaDir, getStoredPath(basename(experience.coverUrl))));
+    await expect(downloadPdf('poster')).rejects.toThrow();
   });
 
   it('refuses the 31st PDF in a row', async () => {

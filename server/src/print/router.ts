@@ -17,7 +17,7 @@ import { getBearerToken } from '../http/bearerToken';
 import { getStoredPath } from '../media/mediaFiles';
 import { createNotPublishedRefusal, type PublicExperienceReader } from '../pages/publicExperiences';
 import type { RateLimit } from '../rateLimits/rateLimiter';
-import { writePdf } from './writePdf';
+import { streamPdf } from './printPool';
 
 const PDFS_PER_USER: RateLimit = { name: 'print', points: 30, durationSec: 10 * 60 };
 
@@ -45,7 +45,7 @@ export function createPrintRouter(
       .set('Cache-Control', 'no-store')
       .attachment(createPrintFileName(experience.title, choice));
     try {
-      await writePdf({ experience, publicUrl, coverPath }, choice, response);
+      await streamPdf({ experience, publicUrl, coverPath }, choice, response);
     } finally {
       clearTimeout(timer);
     }

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import type { Writable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 
@@ -7,7 +8,6 @@ import {
   type PrintChoice,
   type PrintItem,
 } from '@cobbletale/domain';
-import pLimit from 'p-limit';
 import PDFDocument from 'pdfkit';
 
 import { listBookletSteps } from './booklet';
@@ -22,9 +22,6 @@ const STEP_LISTERS: Record<PrintItem, (job: PrintJob) => DrawingStep[]> = {
   poster: listPosterSteps,
   booklet: listBookletSteps,
 };
-
-/** All documents share one step for each turn of the event loop, however many are being drawn. */
-const queueStep = pLimit(1);
 
 function createJob(source: PrintSource, { paper }: PrintChoice): PrintJob {
   const { experience } = source;
@@ -56,13 +53,13 @@ export async function writePdf(
   destination: Writable,
 ): Promise<void> {
   const job = createJob(source, choice);
+  const closed = once(destination, 'close');
   job.document.pipe(destination);
   for (const drawStep of STEP_LISTERS[choice.item](job)) {
+    await setImmediate();
     if (destination.destroyed) return;
-    await queueStep(async () => {
-      await setImmediate();
-      await drawStep();
-    });
+    await drawStep();
   }
   job.document.end();
+  await closed;
 }
