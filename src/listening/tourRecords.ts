@@ -40,7 +40,7 @@ export function createTourRecords({
   session,
   settings,
   progress,
-}: ListeningDependencies): TourRecords {
+}: Pick<ListeningDependencies, 'storage' | 'session' | 'settings' | 'progress'>): TourRecords {
   const offerHistories = createAccountCollection({
     storage,
     session,
