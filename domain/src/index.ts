@@ -1,5 +1,6 @@
 export * from './api';
 export * from './authoring';
+export * from './calloutIcons';
 export * from './clock';
 export * from './community';
 export * from './geo';

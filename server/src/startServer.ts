@@ -46,7 +46,7 @@ export async function startServer(
     rateLimiter: createRateLimiter(db),
   };
 
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     await Promise.all([listener.close(), context.jobs.stop()]);
     await db.$client.end();
   }
@@ -61,9 +61,9 @@ export async function startServer(
     listener.serve(createApp(context));
     context.jobs.startWorkers(jobs);
   } catch (error) {
-    await close();
+    await closeServer();
     throw error;
   }
   logger.info({ port: Number(new URL(listener.url).port) }, 'Server ready');
-  return { url: listener.url, db, context, close };
+  return { url: listener.url, db, context, close: closeServer };
 }

@@ -28,7 +28,7 @@ export async function startMailServer(): Promise<MailServer> {
   const unreadMails = new Map<string, ParsedMail[]>();
   const deliveries = new EventEmitter();
 
-  async function listen(port: number): Promise<SMTPServer> {
+  async function listenOnPort(port: number): Promise<SMTPServer> {
     const smtpServer = new SMTPServer({
       disabledCommands: ['STARTTLS', 'AUTH'],
       disableReverseLookup: true,
@@ -51,7 +51,7 @@ export async function startMailServer(): Promise<MailServer> {
     return smtpServer;
   }
 
-  let smtpServer = await listen(0);
+  let smtpServer = await listenOnPort(0);
   const { port } = smtpServer.server.address() as AddressInfo;
 
   return {
@@ -66,7 +66,7 @@ export async function startMailServer(): Promise<MailServer> {
     countUnreadMails: (address) => unreadMails.get(address)?.length ?? 0,
     stop: () => new Promise((resolve) => smtpServer.close(() => resolve())),
     async restart() {
-      smtpServer = await listen(port);
+      smtpServer = await listenOnPort(port);
     },
   };
 }

@@ -48,7 +48,7 @@ export async function startTestServer(overrides: Partial<Settings> = {}): Promis
     },
   );
 
-  async function stop(): Promise<void> {
+  async function stopServer(): Promise<void> {
     await server.close();
     await releaseResources();
   }
@@ -61,9 +61,9 @@ export async function startTestServer(overrides: Partial<Settings> = {}): Promis
     mail,
     logLines,
     createUser: (options) => createTestUser(server.db, options),
-    stop,
+    stop: stopServer,
     async close() {
-      await stop();
+      await stopServer();
       await database.drop();
     },
   };

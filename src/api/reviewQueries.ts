@@ -5,7 +5,7 @@ import type { ApiClient } from './client';
 import { CURSOR_PAGING, type CursorQueryOptions } from './cursorPaging';
 import { experienceKeys } from './experienceQueries';
 
-export const reviewKeys = {
+const reviewKeys = {
   all: ['reviews'],
   getPages: (experienceId: string, viewerId: string | null): QueryKey => [
     'reviews',

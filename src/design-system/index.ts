@@ -31,7 +31,7 @@ export { StatGroup, type Stat } from './StatGroup';
 export { SwitchRow } from './SwitchRow';
 export { Text, type TextVariant } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
-export { applyOpacity, fonts, palette, radii, sizes, type Tone } from './theme';
+export { fonts, palette, REFRESH_CONTROL_COLORS, sizes, type Tone } from './theme';
 export { TitleBar } from './TitleBar';
 export { showToast, ToastHost } from './toasts';
 export { Touchable } from './Touchable';

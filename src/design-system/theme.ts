@@ -1,7 +1,13 @@
 import tokens from '@cobbletale/brand/tokens.json';
 
 export const palette = tokens.colors;
-export const { fonts, radii, sizes } = tokens;
+export const { fonts, sizes } = tokens;
+
+export const REFRESH_CONTROL_COLORS = {
+  tintColor: palette.accent,
+  colors: [palette.accent],
+  progressBackgroundColor: palette.chip,
+};
 
 /** The colours that text and icons may take. */
 export type Tone =

@@ -41,15 +41,15 @@ export function createTourLocation(
     runningSubscriber = expected;
   }
 
-  function refresh(): Promise<void> {
+  function refreshUpdates(): Promise<void> {
     return runInOrder(reconcileUpdates).catch(onError);
   }
 
   return {
     setSubscriber(nextSubscriber) {
       subscriber = nextSubscriber;
-      void refresh();
+      void refreshUpdates();
     },
-    refresh,
+    refresh: refreshUpdates,
   };
 }

@@ -56,15 +56,15 @@ export function runTour(
 
   const announcer = createTourAnnouncer(dependencies);
   const audio = openTourAudio(dependencies, experience, {
-    dispatch,
+    dispatch: dispatchEvent,
     onLoadingChange: (isAudioLoading) => updateTour({ isAudioLoading }),
   });
   const locationSubscriber: LocationSubscriber = {
     notice: { title: experience.title, body: t('player:alerts.trackingBody') },
-    onFixes: (fixes) => dispatch({ type: 'fixes', fixes }),
+    onFixes: (fixes) => dispatchEvent({ type: 'fixes', fixes }),
     onStatus(status) {
       locationStatus = status;
-      dispatch({ type: 'fixes', fixes: [] });
+      dispatchEvent({ type: 'fixes', fixes: [] });
     },
   };
 
@@ -123,7 +123,7 @@ export function runTour(
     offline.prefetchStop(experience, stop);
   }
 
-  function dispatch(event: TourEvent): void {
+  function dispatchEvent(event: TourEvent): void {
     if (isClosed) return;
     const nowMs = Date.now();
     const { autoPlay, familyMode } = settings.getState();
@@ -154,7 +154,7 @@ export function runTour(
   onChange(tour);
 
   return {
-    dispatch,
+    dispatch: dispatchEvent,
     replaceProgress: (progress) => updateTour({ state: { ...tour.state, progress } }),
     close() {
       isClosed = true;

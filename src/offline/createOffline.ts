@@ -57,7 +57,7 @@ export function createOffline(dependencies: OfflineDependencies): Offline {
   const accountSync = createAccountSync(dependencies, emitNotice);
   const queryPersistence = createQueryPersistence(dependencies, fileStorage);
 
-  async function synchronise(): Promise<void> {
+  async function synchroniseData(): Promise<void> {
     // A probe that succeeds reconnects, which calls this again.
     if (!connectivity.getState().isOnline) return monitor.probeServer();
     accountSync.flushQueue();
@@ -79,13 +79,13 @@ export function createOffline(dependencies: OfflineDependencies): Offline {
       if (!isOnline) return;
       // The request that proved the connection may be a query's, so running fetches continue.
       void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-      void synchronise();
+      void synchroniseData();
     });
     session.subscribe(({ token }, previous) => {
-      if (token && token !== previous.token) void synchronise();
+      if (token && token !== previous.token) void synchroniseData();
     });
     monitor.start();
-    void synchronise();
+    void synchroniseData();
     setTimeout(checkStoredFiles, FILE_CHECK_DELAY_MS);
   }
 
@@ -114,14 +114,14 @@ export function createOffline(dependencies: OfflineDependencies): Offline {
     queueStore: accountSync.queueStore,
     streamingStore: content.streamingStore,
     retainedStore: content.retainedStore,
-    synchronise,
+    synchronise: synchroniseData,
     handleNetworkChange(isConnected) {
       if (isConnected) void monitor.probeServer();
       else connectivity.setOnline(false);
     },
     handleAppStateChange(isActive) {
       if (isActive) {
-        void synchronise();
+        void synchroniseData();
         return;
       }
       accountSync.flushQueue();

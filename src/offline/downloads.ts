@@ -48,7 +48,7 @@ export function createDownloads(
   const findDownload = (experienceId: string): Download | undefined =>
     store.getState()[experienceId];
 
-  function enqueue(experienceId: string): void {
+  function enqueueDownload(experienceId: string): void {
     const download = findDownload(experienceId);
     if (!download || isTransferring(download)) return;
     store.update(experienceId, { state: 'queued', failure: null });
@@ -56,7 +56,7 @@ export function createDownloads(
   }
 
   function resumeIfInterrupted(experienceId: string): void {
-    if (findDownload(experienceId)?.failure === 'interrupted') enqueue(experienceId);
+    if (findDownload(experienceId)?.failure === 'interrupted') enqueueDownload(experienceId);
   }
 
   function handleSettled(experienceId: string): void {
@@ -94,7 +94,7 @@ export function createDownloads(
     }
   }
 
-  function remove(experienceId: string): void {
+  function removeDownload(experienceId: string): void {
     worker.abort(experienceId);
     store.remove(experienceId);
     void collectGarbage(content);
@@ -104,7 +104,7 @@ export function createDownloads(
     store,
     transferStore: worker.transferStore,
     start(experience) {
-      if (findDownload(experience.id)) return enqueue(experience.id);
+      if (findDownload(experience.id)) return enqueueDownload(experience.id);
       // If this write fails, the worker finds no manifest, fetches it and reports the failure.
       void manifests.write(experience);
       store.add({
@@ -120,11 +120,11 @@ export function createDownloads(
       });
       worker.runNext();
     },
-    enqueue,
+    enqueue: enqueueDownload,
     cancel(experienceId) {
       const download = findDownload(experienceId);
       if (!download || !isTransferring(download)) return;
-      if (!download.isPlayable) return remove(experienceId);
+      if (!download.isPlayable) return removeDownload(experienceId);
       worker.abort(experienceId);
       const isUpdate = download.targetVersion > download.version;
       store.update(
@@ -132,7 +132,7 @@ export function createDownloads(
         isUpdate ? { state: 'outdated' } : { state: 'failed', failure: 'cancelled' },
       );
     },
-    remove,
+    remove: removeDownload,
     resume() {
       retryCounts.clear();
       Object.keys(store.getState()).forEach(resumeIfInterrupted);
@@ -143,7 +143,7 @@ export function createDownloads(
       if (!download || !isComplete(download)) return;
       const manifest = await manifests.read({ id: experienceId, version: download.version });
       if (findDownload(experienceId)?.version !== download.version) return;
-      if (!manifest || media.listMissing(manifest.files).length > 0) enqueue(experienceId);
+      if (!manifest || media.listMissing(manifest.files).length > 0) enqueueDownload(experienceId);
     },
     checkVersions,
   };

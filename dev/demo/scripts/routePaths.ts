@@ -20,7 +20,7 @@ function toPosition(coordinate: Coordinate): LatLng {
   return { lat, lng };
 }
 
-function toCoordinate({ lat, lng }: LatLng): Coordinate {
+function toMapCoordinate({ lat, lng }: LatLng): Coordinate {
   return fromLonLat([lng, lat]);
 }
 
@@ -28,10 +28,10 @@ function toCoordinate({ lat, lng }: LatLng): Coordinate {
 function routeLeg(graph: RoadGraph, waypoints: Waypoint[]): LatLng[] {
   const coordinates = waypoints.flatMap((from, index) => {
     const to = waypoints[index + 1];
-    if (!to || from.isUnmapped || to.isUnmapped) return [toCoordinate(from)];
-    return findShortestPath(graph, toCoordinate(from), toCoordinate(to));
+    if (!to || from.isUnmapped || to.isUnmapped) return [toMapCoordinate(from)];
+    return findShortestPath(graph, toMapCoordinate(from), toMapCoordinate(to));
   });
-  const line = new LineString([...waypoints.slice(0, 1).map(toCoordinate), ...coordinates]);
+  const line = new LineString([...waypoints.slice(0, 1).map(toMapCoordinate), ...coordinates]);
   return (line.simplify(SIMPLIFY_TOLERANCE) as LineString).getCoordinates().map(toPosition);
 }
 

@@ -7,7 +7,7 @@ import { createTourState, type TourState } from './tourState';
 
 const MAX_FRESH_FIX_AGE_MS = 15_000;
 const MIN_MOVEMENT_M = 40;
-export const INACTIVITY_TIMEOUT_MS = 60 * 60 * 1000;
+const INACTIVITY_TIMEOUT_MS = 60 * 60 * 1000;
 
 function recordMovement(state: TourState, nowMs: number): TourState {
   const {

@@ -11,7 +11,7 @@ import { summaryColumns, toSummary } from './summaries';
 import { experiences, publishedVersions } from './tables';
 
 /** The last published version in any status, or null if there is none. One statement reads it whole. */
-export async function findExperience(
+async function findExperience(
   { db, publicUrl }: ServerContext,
   id: string,
 ): Promise<Experience | null> {

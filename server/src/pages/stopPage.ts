@@ -1,21 +1,8 @@
-import {
-  getExperiencePath,
-  getThumbnailUrl,
-  type CalloutKind,
-  type Stop,
-} from '@cobbletale/domain';
+import { CALLOUT_ICONS, getExperiencePath, getThumbnailUrl, type Stop } from '@cobbletale/domain';
 import type { Response } from 'express';
 
 import type { IconName } from '../html/render';
 import { sendPublicPage, toStopLink, type PageRequest } from './publicPage';
-
-const CALLOUT_ICONS: Record<CalloutKind, IconName> = {
-  fun_fact: 'zap',
-  history: 'clock',
-  anecdote: 'message-circle',
-  hidden_story: 'key',
-  look_for: 'eye',
-};
 
 export function sendStopPage(response: Response, request: PageRequest, stop: Stop): void {
   const { experience } = request;

@@ -11,7 +11,7 @@ import { experiences } from '../experiences/tables';
 import type { Handler, Handlers } from '../http/handlers';
 import { RATE_LIMITS } from '../rateLimits/limits';
 import { createReport } from './createReport';
-import { moderate } from './moderate';
+import { moderateReport } from './moderate';
 import { listModerationCases, toReport } from './moderationCases';
 import type { ModerationAction } from './tables';
 
@@ -20,7 +20,7 @@ export function createReportHandlers(context: ServerContext): Handlers<typeof re
 
   function createActionHandler(action: ModerationAction): Handler<Endpoints['hideReported']> {
     return ({ params, caller }) =>
-      db.transaction((tx) => moderate(tx, caller.id, action, params.id));
+      db.transaction((tx) => moderateReport(tx, caller.id, action, params.id));
   }
 
   return {

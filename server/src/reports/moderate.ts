@@ -35,7 +35,7 @@ async function setHiddenReason(
 }
 
 /** Applies `action` to a report's target and its other reports. A repeat changes and logs nothing. */
-export async function moderate(
+export async function moderateReport(
   tx: Transaction,
   actorId: string,
   action: ModerationAction,

@@ -12,11 +12,15 @@ const moderator = await server.createUser({ role: 'moderator', displayName: 'Mo'
 const author = await server.createUser({ displayName: 'Ana' });
 const reporter = await server.createUser();
 
-async function report(target: ReportTarget, user = reporter, reason: ReportReason = 'offensive') {
+async function reportTarget(
+  target: ReportTarget,
+  user = reporter,
+  reason: ReportReason = 'offensive',
+) {
   return (await server.call('createReport', { body: { ...target, reason } }, user)).id;
 }
 
-function moderate(action: 'hideReported' | 'dismissReports' | 'restoreReported', id: string) {
+function moderateReport(action: 'hideReported' | 'dismissReports' | 'restoreReported', id: string) {
   return server.call(action, { params: { id } }, moderator);
 }
 
@@ -31,7 +35,7 @@ async function createReportedExperience() {
   const target = { targetType: 'experience', targetId: id } as const;
   const getPublicStatus = async () =>
     (await server.send('getExperience', { params: { id } })).status;
-  return { owner, params: { id }, target, reportId: await report(target), getPublicStatus };
+  return { owner, params: { id }, target, reportId: await reportTarget(target), getPublicStatus };
 }
 
 async function createReportedReview() {
@@ -42,7 +46,7 @@ async function createReportedReview() {
   const target = { targetType: 'review', targetId: id } as const;
   return {
     target,
-    reportId: await report(target),
+    reportId: await reportTarget(target),
     write,
     remove: () => server.call('deleteReview', { params: { id } }, author),
     list: () => server.call('listReviews', { params, query: {} }, author),
@@ -52,7 +56,7 @@ async function createReportedReview() {
 describe('the queue', () => {
   it('groups the reports on one target under the newest', async () => {
     const { target } = await createReportedReview();
-    const id = await report(target, await server.createUser(), 'wrong');
+    const id = await reportTarget(target, await server.createUser(), 'wrong');
     expect(await findCase('open', target)).toMatchObject({
       id,
       authorName: 'Ana',
@@ -63,7 +67,7 @@ describe('the queue', () => {
 
   it('counts a repeated report once', async () => {
     const { target } = await createReportedReview();
-    await report(target, reporter, 'other');
+    await reportTarget(target, reporter, 'other');
     expect(await findCase('open', target)).toMatchObject({
       reportCount: 1,
       reports: [{ reason: 'other' }],
@@ -81,15 +85,15 @@ describe('the queue', () => {
 
   it('drops a dismissed case and leaves its target visible', async () => {
     const { target, reportId, list } = await createReportedReview();
-    await report(target, await server.createUser());
-    await moderate('dismissReports', reportId);
+    await reportTarget(target, await server.createUser());
+    await moderateReport('dismissReports', reportId);
     expect(await findCase('open', target)).toBeUndefined();
     expect((await list()).items).toHaveLength(1);
   });
 
   it('moves a hidden case to the hidden list and records who acted', async () => {
     const { target, reportId } = await createReportedReview();
-    await moderate('hideReported', reportId);
+    await moderateReport('hideReported', reportId);
     expect(await findCase('open', target)).toBeUndefined();
     expect(await findCase('actioned', target)).toMatchObject({
       actorName: 'Mo',
@@ -117,7 +121,9 @@ describe('the queue', () => {
         { params, body: { stars: 1 } },
         await server.createUser(),
       );
-      reportIds.unshift(await report({ targetType: 'review', targetId: review.id }, moderator));
+      reportIds.unshift(
+        await reportTarget({ targetType: 'review', targetId: review.id }, moderator),
+      );
     }
     const firstPage = await server.call('listModerationCases', { query: {} }, moderator);
     const secondPage = await server.call(
@@ -134,13 +140,13 @@ describe('a hidden review', () => {
 
   async function createHiddenReview() {
     const review = await createReportedReview();
-    await moderate('hideReported', review.reportId);
+    await moderateReport('hideReported', review.reportId);
     return review;
   }
 
   it('leaves the list and the rating, once however often it is hidden', async () => {
     const { reportId, list } = await createHiddenReview();
-    await moderate('hideReported', reportId);
+    await moderateReport('hideReported', reportId);
     expect(await list()).toMatchObject(NO_REVIEWS);
   });
 
@@ -166,14 +172,14 @@ describe('a hidden review', () => {
     const { reportId, write, remove, list } = await createReportedReview();
     await remove();
     await write('Rude words');
-    await moderate('hideReported', reportId);
+    await moderateReport('hideReported', reportId);
     expect(await list()).toMatchObject(NO_REVIEWS);
   });
 
   it('counts again, once, after a repeated restore', async () => {
     const { reportId, list } = await createHiddenReview();
-    await moderate('restoreReported', reportId);
-    await moderate('restoreReported', reportId);
+    await moderateReport('restoreReported', reportId);
+    await moderateReport('restoreReported', reportId);
     expect(await list()).toMatchObject({
       items: [{ status: 'visible' }],
       summary: { ratingCount: 1 },
@@ -184,7 +190,7 @@ describe('a hidden review', () => {
 describe('a hidden experience', () => {
   async function createHiddenExperience() {
     const experience = await createReportedExperience();
-    await moderate('hideReported', experience.reportId);
+    await moderateReport('hideReported', experience.reportId);
     return experience;
   }
 
@@ -198,7 +204,7 @@ describe('a hidden experience', () => {
 
   it('is published again by a restore', async () => {
     const { target, reportId, getPublicStatus } = await createHiddenExperience();
-    await moderate('restoreReported', reportId);
+    await moderateReport('restoreReported', reportId);
     expect(await getPublicStatus()).toBe(200);
     expect(await findCase('actioned', target)).toBeUndefined();
   });
@@ -206,7 +212,7 @@ describe('a hidden experience', () => {
   it('stays private after a restore when its owner unpublished it', async () => {
     const { owner, params, reportId, getPublicStatus } = await createHiddenExperience();
     await server.call('unpublishExperience', { params }, owner);
-    await moderate('restoreReported', reportId);
+    await moderateReport('restoreReported', reportId);
     expect(await getPublicStatus()).toBe(404);
   });
 
@@ -217,7 +223,7 @@ describe('a hidden experience', () => {
       { body: { password: TEST_PASSWORD, experiences: 'unpublish' } },
       owner,
     );
-    await moderate('restoreReported', reportId);
+    await moderateReport('restoreReported', reportId);
     expect(await getPublicStatus()).toBe(404);
   });
 });

@@ -18,7 +18,7 @@ import { decodeCursor, encodeCursor } from '../http/cursor';
 import { listActiveFilters, matchesFilters, matchesText, type ColumnFilters } from './criteria';
 import { searchByText, type TextMatch } from './textMatch';
 
-export const PAGE_SIZE = 20;
+const PAGE_SIZE = 20;
 /** The most rows that are read to sort a text's matches, or to find them in sort order. */
 export const MAX_SCANNED_ROWS = 1000;
 

@@ -2,7 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { palette, showToast, sizes, Skeleton, SkeletonBlock } from '@/design-system';
+import { REFRESH_CONTROL_COLORS, showToast, sizes, Skeleton, SkeletonBlock } from '@/design-system';
 import { describeError } from '@/i18n/errorMessages';
 
 import { LoadFailure } from '../common/LoadFailure';
@@ -96,9 +96,7 @@ export function ResultList({ searchState, onClearFilters }: ResultListProps): Re
         <RefreshControl
           refreshing={isRefreshing}
           onRefresh={refreshWithIndicator}
-          tintColor={palette.accent}
-          colors={[palette.accent]}
-          progressBackgroundColor={palette.chip}
+          {...REFRESH_CONTROL_COLORS}
         />
       }
     />

@@ -3,7 +3,7 @@ import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, View } from 'react-native';
 
-import { palette, sizes, Skeleton, SkeletonRows } from '@/design-system';
+import { REFRESH_CONTROL_COLORS, sizes, Skeleton, SkeletonRows } from '@/design-system';
 
 import { LoadFailure } from '../common/LoadFailure';
 
@@ -77,9 +77,7 @@ export function PagedList<Item extends { id: string }>({
         <RefreshControl
           refreshing={isPulled}
           onRefresh={refreshPages}
-          tintColor={palette.accent}
-          colors={[palette.accent]}
-          progressBackgroundColor={palette.chip}
+          {...REFRESH_CONTROL_COLORS}
         />
       }
       tabIndex={0}

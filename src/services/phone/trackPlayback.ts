@@ -77,7 +77,7 @@ export function loadTrack({ player, track, listener, applyRate }: TrackOptions):
     if (!shouldPlay && isSessionShared) endSharedSession();
   }
 
-  function release(): void {
+  function releaseTrack(): void {
     phase = 'released';
     subscription.remove();
     if (shouldPlay) player.pause();
@@ -86,7 +86,7 @@ export function loadTrack({ player, track, listener, applyRate }: TrackOptions):
 
   function reportFailure(): void {
     if (phase === 'released') return;
-    release();
+    releaseTrack();
     listener.onReport({ type: 'audio_failed' });
   }
 
@@ -180,7 +180,7 @@ export function loadTrack({ player, track, listener, applyRate }: TrackOptions):
       startSec = positionSec;
       if (phase === 'ready') void seekLoadedTrack(positionSec);
     },
-    release,
+    release: releaseTrack,
     isActive: () => phase !== 'released',
   };
 }

@@ -17,7 +17,7 @@ import {
   drawSky,
   drawStroke,
   drawTree,
-  interpolate,
+  interpolateValue,
   LAMPLIGHT,
   type Lighting,
   mapRange,
@@ -88,8 +88,8 @@ function drawRuinedCityHall(): Svg {
     mapRange(7, (_, fraction) =>
       drawLine(
         [
-          [interpolate(-35, 35, fraction), -50],
-          [interpolate(-24, 24, fraction), -150],
+          [interpolateValue(-35, 35, fraction), -50],
+          [interpolateValue(-24, 24, fraction), -150],
         ],
         RUIN,
         2.4,
@@ -134,8 +134,8 @@ function drawTent(base: Point, scale: number): string {
 
 function drawSpectators(random: Random): Svg {
   return mapRange(30, (index, nearness) => {
-    const base: Point = [110 + ((index * 197) % 640), interpolate(668, 800, nearness ** 2)];
-    const height = interpolate(58, 118, nearness ** 2);
+    const base: Point = [110 + ((index * 197) % 640), interpolateValue(668, 800, nearness ** 2)];
+    const height = interpolateValue(58, 118, nearness ** 2);
     const coat = random.pickItem(['#2a1c44', '#3c2450', '#5a2c48', '#a87c84']);
     if (index % 3 !== 0) return drawSittingPerson(base, height * 0.54, coat, true);
     const hat = [

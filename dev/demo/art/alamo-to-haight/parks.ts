@@ -31,7 +31,7 @@ import {
   drawText,
   drawTree,
   drawUnlitPanel,
-  interpolate,
+  interpolateValue,
   LAMPLIGHT,
   mapRange,
   mixColours,
@@ -71,7 +71,7 @@ export function drawPanhandle(): Svg {
     drawFootpath([620, 585], 620, -70),
     mapRange(7, (index, nearness) =>
       [-1, 1].map((side) => {
-        const scale = interpolate(0.2, 1, nearness ** 2);
+        const scale = interpolateValue(0.2, 1, nearness ** 2);
         const base: Point = [620 + side * scale * (500 + (index % 2) * 90), 570 + scale * 170];
         const shadow: Point[] = [
           [base[0] - 14 * scale, base[1]],
@@ -218,7 +218,10 @@ export function drawBuenaVista(): Svg {
     mapRange(46, (index, nearness) =>
       drawFoliage(
         random,
-        [600 + (index % 2 ? 1 : -1) * random.getNumber(230, 620), interpolate(470, 730, nearness)],
+        [
+          600 + (index % 2 ? 1 : -1) * random.getNumber(230, 620),
+          interpolateValue(470, 730, nearness),
+        ],
         95,
         50,
         fadeFoliage(WOODLAND, '#0b1634', nearness * 0.5),

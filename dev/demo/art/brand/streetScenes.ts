@@ -24,7 +24,7 @@ import {
   drawSprite,
   drawStroke,
   drawText,
-  interpolate,
+  interpolateValue,
   LAMPLIGHT,
   mapRange,
   NIGHT,
@@ -123,7 +123,7 @@ export function drawOwnRoute(): Svg {
     { ...TWILIGHT, sun: '#a87a48', pointLights },
   );
   const getRoutePoint = (fraction: number): Vector => [
-    interpolate(-4, 11.5, fraction),
+    interpolateValue(-4, 11.5, fraction),
     0,
     -7.5 - 8.5 * Math.sin(fraction * Math.PI) + 1.6 * Math.sin(fraction * 4 * Math.PI),
   ];

@@ -12,7 +12,7 @@ import {
   drawPanel,
   drawSky,
   drawSprite,
-  interpolate,
+  interpolateValue,
   LAMPLIGHT,
   mapRange,
   type Point,
@@ -47,8 +47,8 @@ function drawJet(stage: Stage, random: Random, { bearingDeg, from, to, riseM }: 
         rotateAboutY(
           [
             0,
-            interpolate(from[1], to[1], fraction) + 4 * rise * fraction * (1 - fraction),
-            -interpolate(from[0], reach, fraction),
+            interpolateValue(from[1], to[1], fraction) + 4 * rise * fraction * (1 - fraction),
+            -interpolateValue(from[0], reach, fraction),
           ],
           bearingDeg,
         ),
@@ -101,7 +101,7 @@ function drawBasin(
     mapRange(Math.round(radius * 22), (index, fraction) => {
       if (index % 22 < 6) return '';
       const getPoint = (offset: number, y: number): Point =>
-        stage.project(rotateAboutY([0, y, -radius - offset], interpolate(-92, 92, fraction)));
+        stage.project(rotateAboutY([0, y, -radius - offset], interpolateValue(-92, 92, fraction)));
       return drawLine(
         [getPoint(0, rim), getPoint(0.3, rim - 0.6), getPoint(0.5, bottom)],
         LAMPLIGHT,
@@ -125,8 +125,8 @@ function drawFountain(stage: Stage): Svg {
       drawJet(stage, random, {
         bearingDeg: index * 137,
         from: [0.2, 8],
-        to: [interpolate(4.5, 1.2, fraction), 8],
-        riseM: interpolate(12, 27, fraction),
+        to: [interpolateValue(4.5, 1.2, fraction), 8],
+        riseM: interpolateValue(12, 27, fraction),
       }),
     ),
     drawJetRing(12, { from: [8.4, 5], to: [2.6, 8], riseM: 5 }),
@@ -145,7 +145,7 @@ function drawPark(stage: Stage): Svg {
     mapRange(26, (_, fraction) =>
       drawSprite(
         stage,
-        [interpolate(-95, 95, fraction), 0, 80],
+        [interpolateValue(-95, 95, fraction), 0, 80],
         drawFoliage(random, [0, -380], 560, random.getNumber(380, 560), {
           shadow: '#18163c',
           light: '#5c6860',

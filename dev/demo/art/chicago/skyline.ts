@@ -5,7 +5,7 @@ import {
   drawPanel,
   drawRod,
   drawUnlitRod,
-  interpolate,
+  interpolateValue,
   listVisibleWalls,
   mapRange,
   type Point,
@@ -111,9 +111,9 @@ type TowerRow = { from: Point; to: Point; count: number; heightM: number; seed: 
 export function drawTowerRow(stage: Stage, { from, to, count, heightM, seed }: TowerRow): Svg {
   const random = createRandom(seed);
   const sites = mapRange(count, (_, fraction): Vector => [
-    interpolate(from[0], to[0], fraction) + random.getNumber(-6, 6),
+    interpolateValue(from[0], to[0], fraction) + random.getNumber(-6, 6),
     0,
-    interpolate(from[1], to[1], fraction) + random.getNumber(-12, 12),
+    interpolateValue(from[1], to[1], fraction) + random.getNumber(-12, 12),
   ]);
   return sortFarToNear(stage, sites, (site) => site).map(([x, , z], index) =>
     drawOfficeTower(
@@ -158,7 +158,7 @@ export function drawHancockTower(stage: Stage): Svg {
   const tapered: Stage = {
     ...stage,
     project: ([x, y, z]) => {
-      const scale = interpolate(1, 0.6, y / height);
+      const scale = interpolateValue(1, 0.6, y / height);
       return stage.project([x * scale, y, z * scale]);
     },
   };

@@ -8,7 +8,7 @@ import {
   drawHaze,
   drawRect,
   HEIGHT,
-  interpolate,
+  interpolateValue,
   mapRange,
   mirrorStage,
   NIGHT,
@@ -66,9 +66,9 @@ export function drawOnWater(
     drawSheet('#14286438'),
     mapRange(520, (index, fraction) => {
       const nearness = fraction ** 1.6;
-      const radius = interpolate(5, 44, nearness) * random.getNumber(0.4, 1);
+      const radius = interpolateValue(5, 44, nearness) * random.getNumber(0.4, 1);
       return drawEllipse(
-        [random.getNumber(0, WIDTH), interpolate(horizonY, HEIGHT, nearness)],
+        [random.getNumber(0, WIDTH), interpolateValue(horizonY, HEIGHT, nearness)],
         radius,
         radius * 0.045,
         index % 3 === 0 ? `${palette.lower}50` : `${NIGHT}48`,

@@ -12,7 +12,7 @@ import {
   drawPath,
   drawUnlitPanel,
   getCorners,
-  interpolate,
+  interpolateValue,
   mapRange,
   mixColours,
   type Random,
@@ -151,7 +151,7 @@ export function drawDentils(
   return mapRange(Math.round(width / spacing) + 1, (_, fraction) =>
     drawBox(
       stage,
-      [interpolate(left, left + width - 0.11, fraction), bottom, 0.11, height],
+      [interpolateValue(left, left + width - 0.11, fraction), bottom, 0.11, height],
       relief,
       colour,
     ),

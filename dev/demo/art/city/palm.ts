@@ -4,7 +4,7 @@ import {
   drawPath,
   drawStroke,
   type Foliage,
-  interpolate,
+  interpolateValue,
   mapRange,
   mixColours,
   type Point,
@@ -35,7 +35,8 @@ export function drawPalm(base: Point, height: number, { shadow, light }: Foliage
     ),
     mapRange(32, (index, fraction) => {
       const angle =
-        (index % 2 === 0 ? 1 : -1) * interpolate(2.1, 0, fraction) + random.getNumber(-0.1, 0.1);
+        (index % 2 === 0 ? 1 : -1) * interpolateValue(2.1, 0, fraction) +
+        random.getNumber(-0.1, 0.1);
       return drawFrond(
         angle,
         random.getNumber(24, 33),

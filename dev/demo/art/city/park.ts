@@ -13,7 +13,7 @@ import {
   drawTree,
   type Foliage,
   HEIGHT,
-  interpolate,
+  interpolateValue,
   mapRange,
   mixColours,
   NIGHT,
@@ -35,7 +35,7 @@ export function drawLawn(
 ): Svg {
   const random = createRandom(8);
   const getEdgeY = (fraction: number): number =>
-    interpolate(leftY, rightY, fraction) - 16 * Math.sin(fraction * Math.PI);
+    interpolateValue(leftY, rightY, fraction) - 16 * Math.sin(fraction * Math.PI);
   const edge = mapRange(40, (_, fraction): Point => [fraction * WIDTH, getEdgeY(fraction)]);
   return [
     drawPolygon(
@@ -48,13 +48,13 @@ export function drawLawn(
     ),
     mapRange(3600, (_, order) => {
       const [fraction, nearness] = [random.getNumber(0, 1), order ** 1.6];
-      const length = interpolate(2.5, 15, nearness) * random.getNumber(0.6, 1.3);
+      const length = interpolateValue(2.5, 15, nearness) * random.getNumber(0.6, 1.3);
       const colour = mixColours(
         mixColours(light, AMBER, 0.2),
         shadow,
         nearness * 0.8 + random.getNumber(0, 0.45),
       );
-      const root = `M${fraction * WIDTH} ${interpolate(getEdgeY(fraction) + 1, HEIGHT + 8, nearness)}`;
+      const root = `M${fraction * WIDTH} ${interpolateValue(getEdgeY(fraction) + 1, HEIGHT + 8, nearness)}`;
       return drawStroke(
         `${root}q0 ${-length / 2} ${length * random.getNumber(-0.4, 0.5)} ${-length}`,
         colour,
@@ -163,8 +163,8 @@ export function drawFootpath([x, y]: Point, width: number, bend: number): string
     mapRange(40, (_, nearness) => [
       x +
         bend * Math.sin(nearness * 4.2) * (0.3 + nearness) +
-        (side * interpolate(width * 0.06, width, nearness)) / 2,
-      interpolate(y, HEIGHT + 5, nearness),
+        (side * interpolateValue(width * 0.06, width, nearness)) / 2,
+      interpolateValue(y, HEIGHT + 5, nearness),
     ]);
   const gravel = createLinearGradient([
     [0, '#f0b088'],

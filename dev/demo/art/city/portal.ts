@@ -8,7 +8,7 @@ import {
   drawFoliage,
   drawPanel,
   drawSprite,
-  interpolate,
+  interpolateValue,
   mapRange,
   mixColours,
   NIGHT,
@@ -97,10 +97,10 @@ export function drawPortal(
       ),
     ),
     mapRange(64, (index, fraction) => {
-      const inner = interpolate(halfWidth - 1, halfSpan + 4, fraction);
+      const inner = interpolateValue(halfWidth - 1, halfSpan + 4, fraction);
       return drawShrub(
         (index % 2 === 0 ? 1 : -1) * random.getNumber(inner, halfWidth + 3),
-        interpolate(height + 0.5, 0.7, fraction),
+        interpolateValue(height + 0.5, 0.7, fraction),
         random.getNumber(110, 170),
       );
     }),

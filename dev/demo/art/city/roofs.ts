@@ -7,7 +7,7 @@ import {
   drawRod,
   drawStroke,
   drawSurface,
-  interpolate,
+  interpolateValue,
   listRevolvedFaces,
   mapRange,
   mixColours,
@@ -65,7 +65,10 @@ export function drawPitchedRoof(wall: Wall, eaves: number, depth: number): Svg {
         SLATE,
       ),
       mapRange(16, (_, fraction) => {
-        const [x, y] = [interpolate(edge, middle, fraction), interpolate(eaves, ridge, fraction)];
+        const [x, y] = [
+          interpolateValue(edge, middle, fraction),
+          interpolateValue(eaves, ridge, fraction),
+        ];
         return drawRod(
           wall,
           [
@@ -143,7 +146,7 @@ export function drawMansard(wall: Wall, eaves: number, style: FacadeStyle): Svg 
       SLATE,
     ),
     mapRange(13, (_, inset) => {
-      const y = interpolate(eaves, top, inset);
+      const y = interpolateValue(eaves, top, inset);
       return drawRod(
         wall,
         [

@@ -7,7 +7,7 @@ import {
   drawLine,
   drawPath,
   drawStroke,
-  interpolate,
+  interpolateValue,
   LAMPLIGHT,
   mapRange,
   type Point,
@@ -50,7 +50,7 @@ function drawSquareSail({ x, height, halfSpan }: Mast, footLevel: number, headLe
   return [
     drawPath(outline, createCanvasFill(), { stroke: '#6a3f70', 'stroke-width': 0.6 }),
     mapRange(7, (_, fraction) => {
-      const offset = interpolate(-0.72, 0.78, fraction);
+      const offset = interpolateValue(-0.72, 0.78, fraction);
       const seam = `M${x + headHalf * offset} ${headY + 5 * offset}Q${x + footHalf * offset + belly} ${middleY} ${x + footHalf * offset + belly * 0.4} ${footY - belly * 0.55 + 5 * offset}`;
       return drawStroke(seam, '#8f5f7e', 0.6, { opacity: 0.4 });
     }),

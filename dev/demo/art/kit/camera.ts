@@ -38,12 +38,12 @@ export function createCamera({
     rotateAboutY([x - position[0], y - position[1], z - position[2]], yawDeg);
   const getScale = (point: Vector): number =>
     focalLength / Math.max(NEAR_PLANE_M, toCameraSpace(point)[2]);
-  function project(point: Vector): Point {
+  function projectPoint(point: Vector): Point {
     const [x, y] = toCameraSpace(point);
     const scale = getScale(point);
     return [WIDTH / 2 + x * scale, horizonY - y * scale];
   }
-  return { project, getScale };
+  return { project: projectPoint, getScale };
 }
 
 /** A camera for a model at `origin`, turned anticlockwise (seen from above) by `yawDeg`. */

@@ -1,4 +1,4 @@
-import { interpolate, mapRange } from './svg';
+import { interpolateValue, mapRange } from './svg';
 
 export const NIGHT = '#070b1f';
 export const AMBER = '#ffb454';
@@ -20,6 +20,6 @@ export function createColour(getChannel: (index: number) => number): string {
 export function mixColours(from: string, to: string, fraction: number): string {
   const clamped = Math.min(1, Math.max(0, fraction));
   return createColour((index) =>
-    interpolate(readChannel(from, index), readChannel(to, index), clamped),
+    interpolateValue(readChannel(from, index), readChannel(to, index), clamped),
   );
 }

@@ -2,7 +2,7 @@ import { NIGHT } from './colour';
 import { createLinearGradient, drawBlurred, drawClipped } from './paint';
 import { createRandom } from './random';
 import { drawHaze } from './sky';
-import { drawGroup, drawRect, HEIGHT, interpolate, mapRange, type Svg, WIDTH } from './svg';
+import { drawGroup, drawRect, HEIGHT, interpolateValue, mapRange, type Svg, WIDTH } from './svg';
 
 /** `subject` mirrored about the line y = `groundY` and smeared vertically. */
 export function drawReflection(subject: Svg, groundY: number, opacity: number): string {
@@ -29,10 +29,10 @@ export function drawWetGround(subject: Svg, groundY: number, colour: string, see
     drawReflection(subject, groundY, 0.5),
     mapRange(700, () => {
       const nearness = random.getNumber(0, 1) ** 2;
-      const width = interpolate(7, 46, nearness);
+      const width = interpolateValue(7, 46, nearness);
       const fill = random.getBoolean(0.4) ? '#ffd9b0' : NIGHT;
       return drawRect(
-        [random.getNumber(-20, WIDTH), interpolate(groundY, HEIGHT, nearness)],
+        [random.getNumber(-20, WIDTH), interpolateValue(groundY, HEIGHT, nearness)],
         width,
         width * 0.16,
         fill,

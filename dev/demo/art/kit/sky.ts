@@ -8,7 +8,7 @@ import {
   drawPath,
   drawRect,
   HEIGHT,
-  interpolate,
+  interpolateValue,
   mapRange,
   type Point,
   type Svg,
@@ -95,7 +95,7 @@ export function drawSky({
     mapRange(cloudCount, (_, fraction) => {
       const centre: Point = [
         random.getNumber(0, WIDTH),
-        horizonY * interpolate(0.32, 0.76, fraction),
+        horizonY * interpolateValue(0.32, 0.76, fraction),
       ];
       return drawCloud(
         random,

@@ -10,7 +10,7 @@ import {
   subtractVectors,
   transformStage,
 } from './stage';
-import { drawGroup, drawLine, interpolate, mapRange, type Point, type Svg } from './svg';
+import { drawGroup, drawLine, interpolateValue, mapRange, type Point, type Svg } from './svg';
 
 /** Metres in a facade's plane, with y up. */
 export type Rectangle = readonly [left: number, bottom: number, width: number, height: number];
@@ -94,7 +94,7 @@ export function drawSurface(stage: Stage, corners: readonly Vector[], colour: st
     return drawFace(stage, corners, stage.shadeColour(colour, [x, y, z], normal));
   const stops = mapRange(5, (_, fraction): GradientStop => [
     fraction,
-    stage.shadeColour(colour, [x, interpolate(top, bottom, fraction), z], normal),
+    stage.shadeColour(colour, [x, interpolateValue(top, bottom, fraction), z], normal),
   ]);
   return drawFace(stage, corners, createLinearGradient(stops));
 }

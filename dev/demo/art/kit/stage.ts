@@ -7,7 +7,7 @@ import {
   type Vector,
 } from './camera';
 import { createColour, mixColours, readChannel } from './colour';
-import { interpolate } from './svg';
+import { interpolateValue } from './svg';
 
 export type PointLight = { position: Vector; colour: string; rangeM: number };
 
@@ -50,7 +50,11 @@ function measureDistance(first: Vector, second: Vector): number {
 
 export function createStage(options: CameraOptions, lighting: Lighting): Stage {
   function shadeColour(colour: string, point: Vector, normal: Vector): string {
-    const exposure = interpolate(0.3, 1, Math.min(1, Math.max(0, point[1] / FULL_SUN_HEIGHT_M)));
+    const exposure = interpolateValue(
+      0.3,
+      1,
+      Math.min(1, Math.max(0, point[1] / FULL_SUN_HEIGHT_M)),
+    );
     const sources = [
       { colour: lighting.ambient, strength: 1 + normal[1] * 0.25 },
       {

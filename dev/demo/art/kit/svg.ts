@@ -38,7 +38,7 @@ export function mapRange<Item>(
   );
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateValue(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction;
 }
 

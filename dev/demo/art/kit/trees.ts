@@ -5,7 +5,7 @@ import {
   drawEllipse,
   drawPath,
   drawStroke,
-  interpolate,
+  interpolateValue,
   mapRange,
   type Point,
   type Svg,
@@ -69,8 +69,12 @@ export function drawTree({
   const random = createRandom(seed);
   const { bottom, spread, clumpCount, clumpWidth, clumpHeight, trunk } = CROWNS[species];
   const centres = mapRange(clumpCount, (index, fraction): Point => {
-    const reach = spread * Math.sin(interpolate(0.35, 2.4, fraction)) * random.getNumber(0.1, 1);
-    return [index % 2 === 0 ? reach : -reach, -interpolate(100 - clumpHeight, bottom, fraction)];
+    const reach =
+      spread * Math.sin(interpolateValue(0.35, 2.4, fraction)) * random.getNumber(0.1, 1);
+    return [
+      index % 2 === 0 ? reach : -reach,
+      -interpolateValue(100 - clumpHeight, bottom, fraction),
+    ];
   });
   return drawAt(base, height / 100, [
     centres.map(([x, y]) =>

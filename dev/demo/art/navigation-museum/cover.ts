@@ -24,7 +24,7 @@ import {
   drawReflection,
   drawSky,
   HEIGHT,
-  interpolate,
+  interpolateValue,
   LAMPLIGHT,
   mapRange,
   mixColours,
@@ -75,12 +75,12 @@ function drawWaves(): Svg {
   return mapRange(1700, (_, fraction) => {
     const nearness = fraction ** 2;
     const x = random.getNumber(-60, WIDTH);
-    const width = interpolate(12, 110, nearness) * random.getNumber(0.5, 1.2);
-    const glitter = Math.exp(-(((x - 300) / interpolate(90, 260, nearness)) ** 2));
+    const width = interpolateValue(12, 110, nearness) * random.getNumber(0.5, 1.2);
+    const glitter = Math.exp(-(((x - 300) / interpolateValue(90, 260, nearness)) ** 2));
     const fill = random.getBoolean(0.5)
       ? mixColours('#8a62c0', '#ffdf9a', glitter * 1.3)
       : '#161650';
-    const y = interpolate(HORIZON_Y + 2, HEIGHT, nearness);
+    const y = interpolateValue(HORIZON_Y + 2, HEIGHT, nearness);
     return drawPath(
       `M${x} ${y}q${width * 0.3} 0 ${width * 0.5} ${-width * 0.07}q${width * 0.2} ${width * 0.07} ${width * 0.5} ${width * 0.07}q${-width / 2} ${width * 0.05} ${-width} 0Z`,
       fill,

@@ -29,7 +29,7 @@ import {
   drawPath,
   drawRect,
   drawStroke,
-  interpolate,
+  interpolateValue,
   LAMPLIGHT,
   mapRange,
   mixColours,
@@ -138,7 +138,7 @@ function drawFramework(): Svg {
     ribs.map((offset) =>
       drawLine(
         mapRange(40, (_, fraction): Point => {
-          const y = interpolate(TOP_Y, BOTTOM_Y, fraction);
+          const y = interpolateValue(TOP_Y, BOTTOM_Y, fraction);
           return [offset * getHalfWidth(y), y];
         }),
         INHERIT,

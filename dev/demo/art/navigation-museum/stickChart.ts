@@ -17,7 +17,7 @@ import {
   drawLine,
   drawPath,
   drawStroke,
-  interpolate,
+  interpolateValue,
   mapRange,
   NIGHT,
   type Point,
@@ -56,11 +56,11 @@ const ISLANDS: Point[] = [
 /** The stick runs a little past both ends, where it is lashed. */
 function getStickPoints({ from, to, bow = [2, 3] }: Stick): Point[] {
   return mapRange(40, (_, fraction) => {
-    const position = interpolate(-0.035, 1.035, fraction);
+    const position = interpolateValue(-0.035, 1.035, fraction);
     const bend = 4 * position * (1 - position);
     return [
-      interpolate(from[0], to[0], position) + bow[0] * bend,
-      interpolate(from[1], to[1], position) + bow[1] * bend,
+      interpolateValue(from[0], to[0], position) + bow[0] * bend,
+      interpolateValue(from[1], to[1], position) + bow[1] * bend,
     ];
   });
 }

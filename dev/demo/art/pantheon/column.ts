@@ -7,7 +7,7 @@ import {
   drawPath,
   drawRect,
   drawStroke,
-  interpolate,
+  interpolateValue,
   LAMPLIGHT,
   mapRange,
   mixColours,
@@ -41,7 +41,7 @@ function drawCapital(colour: string): Svg {
   const shade = mixColours(colour, SHADOW_VIOLET, 0.62);
   const drawLeaves = (count: number, halfSpan: number, height: number): Svg =>
     mapRange(count, (_, fraction) => {
-      const x = interpolate(-halfSpan, halfSpan, fraction);
+      const x = interpolateValue(-halfSpan, halfSpan, fraction);
       const tipX = x * 1.25;
       const leaf = `M${x - 11} -884Q${x - 14} ${-884 - height * 0.7} ${tipX - 10} ${-880 - height}q10 -12 20 0Q${x + 14} ${-884 - height * 0.7} ${x + 11} -884Z`;
       return [

@@ -5,7 +5,7 @@ import {
   createRadialGradient,
   drawFace,
   HEIGHT,
-  interpolate,
+  interpolateValue,
   listPairs,
   mapRange,
   mixColours,
@@ -77,8 +77,8 @@ function drawCoffer(
   function getOutline(inset: number, depthM: number): Vector[] {
     const halfSpan = (360 / COFFER_COUNT) * (0.5 - inset);
     const [lower, upper] = [
-      interpolate(lowerDeg, upperDeg, inset * 1.12),
-      interpolate(upperDeg, lowerDeg, inset * 0.88),
+      interpolateValue(lowerDeg, upperDeg, inset * 1.12),
+      interpolateValue(upperDeg, lowerDeg, inset * 0.88),
     ];
     const getCorner = (side: number, latitude: number): Vector =>
       getDomePoint(bearingDeg + side * halfSpan, latitude, RADIUS_M + depthM);

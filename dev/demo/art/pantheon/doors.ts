@@ -20,7 +20,7 @@ import {
   drawUnlitPanel,
   drawUnlitRod,
   HEIGHT,
-  interpolate,
+  interpolateValue,
   LAMPLIGHT,
   mapRange,
   mixColours,
@@ -70,7 +70,9 @@ function drawLeaf(leaf: Stage): Svg {
       ),
     ),
     [0.3, 2.8, 3.1, 7.2].map((y) =>
-      mapRange(7, (_, fraction) => drawStud(leaf, [interpolate(0.2, 2.05, fraction), y], 0.085)),
+      mapRange(7, (_, fraction) =>
+        drawStud(leaf, [interpolateValue(0.2, 2.05, fraction), y], 0.085),
+      ),
     ),
     [0.2, 2.05].map((x) =>
       mapRange(17, (index) => drawStud(leaf, [x, 0.66 + index * 0.385], 0.05)),

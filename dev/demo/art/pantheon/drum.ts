@@ -6,7 +6,7 @@ import {
   drawFace,
   drawGlow,
   getCorners,
-  interpolate,
+  interpolateValue,
   listPairs,
   mapRange,
   type Point,
@@ -50,7 +50,7 @@ function drawWallBand(
   shade = 0,
 ): Svg {
   const bearings = mapRange(Math.ceil((toDeg - fromDeg) / 3) + 1, (_, fraction) =>
-    interpolate(fromDeg, toDeg, fraction),
+    interpolateValue(fromDeg, toDeg, fraction),
   );
   return listPairs(bearings).map(([from, to]) =>
     drawFacet(

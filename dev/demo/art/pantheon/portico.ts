@@ -14,7 +14,7 @@ import {
   drawSurface,
   drawText,
   drawUnlitPanel,
-  interpolate,
+  interpolateValue,
   listRevolvedFaces,
   mapRange,
   mixColours,
@@ -132,7 +132,7 @@ function drawEntablature(stage: Stage): Svg {
     ),
     drawUnlitPanel(stage, [-HALF_WIDTH_M, 16.85, width, 0.5], `${SHADOW_VIOLET}90`),
     mapRange(47, (_, fraction) =>
-      drawBox(stage, [interpolate(-16.6, 16.3, fraction), 16.9, 0.3, 0.3], 0.5, MARBLE),
+      drawBox(stage, [interpolateValue(-16.6, 16.3, fraction), 16.9, 0.3, 0.3], 0.5, MARBLE),
     ),
     drawBox(stage, [-17.4, 17.2, 34.8, 0.4], 0.7, MARBLE),
   ];
@@ -140,7 +140,7 @@ function drawEntablature(stage: Stage): Svg {
 
 function drawPediment(stage: Stage): Svg {
   const random = createRandom(11);
-  const getRakeY = (x: number): number => interpolate(APEX_Y, CORNICE_Y, Math.abs(x) / 17.4);
+  const getRakeY = (x: number): number => interpolateValue(APEX_Y, CORNICE_Y, Math.abs(x) / 17.4);
   const drawRake = (
     from: number,
     to: number,

@@ -38,10 +38,14 @@ export function createTiltedStage(
     const [x, y, z] = toCameraSpace(point);
     return (focalLength * (1 + fisheye)) / Math.max(MIN_DEPTH_M, z + fisheye * Math.hypot(x, y, z));
   }
-  function project(point: Vector): Point {
+  function projectPoint(point: Vector): Point {
     const [x, y] = toCameraSpace(point);
     const scale = getScale(point);
     return [WIDTH / 2 + x * scale, HEIGHT / 2 - y * scale];
   }
-  return { ...createStage({ position, focalLength, horizonY: 0 }, lighting), project, getScale };
+  return {
+    ...createStage({ position, focalLength, horizonY: 0 }, lighting),
+    project: projectPoint,
+    getScale,
+  };
 }
