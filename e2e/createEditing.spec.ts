@@ -20,6 +20,7 @@ import { disconnectApi, getButton, getText, openApp } from './support/app';
 import { expectAudioToAdvance } from './support/audio';
 import { createAccount, fetchExperience } from './support/backend';
 import { expect, test } from './support/fixtures';
+import { pauseAt } from './support/tours';
 
 const THREE_STOPS = [{ title: 'Anchor' }, { title: 'Bollard' }, { title: 'Crane' }];
 
@@ -60,7 +61,9 @@ test('a tour made offline survives a reload at every step, and publishes on reco
   await getButton(page, 'Larger radius').click();
   await fillAndReload(page, { Coordinates: '-42.880000, 147.333000' });
 
-  await openApp(page, `/create/${id}/stops`);
+  await getButton(page, 'Done').click();
+  await expect(getField(page, 'Title')).toHaveValue('Bollard');
+  await getButton(page, 'Done').click();
   await getButton(page, /^1\. Anchor/).click();
   await getButton(page, /^Map pin/).click();
   await getButton(page, 'Where I’m standing').click();
@@ -106,7 +109,9 @@ test('a tour made offline survives a reload at every step, and publishes on reco
   expect(stops[0]!.audioSec).toBeLessThan(stops[1]!.audioSec);
 });
 
-test('“Try it” plays a draft offline and saves no progress', async ({ page }) => {
+test('“Try it” plays and seeks an unchecked file offline, and saves no progress', async ({
+  page,
+}) => {
   const account = await createAccount({ isVerified: false });
   await disconnectApi(page);
   await openApp(page, '/create', { account });
@@ -121,6 +126,7 @@ test('“Try it” plays a draft offline and saves no progress', async ({ page }
   await getButton(page, /^Play/).first().click();
 
   await expectAudioToAdvance(page);
+  await pauseAt(page, 15);
   const storedKeys = await page.evaluate(() => Object.keys(localStorage));
   expect(storedKeys.filter((key) => key.startsWith('progress/'))).toEqual([]);
 });

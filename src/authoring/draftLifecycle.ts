@@ -23,7 +23,7 @@ type PublishOutcome = 'published' | 'needs_review';
 /** The asynchronous methods reject with the API's errors. */
 export type DraftLifecycle = {
   /** Returns the new draft's id. */
-  createDraft: (type: ExperienceType, language: string) => string;
+  createDraft: (type: ExperienceType, language: string, fields?: Partial<DraftContent>) => string;
   /** Brings the server's version to the phone, unless the phone has changes of its own. */
   refreshDraft: (draftId: string) => Promise<void>;
   publish: (draftId: string) => Promise<PublishOutcome>;
@@ -84,6 +84,7 @@ export function createDraftLifecycle({
         await sync.pull(id);
       throw error;
     }
+    await drafts.update(id, (current) => ({ ...current, refusals: [] }));
     await Promise.all([releasePublishedFiles({ drafts, files }, draft), onStatusChange()]);
     return 'published';
   }
@@ -99,10 +100,13 @@ export function createDraftLifecycle({
   }
 
   return {
-    createDraft(type, language) {
+    createDraft(type, language, fields) {
       for (const { id } of Object.values(drafts.getState()).filter(isUntouched))
         void removeFromPhone(id);
-      const draft = createLocalDraft(createId(), createBlankContent(type, language));
+      const draft = createLocalDraft(createId(), {
+        ...createBlankContent(type, language),
+        ...fields,
+      });
       void drafts.put(draft);
       return draft.id;
     },

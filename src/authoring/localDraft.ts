@@ -49,6 +49,8 @@ const draftMediaSchema = z.object({
   kind: z.enum(['audio', 'photo']),
   /** The picked file's name; empty for a recording or a file known only from the server. */
   name: z.string(),
+  /** The picked file's size. With `name`, it identifies a file that is picked again. */
+  pickedBytes: z.number().optional(),
   /** The phone's own copy in the `FileStore`, kept until it is published. */
   path: z.string().nullable(),
   /** Null until the server has accepted the file. */
@@ -66,6 +68,8 @@ const fileRefusalSchema = z.object({
   name: z.string(),
   code: z.string(),
   format: z.string().optional(),
+  /** The stop that the file was the audio of. */
+  stopId: z.string().optional(),
 });
 export type FileRefusal = z.infer<typeof fileRefusalSchema>;
 
@@ -140,6 +144,11 @@ export function listAttachedMedia(draft: LocalDraft): DraftMedia[] {
 
 export function listPendingUploads(draft: LocalDraft): DraftMedia[] {
   return listAttachedMedia(draft).filter((media) => media.url === null);
+}
+
+/** True for an imported file that the server has not judged. A recording's format and length are known. */
+export function isUnchecked({ url, audioSec }: DraftMedia): boolean {
+  return url === null && audioSec === null;
 }
 
 export function hasLocalChanges(draft: LocalDraft): boolean {

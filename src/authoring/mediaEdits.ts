@@ -1,4 +1,6 @@
 import {
+  getFileStem,
+  inferFileKind,
   LIMITS,
   listCaptionedPhotos,
   mapDraftMedia,
@@ -28,6 +30,21 @@ export function addRefusals(draft: LocalDraft, refusals: readonly FileRefusal[])
   return { ...draft, refusals: [...draft.refusals, ...refusals] };
 }
 
+/** The same for a file and its converted copy, such as `Bell.wav` and `Bell.mp3`. */
+function getRetryKey(fileName: string): string {
+  const kind = inferFileKind(fileName);
+  return `${kind === 'document' ? 'script' : kind}/${getFileStem(fileName)}`;
+}
+
+/** Removes the refusals of the files that `fileNames` are a new attempt at. */
+export function removeRefusals(draft: LocalDraft, fileNames: readonly string[]): LocalDraft {
+  const retryKeys = new Set(fileNames.filter((name) => name !== '').map(getRetryKey));
+  return {
+    ...draft,
+    refusals: draft.refusals.filter(({ name }) => !retryKeys.has(getRetryKey(name))),
+  };
+}
+
 export function attachMedia(draft: LocalDraft, slot: MediaSlot, media: DraftMedia): LocalDraft {
   const { content } = draft;
   if (slot.kind === 'cover') {
@@ -39,7 +56,10 @@ export function attachMedia(draft: LocalDraft, slot: MediaSlot, media: DraftMedi
   if (!stop) return draft;
   if (slot.kind === 'audio') {
     const nextContent = updateStop(content, stop.id, { audioUrl: media.id });
-    return putMedia(setContent(draft, nextContent), [{ ...media, replacedId: stop.audioUrl }]);
+    const refusals = draft.refusals.filter(({ stopId }) => stopId !== stop.id);
+    return putMedia(setContent({ ...draft, refusals }, nextContent), [
+      { ...media, replacedId: stop.audioUrl },
+    ]);
   }
   if (stop.photoUrls.length >= LIMITS.photosPerStop.max) {
     return addRefusals(draft, [{ name: media.name, code: 'too_many_photos' }]);
@@ -110,5 +130,6 @@ export function detachRefusedMedia(
     { ...draft.content, stops: draft.content.stops.filter((stop) => !isRedundant(stop)) },
     (mediaId) => (mediaId === media.id ? media.replacedId : mediaId),
   );
-  return addRefusals(setContent(draft, content), [{ name: media.name, ...cause }]);
+  const stopId = draft.content.stops.find((stop) => stop.audioUrl === media.id)?.id;
+  return addRefusals(setContent(draft, content), [{ name: media.name, stopId, ...cause }]);
 }

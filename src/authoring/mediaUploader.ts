@@ -12,6 +12,7 @@ import { detachRefusedMedia, markUploaded } from './mediaEdits';
 /** The codes that are verdicts on a file's content. Any other failure may pass on a retry. */
 const FILE_VERDICT_CODE = /^(file|audio|photo)_/;
 
+/** `fraction` is the progress of all the draft's waiting files together. */
 export type UploadState = { mediaId: string } & (
   { kind: 'uploading'; fraction: number } | { kind: 'failed'; error: unknown }
 );
@@ -23,6 +24,7 @@ export type MediaUploader = ReadonlyStore<Partial<Record<string, UploadState>>> 
 };
 
 type MediaUploaderOptions = { api: ApiClient; drafts: DraftStore; files: FileStore };
+type UploadOptions = { signal: AbortSignal; reportProgress: (fileFraction: number) => void };
 type DraftChange = (draft: LocalDraft) => LocalDraft;
 
 export function createMediaUploader({ api, drafts, files }: MediaUploaderOptions): MediaUploader {
@@ -32,14 +34,12 @@ export function createMediaUploader({ api, drafts, files }: MediaUploaderOptions
   async function uploadMedia(
     draftId: string,
     media: DraftMedia,
-    signal: AbortSignal,
+    { signal, reportProgress }: UploadOptions,
   ): Promise<DraftChange> {
     const createRefusal =
       (code: string, format?: string): DraftChange =>
       (draft) =>
         detachRefusedMedia(draft, media, { code, format });
-    const reportProgress = (fraction: number): void =>
-      store.setState({ [draftId]: { kind: 'uploading', mediaId: media.id, fraction } });
 
     if (media.path === null || files.getSize(media.path) === null)
       return createRefusal('media_missing');
@@ -65,13 +65,17 @@ export function createMediaUploader({ api, drafts, files }: MediaUploaderOptions
     ...store,
     async uploadPending(draftId, signal) {
       const failedMediaId = store.getState()[draftId]?.mediaId;
-      for (;;) {
+      for (let sentCount = 0; ; sentCount++) {
         const draft = drafts.find(draftId);
         const pending = draft && !signal.aborted ? listPendingUploads(draft) : [];
         // The file that failed before goes last, so that it cannot block the others.
         const media = pending.find(({ id }) => id !== failedMediaId) ?? pending[0];
         if (!media) break;
-        await drafts.update(draftId, await uploadMedia(draftId, media, signal));
+        const reportProgress = (fileFraction: number): void => {
+          const fraction = (sentCount + fileFraction) / (sentCount + pending.length);
+          store.setState({ [draftId]: { kind: 'uploading', mediaId: media.id, fraction } });
+        };
+        await drafts.update(draftId, await uploadMedia(draftId, media, { signal, reportProgress }));
       }
       store.setState({ [draftId]: undefined });
     },

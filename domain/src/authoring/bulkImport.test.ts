@@ -3,18 +3,26 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { applyBulkImport } from './bulkImport';
+import { applyBulkImport, type BulkImportResult, type ImportedFile } from './bulkImport';
 import { appendStop, createBlankContent } from './draftEdits';
 import { listDraftMedia } from './draftMedia';
-import { hasPhotoExtension, parseFileName } from './fileNames';
+import { inferFileKind } from './fileKinds';
+import { parseFileName } from './fileNames';
 
 function importNames(names: string[], content = createBlankContent('museum_guide', 'en')) {
   const files = names.map((name) => ({
     name,
-    reference: name,
-    kind: hasPhotoExtension(name) ? ('photo' as const) : ('audio' as const),
+    value: name,
+    kind: inferFileKind(name) as ImportedFile['kind'],
   }));
-  return applyBulkImport(content, files, randomUUID);
+  return applyBulkImport(content, files, {
+    createId: randomUUID,
+    earlierNames: listDraftMedia(content),
+  });
+}
+
+function listStopLabels({ content }: BulkImportResult) {
+  return content.stops.map(({ number, title }) => `${number} ${title}`);
 }
 
 describe('parseFileName', () => {
@@ -33,6 +41,11 @@ describe('parseFileName', () => {
     '#12 Astrolabe.mp3.mp3',
     '１２　Astrolabe.mp3',
     '12%20-%20Astrolabe.mp3',
+    'Copy of 12 Astrolabe.mp3',
+    'Room 2 - 12 - Astrolabe.mp3',
+    'audioguide-12-astrolabe.mp3',
+    '12 Astrolabe (1).mp3',
+    '12_astrolabe_EN_FINAL_v2.mp3',
   ])('reads %j', (name) => {
     expect(parseFileName(name)).toEqual({ number: 12, title: 'Astrolabe' });
   });
@@ -42,6 +55,10 @@ describe('parseFileName', () => {
     ['4 - Saint-Denis.mp3', 4, 'Saint-Denis'],
     ['4 - 1906 earthquake.mp3', 4, '1906 earthquake'],
     ['4 Cafe\u0301 de St. Paul.mp3', 4, 'Café de St. Paul'],
+    ['4_El_juicio_final.mp3', 4, 'El juicio final'],
+    ['4 EL JUICIO FINAL.mp3', 4, 'EL JUICIO FINAL'],
+    ['4 German V2.mp3', 4, 'German V2'],
+    ['Copy of a Roman bust.mp3', null, 'Copy of a Roman bust'],
     ['4.mp3', 4, ''],
     ['4b.jpg', 4, ''],
     ['1906 Earthquake.mp3', null, '1906 Earthquake'],
@@ -55,17 +72,76 @@ describe('parseFileName', () => {
 
 describe('applyBulkImport', () => {
   it('orders stops by number, and gives unnumbered files the next free ones', () => {
-    const { stops } = importNames([
-      'Memo 10.m4a',
-      '10 Lens.mp3',
-      'Memo 2.m4a',
-      '2 Log.mp3',
-    ]).content;
-    expect(stops.map(({ number, title }) => `${number} ${title}`)).toEqual([
-      '2 Log',
-      '10 Lens',
-      '11 Memo 2',
-      '12 Memo 10',
+    const result = importNames(['Memo 10.m4a', '10 Lens.mp3', 'Memo 2.m4a', '2 Log.mp3']);
+    expect(listStopLabels(result)).toEqual(['2 Log', '10 Lens', '11 Memo 2', '12 Memo 10']);
+  });
+
+  it.each([
+    [
+      ['MM_008_Log_EN.mp3', 'MM_012_Lens_EN.mp3'],
+      ['8 Log', '12 Lens'],
+    ],
+    [
+      ['Navy 8 Log.mp3', 'Navy 12 Lens.mp3', 'navy 20 Oar.mp3'],
+      ['8 Log', '12 Lens', '20 Oar'],
+    ],
+  ])('reads the number after the series prefix of %j', (names, expected) => {
+    expect(listStopLabels(importNames(names))).toEqual(expected);
+  });
+
+  it('keeps a number that is part of a title', () => {
+    expect(listStopLabels(importNames(['Apollo 11 capsule.mp3', 'Apollo 13 filter.mp3']))).toEqual([
+      '1 Apollo 11 capsule',
+      '2 Apollo 13 filter',
+    ]);
+  });
+
+  it('applies the series prefix of an earlier import', () => {
+    const { content } = importNames(['Navy 8 Log.mp3', 'Navy 12 Lens.mp3', 'Navy 20 Oar.mp3']);
+    expect(listStopLabels(importNames(['Navy 30 Bell.mp3'], content))).toContain('30 Bell');
+  });
+
+  it('inserts a later file into a guide that is in number order', () => {
+    const { content } = importNames(['1 Log.mp3', '3 Oar.mp3']);
+    expect(listStopLabels(importNames(['2 Lens.mp3'], content))).toEqual([
+      '1 Log',
+      '2 Lens',
+      '3 Oar',
+    ]);
+  });
+
+  it('keeps an order that the creator chose', () => {
+    const { content } = importNames(['1 Log.mp3', '3 Oar.mp3']);
+    const reversed = { ...content, stops: [...content.stops].reverse() };
+    expect(listStopLabels(importNames(['2 Lens.mp3'], reversed))).toEqual([
+      '3 Oar',
+      '1 Log',
+      '2 Lens',
+    ]);
+  });
+
+  it('skips a master that has an export beside it', () => {
+    expect(importNames(['1 Log.flac', '1 Log.mp3']).skipped).toEqual([
+      { name: '1 Log.flac', code: 'stop_has_audio' },
+    ]);
+  });
+
+  it('makes no second stop with the same number and title', () => {
+    const { content } = importNames(['1 Log.mp3']);
+    expect(importNames(['01_log.m4a'], content).skipped).toEqual([
+      { name: '01_log.m4a', code: 'stop_has_audio' },
+    ]);
+  });
+
+  it('joins a photo by title when two stops share its number', () => {
+    const { stops } = importNames(['12a Globe.mp3', '12b Stand.mp3', '12a Globe.jpg']).content;
+    expect(stops.map((stop) => stop.photoUrls)).toEqual([['12a Globe.jpg'], []]);
+  });
+
+  it('never replaces an existing script', () => {
+    const { content } = importNames(['1 Log.mp3', '1.txt']);
+    expect(importNames(['1 Log.txt'], content).skipped).toEqual([
+      { name: '1 Log.txt', code: 'stop_has_script' },
     ]);
   });
 

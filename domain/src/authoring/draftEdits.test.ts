@@ -6,6 +6,7 @@ import { describe, expect, it } from 'vitest';
 import {
   createBlankContent,
   createBlankStop,
+  getInstitutionFields,
   insertStop,
   moveStop,
   removeStop,
@@ -74,5 +75,18 @@ describe('classifyPinFix', () => {
     [5, -60_000, 'unusable'],
   ])('rates accuracy %j at %i ms as %s', (accuracyM, timestampMs, expected) => {
     expect(classifyPinFix({ lat: 0, lng: 0, accuracyM, timestampMs }, 0)).toBe(expected);
+  });
+});
+
+describe('getInstitutionFields', () => {
+  it.each([
+    ['museum_guide', 'verified', { venue: 'Navy Museum', city: 'Brest', official: true }],
+    ['museum_guide', 'waiting', { venue: 'Navy Museum', city: 'Brest', official: false }],
+    ['museum_guide', 'declined', {}],
+    ['route', 'verified', {}],
+  ] as const)('gives a %s of a %s institution %j', (type, state, expected) => {
+    expect(getInstitutionFields(type, { name: 'Navy Museum', city: 'Brest', state })).toEqual(
+      expected,
+    );
   });
 });

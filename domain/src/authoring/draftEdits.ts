@@ -1,5 +1,6 @@
 import type { DraftContent, DraftStopContent } from '../api/drafts';
 import type { ExperienceType } from '../api/experiences';
+import type { Institution } from '../api/institutions';
 import type { LatLng } from '../geo';
 import { LIMITS } from '../limits';
 
@@ -17,6 +18,16 @@ export function createBlankContent(type: ExperienceType, language: string): Draf
     official: false,
     stops: [],
   };
+}
+
+/** What a new museum guide takes from its creator's `institution`. */
+export function getInstitutionFields(
+  type: ExperienceType,
+  institution: Pick<Institution, 'name' | 'city' | 'state'> | undefined,
+): Partial<DraftContent> {
+  if (type !== 'museum_guide' || !institution || institution.state === 'declined') return {};
+  const { name, city, state } = institution;
+  return { venue: name, city, official: state === 'verified' };
 }
 
 export function createBlankStop(id: string): DraftStopContent {

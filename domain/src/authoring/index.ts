@@ -3,6 +3,7 @@ export * from './bulkImport';
 export * from './coordinates';
 export * from './draftEdits';
 export * from './draftMedia';
+export * from './fileKinds';
 export * from './fileNames';
 export * from './pinFix';
 export * from './textFaults';

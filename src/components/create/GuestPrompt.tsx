@@ -6,10 +6,18 @@ import { Button, StateMessage } from '@/design-system';
 
 /** Sign-in opens above the current screen, so the creator comes back to it. */
 export function GuestPrompt(): ReactElement {
-  const { t } = useTranslation('create');
+  const { t } = useTranslation(['create', 'auth']);
   return (
     <StateMessage icon="mic" title={t('guest.title')} description={t('guest.body')}>
-      <Button label={t('guest.action')} onPress={() => router.push('/sign-in')} />
+      <Button
+        label={t('auth:signUp.action')}
+        onPress={() => router.push({ pathname: '/sign-in', params: { form: 'signUp' } })}
+      />
+      <Button
+        label={t('guest.action')}
+        variant="secondary"
+        onPress={() => router.push('/sign-in')}
+      />
     </StateMessage>
   );
 }

@@ -1,9 +1,10 @@
-import { EXPERIENCE_TYPES, type ExperienceType } from '@cobbletale/domain';
+import { EXPERIENCE_TYPES, getInstitutionFields, type ExperienceType } from '@cobbletale/domain';
 import { router, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useInstitutionRequest } from '@/components/account/useInstitutionRequest';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { Icon, Page, PageBody, SectionHeading, Text, TitleBar } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -21,6 +22,7 @@ function StartOptions(): ReactElement {
   const { t, i18n } = useTranslation(['create', 'common']);
   const { authoring } = useRuntime();
   const navigation = useNavigation();
+  const institution = useInstitutionRequest().request;
   const recentDrafts = useCreations()
     .rows.filter(({ status }) => status === 'draft')
     .slice(0, RECENT_DRAFT_COUNT);
@@ -28,7 +30,8 @@ function StartOptions(): ReactElement {
   function startDraft(type: ExperienceType): void {
     // A second tap would replace the draft that the first one opened.
     if (!navigation.isFocused()) return;
-    router.push(getDraftHref(authoring.createDraft(type, i18n.language), 'details'));
+    const id = authoring.createDraft(type, i18n.language, getInstitutionFields(type, institution));
+    router.push(getDraftHref(id, 'details'));
   }
 
   return (

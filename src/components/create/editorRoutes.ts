@@ -30,3 +30,14 @@ export function getDraftHref(id: string, page: keyof typeof DRAFT_PATHS): Href {
 export function getStopHref(id: string, stopId: string, page: StopPage = 'editor'): Href {
   return { pathname: STOP_PATHS[page], params: { id, stopId } };
 }
+
+/** The page that normally opens the editor page at `pathname`. */
+export function getParentHref(
+  pathname: string,
+  { id, stopId }: { id: string; stopId?: string },
+): Href {
+  const page = pathname.split('/').at(-1);
+  if (page === stopId || page === 'map' || page === 'preview') return getDraftHref(id, 'stops');
+  if (stopId) return getStopHref(id, stopId);
+  return page === id ? MY_CREATIONS_HREF : getDraftHref(id, 'details');
+}

@@ -4,22 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { findMedia, type DraftMedia } from '@/authoring/localDraft';
+import { findMedia, isUnchecked, type DraftMedia } from '@/authoring/localDraft';
 import { discardTake, keepTake, putTake } from '@/authoring/mediaEdits';
 import { FormError } from '@/components/forms/FormError';
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { TourButton } from '@/components/player/TourButton';
 import { Button, RoundButton, showToast, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import type { StopScreenProps } from '../editor/DraftGate';
 import { pickAudioFile } from '../editor/pickers';
+import { useEditorBack } from '../editor/useEditorBack';
 import { AudioPreview } from './AudioPreview';
 
 type AudioDockProps = Pick<StopScreenProps, 'draft' | 'stop'>;
-type TakeReviewProps = AudioDockProps & { take: DraftMedia };
+type TakeReviewProps = AudioDockProps & { take: DraftMedia; onRecord: () => void };
 
-function TakeReview({ draft, stop, take }: TakeReviewProps): ReactElement {
+function TakeReview({ draft, stop, take, onRecord }: TakeReviewProps): ReactElement {
   const { t } = useTranslation(['create', 'errors']);
   const { drafts, recording } = useRuntime().authoring;
   const isTooShort = (take.audioSec ?? 0) < LIMITS.audioSec.min;
@@ -59,11 +59,10 @@ function TakeReview({ draft, stop, take }: TakeReviewProps): ReactElement {
           onPress={discardReviewedTake}
         />
         <TourButton
-          label={t('audio.keep')}
-          icon="check"
-          disabled={isTooShort}
+          label={t(isTooShort ? 'audio.record' : 'audio.keep')}
+          icon={isTooShort ? 'mic' : 'check'}
           className="shrink grow-[3]"
-          onPress={keepReviewedTake}
+          onPress={isTooShort ? onRecord : keepReviewedTake}
         />
       </View>
     </>
@@ -73,6 +72,7 @@ function TakeReview({ draft, stop, take }: TakeReviewProps): ReactElement {
 /** A stop's audio while nothing is being recorded. */
 export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
   const { t } = useTranslation(['create', 'common']);
+  const navigateBack = useEditorBack();
   const { importer, recording } = useRuntime().authoring;
   const isStarting = useStore(recording, (state) => state.phase === 'starting');
   const take = findMedia(draft, draft.takes[stop.id]);
@@ -91,8 +91,9 @@ export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
     );
   }
 
-  if (take) return <TakeReview draft={draft} stop={stop} take={take} />;
-  // The preview unmounts before the microphone opens, so it is never recorded.
+  // A preview unmounts before the microphone opens, so it is never recorded.
+  if (take && !isStarting)
+    return <TakeReview draft={draft} stop={stop} take={take} onRecord={startRecording} />;
   if (!audio || isStarting) {
     return (
       <View className="flex-row gap-2.5">
@@ -115,11 +116,16 @@ export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
   }
   return (
     <>
+      {audio.name !== '' && (
+        <Text variant="caption" tone="muted" numberOfLines={1} className="-my-1">
+          {audio.name}
+        </Text>
+      )}
       <AudioPreview
         key={audio.id}
         media={audio}
-        label={t(audio.url ? 'audio.ready' : 'notChecked')}
-        tone={audio.url ? 'success' : 'secondary'}
+        label={t(isUnchecked(audio) ? 'notChecked' : 'audio.ready')}
+        tone={isUnchecked(audio) ? 'secondary' : 'success'}
       >
         <RoundButton icon="upload" label={t('audio.importAnother')} onPress={importAudio} />
         <RoundButton icon="mic" label={t('audio.recordAgain')} onPress={startRecording} />

@@ -27,14 +27,14 @@ function judgeLevel(levelsDb: number[]): keyof typeof TONE_BY_VERDICT {
   return peakDb > LOUD_DB ? 'loud' : 'good';
 }
 
-type LevelMeterProps = { waveformHeight: number };
+type LevelMeterProps = { waveformHeight: number; isPaused: boolean };
 
-export function LevelMeter({ waveformHeight }: LevelMeterProps): ReactElement {
+export function LevelMeter({ waveformHeight, isPaused }: LevelMeterProps): ReactElement {
   const { t } = useTranslation('create');
   const levelsDb = useStore(useRuntime().authoring.recording, (state) => state.levelsDb);
   const verdict = judgeLevel(levelsDb);
   const tone = TONE_BY_VERDICT[verdict];
-  const litCount = Math.round(toFraction(levelsDb.at(-1)) * SEGMENT_COUNT);
+  const litCount = isPaused ? 0 : Math.round(toFraction(levelsDb.at(-1)) * SEGMENT_COUNT);
 
   return (
     <>
@@ -53,7 +53,7 @@ export function LevelMeter({ waveformHeight }: LevelMeterProps): ReactElement {
           />
         ))}
       </View>
-      <View accessible className="flex-row items-center gap-2.5">
+      <View accessible className="min-h-[18px] flex-row items-center gap-2.5">
         <Text variant="caption" tone="secondary">
           {t('audio.level')}
         </Text>
@@ -67,7 +67,7 @@ export function LevelMeter({ waveformHeight }: LevelMeterProps): ReactElement {
           ))}
         </View>
         <Text variant="caption" tone={tone} className="min-w-[40px] text-right">
-          {t(`audio.levels.${verdict}`)}
+          {!isPaused && t(`audio.levels.${verdict}`)}
         </Text>
       </View>
     </>

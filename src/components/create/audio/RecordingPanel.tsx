@@ -36,7 +36,7 @@ export function RecordingPanel(): ReactElement {
           className="mt-2.5"
         >{`/ ${formatClock(LIMITS.audioSec.max)}`}</Text>
       </View>
-      <LevelMeter waveformHeight={isCompact ? 28 : 48} />
+      <LevelMeter waveformHeight={isCompact ? 28 : 48} isPaused={isPaused} />
       <View className="mt-1 flex-row gap-2.5">
         <Button
           label={t(isPaused ? 'audio.resume' : 'audio.pause')}

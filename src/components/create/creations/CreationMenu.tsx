@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CreationRow } from '@/authoring/creationRows';
+import { useShareExperience } from '@/components/share/useShareExperience';
 import { ConfirmSheet, ListRow, Sheet, showToast } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/i18n/errorMessages';
@@ -16,6 +17,7 @@ type CreationMenuProps = { row: CreationRow; onClose: () => void };
 export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement {
   const { t } = useTranslation(['create', 'share']);
   const { authoring } = useRuntime();
+  const shareExperience = useShareExperience();
   const [requestedWithdrawal, setRequestedWithdrawal] = useState<Withdrawal | null>(null);
   const { id, status } = row;
   const title = row.title || t('untitled');
@@ -79,19 +81,25 @@ export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement 
         </>
       )}
       {isLive && (
-        <ListRow
-          icon="printer"
-          label={t('share:print.title')}
-          onPress={() => openScreen({ pathname: '/experience/[id]/print', params: { id } })}
-        />
-      )}
-      {isLive && (
-        <ListRow
-          icon="archive"
-          label={t('creations.unpublish.action')}
-          trailing={null}
-          onPress={() => setRequestedWithdrawal('unpublish')}
-        />
+        <>
+          <ListRow
+            icon="share"
+            label={t('share:action')}
+            trailing={null}
+            onPress={() => shareExperience({ id, title })}
+          />
+          <ListRow
+            icon="printer"
+            label={t('share:print.title')}
+            onPress={() => openScreen({ pathname: '/experience/[id]/print', params: { id } })}
+          />
+          <ListRow
+            icon="archive"
+            label={t('creations.unpublish.action')}
+            trailing={null}
+            onPress={() => setRequestedWithdrawal('unpublish')}
+          />
+        </>
       )}
       <ListRow
         icon="trash-2"

@@ -6,13 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { ChoiceRow, Page, sizes, StateMessage, TitleBar } from '@/design-system';
 import { SearchField } from '@/design-system/SearchField';
 import { useRuntime } from '@/hooks/useRuntime';
 import { formatLanguageName } from '@/i18n/formatters';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
+import { useEditorBack } from '../editor/useEditorBack';
 
 const COMMON_CODES = ['de', 'it', 'pt', 'nl', 'pl', 'ru', 'zh', 'ja', 'ko', 'ar'];
 
@@ -32,6 +32,7 @@ function listMatchingCodes(query: string, selectedCode: string): string[] {
 
 export function SpokenLanguageScreen({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation('create');
+  const navigateBack = useEditorBack();
   const { authoring } = useRuntime();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');

@@ -16,16 +16,30 @@ function subscribeToKeyboard(listener: () => void): () => void {
   return () => subscriptions.forEach((subscription) => subscription.remove());
 }
 
-type EditorFooterProps = DraftScreenProps & { className?: string; children: ReactNode };
+type EditorFooterProps = DraftScreenProps & {
+  /** `steps` adds the offline upload queue to the notices of `stop`; `recording` shows none. */
+  context?: 'steps' | 'stop' | 'recording';
+  className?: string;
+  children: ReactNode;
+};
 
 /** The draft's notices above the screen's main action. It gives its room to the form while the keyboard is open. */
-export function EditorFooter({ draft, className, children }: EditorFooterProps): ReactElement {
+export function EditorFooter({
+  draft,
+  context = 'steps',
+  className,
+  children,
+}: EditorFooterProps): ReactElement {
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
   return (
     <PageFooter className={isKeyboardVisible ? 'hidden' : className}>
-      <SyncNotice draft={draft} />
-      <RefusalNotice draft={draft} />
-      <UploadNotice draft={draft} />
+      {context !== 'recording' && (
+        <>
+          <SyncNotice draft={draft} />
+          <RefusalNotice draft={draft} />
+          <UploadNotice draft={draft} isShownOffline={context === 'steps'} />
+        </>
+      )}
       {children}
     </PageFooter>
   );

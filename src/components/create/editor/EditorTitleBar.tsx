@@ -4,15 +4,17 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isUntouched, type LocalDraft } from '@/authoring/localDraft';
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { Banner, Button, Icon, Text, TitleBar } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
+
+import { useEditorBack } from './useEditorBack';
 
 type EditorTitleBarProps = { title: string; draft: LocalDraft };
 
 /** A title bar that also says whether the draft is stored on the phone. */
 export function EditorTitleBar({ title, draft }: EditorTitleBarProps): ReactElement {
   const { t } = useTranslation(['create', 'common', 'errors']);
+  const navigateBack = useEditorBack();
   const { drafts } = useRuntime().authoring;
   const hasWriteFailed = useStore(drafts.writeStates, (states) => states[draft.id] === 'failed');
   const isSaved = !hasWriteFailed && !isUntouched(draft);

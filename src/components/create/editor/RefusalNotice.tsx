@@ -15,6 +15,10 @@ const EDITOR_CODES = [
   'no_matching_stop',
   'too_many_photos',
   'too_many_stops',
+  'stop_has_audio',
+  'stop_has_script',
+  'script_unreadable',
+  'script_too_large',
 ] as const;
 
 /** Lists the files that were not added, until the creator dismisses them. */

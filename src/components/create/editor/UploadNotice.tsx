@@ -12,12 +12,15 @@ import { describeError } from '@/i18n/errorMessages';
 
 import type { DraftScreenProps } from './DraftGate';
 
-export function UploadNotice({ draft }: DraftScreenProps): ReactElement | null {
+type UploadNoticeProps = DraftScreenProps & { isShownOffline: boolean };
+
+export function UploadNotice({ draft, isShownOffline }: UploadNoticeProps): ReactElement | null {
   const { t } = useTranslation(['create', 'common']);
   const { authoring } = useRuntime();
   const upload = useStore(authoring.uploader, (uploads) => uploads[draft.id]);
   const isOnline = useIsOnline();
-  if (isOnline && !upload) return null;
+  const isShown = isOnline ? upload !== undefined : isShownOffline;
+  if (!isShown) return null;
   const count = listPendingUploads(draft).length;
   if (count === 0) return null;
 
@@ -36,9 +39,9 @@ export function UploadNotice({ draft }: DraftScreenProps): ReactElement | null {
   const refusal = upload?.error instanceof ApiError ? describeError(upload.error) : null;
   return (
     <View className="flex-row items-center gap-3">
-      <Icon name="cloud-off" tone={upload ? 'danger' : 'secondary'} />
+      <Icon name="cloud-off" tone={isOnline ? 'danger' : 'secondary'} />
       <Text role="status" variant="small" tone="secondary" className="flex-1">
-        {refusal ?? t(upload ? 'uploads.failed' : 'uploads.waiting', { count })}
+        {isOnline ? (refusal ?? t('uploads.failed', { count })) : t('uploads.waiting', { count })}
       </Text>
       <Button
         label={t('common:retry')}

@@ -7,7 +7,7 @@ import {
 } from 'expo-image-picker';
 import { t } from 'i18next';
 
-import type { PickedFile } from '@/authoring/mediaImporter';
+import type { PickedFile } from '@/authoring/fileCopier';
 import { showToast } from '@/design-system';
 
 /** Providers label audio-only MP4 as video, and unfamiliar extensions as plain bytes. */
@@ -37,8 +37,8 @@ export function pickAudioFile(): Promise<PickedFile[]> {
   return pickDocuments(AUDIO_TYPES, false);
 }
 
-export function pickAudioAndPhotoFiles(): Promise<PickedFile[]> {
-  return pickDocuments([...AUDIO_TYPES, 'image/*'], true);
+export function pickStopFiles(): Promise<PickedFile[]> {
+  return pickDocuments([...AUDIO_TYPES, 'image/*', 'text/plain'], true);
 }
 
 export function pickLibraryPhotos(maxCount: number): Promise<PickedFile[]> {

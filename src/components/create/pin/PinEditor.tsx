@@ -10,12 +10,12 @@ import { ScrollView, View } from 'react-native';
 
 import type { LocalDraft } from '@/authoring/localDraft';
 import { MapCanvas } from '@/components/map/MapCanvas';
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { TourButton } from '@/components/player/TourButton';
 import { Button, Page, PageFooter, TextField } from '@/design-system';
 import type { MapCamera, MapViewProps } from '@/services/map';
 
 import { EditorTitleBar } from '../editor/EditorTitleBar';
+import { useEditorBack } from '../editor/useEditorBack';
 import { MapHint } from './MapHint';
 import { StandingSheet } from './StandingSheet';
 import { useInitialCamera } from './useInitialCamera';
@@ -47,6 +47,7 @@ export function PinEditor({
   ...overlays
 }: PinEditorProps): ReactElement {
   const { t, i18n } = useTranslation(['create', 'common']);
+  const navigateBack = useEditorBack();
   const initialCamera = useInitialCamera(draft.content.city);
   const [pinCamera, setPinCamera] = useState(() => createPinCamera(position ?? nearbyPosition));
   const [typedText, setTypedText] = useState<string | null>(null);

@@ -10,6 +10,9 @@ import type { MapCircle, MapMarker } from '@/services/map';
 
 import { formatStopOrdinal } from '../editor/stopLabels';
 
+/** Beyond this many, large markers hide each other on the overview map. */
+const MAX_LARGE_MARKER_COUNT = 5;
+
 type MarkerOptions = { selectedStopId?: string; onPress?: (stopId: string) => void };
 
 /** A marker for each pinned stop. With `selectedStopId`, the other stops are dimmed. */
@@ -17,6 +20,8 @@ export function createDraftMarkers(
   content: DraftContent,
   { selectedStopId, onPress }: MarkerOptions,
 ): MapMarker[] {
+  const areAllLarge =
+    selectedStopId === undefined && content.stops.length <= MAX_LARGE_MARKER_COUNT;
   return content.stops.flatMap((stop, index) => {
     const position = toLatLng(stop);
     if (!position) return [];
@@ -25,7 +30,7 @@ export function createDraftMarkers(
       position,
       label: String(index + 1),
       accessibilityLabel: formatStopOrdinal(content, index),
-      state: selectedStopId === undefined || selectedStopId === stop.id ? 'next' : 'later',
+      state: areAllLarge || selectedStopId === stop.id ? 'next' : 'later',
       onPress: onPress && (() => onPress(stop.id)),
     });
   });

@@ -1,5 +1,6 @@
 import { toPublishedContent } from '@cobbletale/domain';
-import { useFocusEffect } from 'expo-router';
+import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect, useNavigation } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ import { useTourLauncher } from '@/hooks/useTourLauncher';
 
 import { DraftPicture } from '../DraftPicture';
 import type { DraftScreenProps } from '../editor/DraftGate';
+import { estimateAudioLengths } from './audioLengths';
 
 export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation(['create', 'common']);
@@ -22,6 +24,7 @@ export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
   const { services, listening } = useRuntime();
   const { user } = useSession();
   const launchTour = useTourLauncher();
+  const navigation = useNavigation();
   const isCompact = useIsCompact();
   const { type, title, stopCount, distanceM, durationMin } = toPublishedContent(
     toMeasuredDraft(draft),
@@ -37,9 +40,11 @@ export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
     }, [listening]),
   );
 
-  function startRehearsal(): void {
-    if (!user) return;
-    const experience = toRehearsalExperience(draft, user, (media) =>
+  async function startRehearsal(): Promise<void> {
+    // The Player cannot seek in a story of unknown length.
+    const estimatedDraft = await estimateAudioLengths(services.files, draft);
+    if (!user || !navigation.isFocused()) return;
+    const experience = toRehearsalExperience(estimatedDraft, user, (media) =>
       getMediaUri(services.files, media),
     );
     if (experience.stops.length === 0)
@@ -49,6 +54,8 @@ export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
       showToast(t('preview.omitted', { count: omittedCount }), { tone: 'info' });
     launchTour(experience, { mode: 'rehearsal' });
   }
+
+  const rehearsal = useMutation({ mutationFn: startRehearsal });
 
   return (
     <View className="overflow-hidden rounded-card border border-line bg-raised">
@@ -62,7 +69,8 @@ export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
           icon="play"
           variant="overlay"
           size="small"
-          onPress={startRehearsal}
+          isBusy={rehearsal.isPending}
+          onPress={() => rehearsal.mutate()}
         />
       </DraftPicture>
       <View className="px-4 py-3">

@@ -35,7 +35,7 @@ type PublishButtonProps = { draft: LocalDraft; isLive: boolean; faults: Finding[
 
 /** Stays enabled while checks fail, and then says what blocks publishing. */
 export function PublishButton({ draft, isLive, faults }: PublishButtonProps): ReactElement {
-  const { t } = useTranslation('create');
+  const { t } = useTranslation(['create', 'share']);
   const { api, authoring } = useRuntime();
   const navigation = useNavigation();
   const [staleLabels, setStaleLabels] = useState<StaleLabel[]>([]);
@@ -51,7 +51,13 @@ export function PublishButton({ draft, isLive, faults }: PublishButtonProps): Re
 
     const outcome = await authoring.publish(draft.id);
     if (outcome === 'needs_review') return showToast(t('publish.needsReview'), { tone: 'danger' });
-    showToast(t('publish.done'));
+    const printAction = {
+      label: t('share:print.title'),
+      onPress: () => router.push({ pathname: '/experience/[id]/print', params: { id: draft.id } }),
+    };
+    showToast(t(isLive ? 'publish.changesDone' : 'publish.done'), {
+      action: draft.content.type === 'museum_guide' ? printAction : undefined,
+    });
     if (navigation.isFocused()) router.dismissTo(MY_CREATIONS_HREF);
   }
 

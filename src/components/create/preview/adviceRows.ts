@@ -13,6 +13,8 @@ type DraftAdvice = StopAdvice | { code: 'take_not_kept'; stopId: string };
 
 const PIN_CODES: DraftAdvice['code'][] = ['circles_overlap', 'radius_small', 'pin_remote'];
 
+const MAX_TRANSCRIPT_ROW_COUNT = 3;
+
 function describeAdvice(
   { id, content }: LocalDraft,
   advice: DraftAdvice,
@@ -40,14 +42,37 @@ function describeAdvice(
   };
 }
 
+/** A row for each stop, or one for all of them when they would crowd out the other advice. */
+function describeMissingTranscripts(
+  draft: LocalDraft,
+  transcriptAdvice: DraftAdvice[],
+  formatters: Formatters,
+): Finding[] {
+  const [firstAdvice] = transcriptAdvice;
+  if (!firstAdvice || transcriptAdvice.length <= MAX_TRANSCRIPT_ROW_COUNT)
+    return transcriptAdvice.map((advice) => describeAdvice(draft, advice, formatters));
+  return [
+    {
+      kind: 'advice',
+      title: t('create:advice.transcripts_missing.title', { stopCount: transcriptAdvice.length }),
+      description: t('create:advice.transcripts_missing.body'),
+      fixHref: getStopHref(draft.id, firstAdvice.stopId),
+    },
+  ];
+}
+
 export function listAdviceRows(draft: LocalDraft, formatters: Formatters): Finding[] {
   const { type, stops, startLat } = draft.content;
   const takeAdvice = stops
     .filter((stop) => findMedia(draft, draft.takes[stop.id]))
     .map((stop): DraftAdvice => ({ code: 'take_not_kept', stopId: stop.id }));
-  const rows = [...takeAdvice, ...findAdvice(toMeasuredDraft(draft))].map((advice) =>
-    describeAdvice(draft, advice, formatters),
-  );
+  const stopAdvice = [...takeAdvice, ...findAdvice(toMeasuredDraft(draft))];
+  const transcriptAdvice = stopAdvice.filter(({ code }) => code === 'transcript_missing');
+  const otherAdvice = stopAdvice.filter(({ code }) => code !== 'transcript_missing');
+  const rows = [
+    ...otherAdvice.map((advice) => describeAdvice(draft, advice, formatters)),
+    ...describeMissingTranscripts(draft, transcriptAdvice, formatters),
+  ];
   if (type !== 'museum_guide' || startLat !== null) return rows;
 
   const venueRow: Finding = {

@@ -9,15 +9,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findMedia } from '@/authoring/localDraft';
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { ConfirmSheet, RoundButton, TextField } from '@/design-system';
 
 import { DraftPicture } from '../DraftPicture';
 import type { StopScreenProps } from '../editor/DraftGate';
+import { useEditorBack } from '../editor/useEditorBack';
 import { StopSubpage } from './StopSubpage';
 
 export function PhotosEditorScreen({ draft, stop, onChange }: StopScreenProps): ReactElement {
   const { t } = useTranslation('create');
+  const navigateBack = useEditorBack();
   const [removalIndex, setRemovalIndex] = useState<number | null>(null);
   const photos = listCaptionedPhotos(stop);
 

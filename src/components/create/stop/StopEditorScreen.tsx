@@ -45,6 +45,7 @@ export function StopEditorScreen(props: StopScreenProps): ReactElement {
       {isRecording ? <Prompter stop={stop} /> : <StopForm {...props} />}
       <EditorFooter
         draft={draft}
+        context={isRecording ? 'recording' : 'stop'}
         className="rounded-t-sheet border border-b-0 border-line bg-raised pt-4"
       >
         <RecordingNoticeBanner stopId={stop.id} />

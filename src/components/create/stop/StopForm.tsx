@@ -4,11 +4,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { ListRow, PageBody, SectionHeading, TextField } from '@/design-system';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import type { StopScreenProps } from '../editor/DraftGate';
+import { useEditorBack } from '../editor/useEditorBack';
 import { getStopHref, type StopPage } from '../editorRoutes';
 import { useStopActions } from '../stops/useStopActions';
 import { PhotoStrip } from './PhotoStrip';
@@ -20,6 +20,7 @@ const QUIZ_STATE_KEYS = { blank: 'optional', incomplete: 'incomplete', complete:
 export function StopForm(props: StopScreenProps): ReactElement {
   const { draft, stop, stopIndex, onChange } = props;
   const { t } = useTranslation('create');
+  const navigateBack = useEditorBack();
   const { formatDistance } = useFormatters();
   const { deleteStop } = useStopActions(draft);
   const isMuseumGuide = draft.content.type === 'museum_guide';

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { TourButton } from '@/components/player/TourButton';
 import { Page, PageBody, Text } from '@/design-system';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { EditorFooter } from '../editor/EditorFooter';
 import { EditorTitleBar } from '../editor/EditorTitleBar';
+import { useEditorBack } from '../editor/useEditorBack';
 
 type StopSubpageProps = DraftScreenProps & {
   title: string;
@@ -22,6 +22,7 @@ export function StopSubpage({
   children,
 }: StopSubpageProps): ReactElement {
   const { t } = useTranslation();
+  const navigateBack = useEditorBack();
   return (
     <Page>
       <EditorTitleBar title={title} draft={draft} />
@@ -29,7 +30,7 @@ export function StopSubpage({
         <Text tone="secondary">{introduction}</Text>
         {children}
       </PageBody>
-      <EditorFooter draft={draft}>
+      <EditorFooter draft={draft} context="stop">
         <TourButton label={t('done')} onPress={navigateBack} />
       </EditorFooter>
     </Page>

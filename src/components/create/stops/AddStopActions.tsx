@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, Text, Touchable, type IconName } from '@/design-system';
+import { Icon, showToast, Text, Touchable, type IconName } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
-import { pickAudioAndPhotoFiles } from '../editor/pickers';
+import { pickStopFiles } from '../editor/pickers';
+import { describeImport } from './importMessage';
 
 type AddRowProps = {
   icon: IconName;
@@ -57,11 +58,12 @@ export function AddStopActions({ draft, onAdd }: AddStopActionsProps): ReactElem
   const isMuseumGuide = draft.content.type === 'museum_guide';
 
   async function importFiles(): Promise<void> {
-    const pickedFiles = await pickAudioAndPhotoFiles();
+    const pickedFiles = await pickStopFiles();
     if (pickedFiles.length === 0) return;
     setCopyingCount(pickedFiles.length);
-    await importer.importAsStops(draft.id, pickedFiles);
+    const message = describeImport(await importer.importAsStops(draft.id, pickedFiles));
     setCopyingCount(0);
+    if (message) showToast(message, { tone: 'info' });
   }
 
   return (

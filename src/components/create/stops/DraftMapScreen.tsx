@@ -2,16 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { navigateBack } from '@/components/navigation/navigateBack';
 import { Button, Page, PageFooter } from '@/design-system';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { EditorTitleBar } from '../editor/EditorTitleBar';
+import { useEditorBack } from '../editor/useEditorBack';
 import { MapHint } from '../pin/MapHint';
 import { DraftRouteMap } from './DraftRouteMap';
 
 export function DraftMapScreen({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation(['common', 'create']);
+  const navigateBack = useEditorBack();
   return (
     <Page>
       <EditorTitleBar title={t('tabs.map')} draft={draft} />

@@ -3,7 +3,7 @@ import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { findMedia, type LocalDraft } from '@/authoring/localDraft';
+import { findMedia, isUnchecked, type LocalDraft } from '@/authoring/localDraft';
 import { Icon, Text, type IconName, type Tone } from '@/design-system';
 
 import { DraftPicture } from '../DraftPicture';
@@ -29,7 +29,8 @@ function getStatus({ draft, stop, faultCode }: StopSummaryProps): {
   if (faultCode)
     return { icon: 'alert-circle', tone: 'danger', text: t(`create:stops.needs.${faultCode}`) };
   const audio = findMedia(draft, stop.audioUrl);
-  if (!audio?.url) return { icon: 'clock', tone: 'secondary', text: t('create:notChecked') };
+  if (!audio || isUnchecked(audio))
+    return { icon: 'clock', tone: 'secondary', text: t('create:notChecked') };
   const parts = [t('create:stops.audioLength', { length: formatClock(audio.audioSec ?? 0) })];
   if (stop.photoUrls.length > 0)
     parts.push(t('create:stops.photoCount', { count: stop.photoUrls.length }));

@@ -33,7 +33,7 @@ export const auth = {
   invalidLink: 'This link no longer works',
   banner: {
     title: 'Verify your e-mail',
-    body: 'Open the link we sent to start publishing your walks.',
+    body: 'Open the link we sent to start publishing.',
     resend: 'Resend',
   },
   verify: {

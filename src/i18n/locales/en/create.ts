@@ -55,8 +55,8 @@ export const create = {
     findLanguage: 'Find a language',
     noLanguage: 'No language matches',
     noLanguageHint: 'Try its own name, or its name in English.',
-    officialNamed: 'Published as {{name}}',
-    officialHint: 'Published under your institution’s name',
+    officialNamed: 'Publish as {{name}}',
+    officialHint: 'Publish under your institution’s name',
     next: 'Next: stops',
   },
   stops: {
@@ -72,7 +72,7 @@ export const create = {
     onMap: 'On the map',
     onMapHint: 'Tap the spot, or paste its coordinates',
     import: 'Import many files',
-    importHint: '“12 - Astrolabe.mp3” becomes a stop, and “12.jpg” joins it',
+    importHint: '“12 - Astrolabe.mp3” becomes a stop. “12.jpg” and “12.txt” join it.',
     copying_one: 'Copying {{count, number}} file…',
     copying_other: 'Copying {{count, number}} files…',
     full: 'This type holds at most {{limit, number}} stops.',
@@ -98,6 +98,14 @@ export const create = {
       stop_number_duplicate: 'Number in use',
       stop_quiz_incomplete: 'Quiz incomplete',
     },
+  },
+  importSummary: {
+    newStopCount_one: '{{count, number}} stop added.',
+    newStopCount_other: '{{count, number}} stops added.',
+    autoNumberedCount_one: '{{count, number}} had no number and got the next free one.',
+    autoNumberedCount_other: '{{count, number}} had no number and got the next free ones.',
+    duplicateCount_one: '{{count, number}} file was already here.',
+    duplicateCount_other: '{{count, number}} files were already here.',
   },
   stop: {
     ordinal: 'Stop {{number}}',
@@ -264,7 +272,12 @@ export const create = {
       not_audio: 'This is a picture, not audio. Choose an MP3 or AAC file.',
       not_photo: 'This is audio, not a picture. Choose a JPEG, PNG, WebP or HEIC photo.',
       copy_failed: 'It couldn’t be copied to this phone. Free some space and add it again.',
-      no_matching_stop: 'No stop matches this photo. Start its name with the stop’s number.',
+      no_matching_stop: 'No stop matches this file. Start its name with the stop’s number.',
+      stop_has_audio:
+        'Its stop already has audio. To replace that, open the stop and import the file there.',
+      stop_has_script: 'Its stop already has a script. To replace that, clear it first.',
+      script_unreadable: 'Only plain text can be a script. Save it as a .txt file in UTF-8.',
+      script_too_large: 'This script is over 5,000 characters. Shorten it.',
       too_many_photos: 'Its stop already has 5 photos. Remove one first.',
       too_many_stops: 'There is no room for another stop. Start a second experience.',
     },
@@ -385,6 +398,10 @@ export const create = {
       title: '{{name}} has no transcript',
       body: 'Add its script for people who can’t hear it.',
     },
+    transcripts_missing: {
+      title: '{{stopCount, number}} stops have no transcript',
+      body: 'Add their scripts for people who can’t hear them. You can also import them as “12.txt”.',
+    },
     take_not_kept: {
       title: '{{name}} has a take to review',
       body: 'It is published only if you keep it.',
@@ -397,6 +414,7 @@ export const create = {
   publish: {
     action: 'Publish',
     changes: 'Publish changes',
+    changesDone: 'Your changes are published.',
     liveHint: 'Listeners see your edits only once you publish.',
     blocked: 'Can’t publish yet. {{fault}}.',
     needsReview:

@@ -35,7 +35,7 @@ export const auth: typeof english = {
   invalidLink: 'Este enlace ya no sirve',
   banner: {
     title: 'Verifica tu correo',
-    body: 'Abre el enlace que te enviamos para publicar tus rutas.',
+    body: 'Abre el enlace que te enviamos para empezar a publicar.',
     resend: 'Reenviar',
   },
   verify: {

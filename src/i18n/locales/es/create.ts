@@ -57,8 +57,8 @@ export const create: typeof english = {
     findLanguage: 'Buscar un idioma',
     noLanguage: 'Ningún idioma coincide',
     noLanguageHint: 'Prueba con su propio nombre o con su nombre en inglés.',
-    officialNamed: 'Se publica como {{name}}',
-    officialHint: 'Se publica con el nombre de tu institución',
+    officialNamed: 'Publicar como {{name}}',
+    officialHint: 'Publicar con el nombre de tu institución',
     next: 'Siguiente: paradas',
   },
   stops: {
@@ -74,7 +74,7 @@ export const create: typeof english = {
     onMap: 'En el mapa',
     onMapHint: 'Toca el lugar o pega sus coordenadas',
     import: 'Importar varios archivos',
-    importHint: '«12 - Astrolabio.mp3» crea una parada, y «12.jpg» se le une',
+    importHint: '«12 - Astrolabio.mp3» crea una parada. «12.jpg» y «12.txt» se le unen.',
     copying_one: 'Copiando {{count, number}} archivo…',
     copying_other: 'Copiando {{count, number}} archivos…',
     full: 'Este tipo admite {{limit, number}} paradas como máximo.',
@@ -100,6 +100,15 @@ export const create: typeof english = {
       stop_number_duplicate: 'Número repetido',
       stop_quiz_incomplete: 'Pregunta a medias',
     },
+  },
+  importSummary: {
+    newStopCount_one: '{{count, number}} parada añadida.',
+    newStopCount_other: '{{count, number}} paradas añadidas.',
+    autoNumberedCount_one: '{{count, number}} no tenía número y recibió el siguiente libre.',
+    autoNumberedCount_other:
+      '{{count, number}} no tenían número y recibieron los siguientes libres.',
+    duplicateCount_one: '{{count, number}} archivo ya estaba aquí.',
+    duplicateCount_other: '{{count, number}} archivos ya estaban aquí.',
   },
   stop: {
     ordinal: 'Parada {{number}}',
@@ -264,7 +273,13 @@ export const create: typeof english = {
       not_photo: 'Es un audio, no una imagen. Elige una foto JPEG, PNG, WebP o HEIC.',
       copy_failed: 'No se pudo copiar a este teléfono. Libera espacio y añádelo de nuevo.',
       no_matching_stop:
-        'Ninguna parada coincide con esta foto. Empieza su nombre con el número de la parada.',
+        'Ninguna parada coincide con este archivo. Empieza su nombre con el número de la parada.',
+      stop_has_audio:
+        'Su parada ya tiene audio. Para sustituirlo, abre la parada e importa allí el archivo.',
+      stop_has_script: 'Su parada ya tiene guion. Para sustituirlo, bórralo antes.',
+      script_unreadable:
+        'El guion debe ser texto sin formato. Guárdalo como archivo .txt en UTF-8.',
+      script_too_large: 'Este guion supera los 5000 caracteres. Acórtalo.',
       too_many_photos: 'Su parada ya tiene 5 fotos. Quita una antes.',
       too_many_stops: 'No caben más paradas. Empieza otra experiencia.',
     },
@@ -385,6 +400,10 @@ export const create: typeof english = {
       title: '{{name}} no tiene transcripción',
       body: 'Añade el guion para quien no pueda oírla.',
     },
+    transcripts_missing: {
+      title: '{{stopCount, number}} paradas no tienen transcripción',
+      body: 'Añade sus guiones para quien no pueda oírlas. También puedes importarlos como «12.txt».',
+    },
     take_not_kept: {
       title: '{{name}} tiene una toma por revisar',
       body: 'Solo se publica si la guardas.',
@@ -397,6 +416,7 @@ export const create: typeof english = {
   publish: {
     action: 'Publicar',
     changes: 'Publicar cambios',
+    changesDone: 'Tus cambios están publicados.',
     liveHint: 'Nadie verá tus cambios hasta que publiques.',
     blocked: 'Aún no se puede publicar. {{fault}}.',
     needsReview:

@@ -35,7 +35,7 @@ export const auth: typeof english = {
   invalidLink: 'Ce lien n’est plus valable',
   banner: {
     title: 'Vérifiez votre e-mail',
-    body: 'Ouvrez le lien reçu pour publier vos parcours.',
+    body: 'Ouvrez le lien reçu pour commencer à publier.',
     resend: 'Renvoyer',
   },
   verify: {

@@ -57,8 +57,8 @@ export const create: typeof english = {
     findLanguage: 'Chercher une langue',
     noLanguage: 'Aucune langue ne correspond',
     noLanguageHint: 'Essayez son propre nom, ou son nom en anglais.',
-    officialNamed: 'Publié au nom de {{name}}',
-    officialHint: 'Publié au nom de votre institution',
+    officialNamed: 'Publier au nom de {{name}}',
+    officialHint: 'Publier au nom de votre institution',
     next: 'Suivant : étapes',
   },
   stops: {
@@ -74,7 +74,7 @@ export const create: typeof english = {
     onMap: 'Sur la carte',
     onMapHint: 'Touchez l’endroit ou collez ses coordonnées',
     import: 'Importer plusieurs fichiers',
-    importHint: '« 12 - Astrolabe.mp3 » devient une étape, et « 12.jpg » la rejoint',
+    importHint: '« 12 - Astrolabe.mp3 » devient une étape. « 12.jpg » et « 12.txt » la rejoignent.',
     copying_one: 'Copie de {{count, number}} fichier…',
     copying_other: 'Copie de {{count, number}} fichiers…',
     full: 'Ce type accepte {{limit, number}} étapes au plus.',
@@ -100,6 +100,14 @@ export const create: typeof english = {
       stop_number_duplicate: 'Numéro déjà pris',
       stop_quiz_incomplete: 'Quiz incomplet',
     },
+  },
+  importSummary: {
+    newStopCount_one: '{{count, number}} étape ajoutée.',
+    newStopCount_other: '{{count, number}} étapes ajoutées.',
+    autoNumberedCount_one: '{{count, number}} n’avait pas de numéro et a reçu le suivant.',
+    autoNumberedCount_other: '{{count, number}} n’avaient pas de numéro et ont reçu les suivants.',
+    duplicateCount_one: '{{count, number}} fichier était déjà là.',
+    duplicateCount_other: '{{count, number}} fichiers étaient déjà là.',
   },
   stop: {
     ordinal: 'Étape {{number}}',
@@ -268,7 +276,13 @@ export const create: typeof english = {
       copy_failed:
         'La copie sur ce téléphone a échoué. Libérez de l’espace et ajoutez-le à nouveau.',
       no_matching_stop:
-        'Aucune étape ne correspond à cette photo. Commencez son nom par le numéro de l’étape.',
+        'Aucune étape ne correspond à ce fichier. Commencez son nom par le numéro de l’étape.',
+      stop_has_audio:
+        'Son étape a déjà un audio. Pour le remplacer, ouvrez l’étape et importez-y le fichier.',
+      stop_has_script: 'Son étape a déjà un texte. Pour le remplacer, effacez-le d’abord.',
+      script_unreadable:
+        'Seul le texte brut est accepté. Enregistrez-le en fichier .txt, en UTF-8.',
+      script_too_large: 'Ce texte dépasse 5 000 caractères. Raccourcissez-le.',
       too_many_photos: 'Son étape a déjà 5 photos. Retirez-en une d’abord.',
       too_many_stops: 'Il n’y a plus de place pour une étape. Créez une seconde visite.',
     },
@@ -389,6 +403,10 @@ export const create: typeof english = {
       title: '{{name}} n’a pas de transcription',
       body: 'Ajoutez son texte pour qui ne peut pas l’entendre.',
     },
+    transcripts_missing: {
+      title: '{{stopCount, number}} étapes n’ont pas de transcription',
+      body: 'Ajoutez leur texte pour qui ne peut pas les entendre, ou importez des fichiers comme « 12.txt ».',
+    },
     take_not_kept: {
       title: '{{name}} a une prise à écouter',
       body: 'Elle n’est publiée que si vous la gardez.',
@@ -401,6 +419,7 @@ export const create: typeof english = {
   publish: {
     action: 'Publier',
     changes: 'Publier les modifications',
+    changesDone: 'Vos modifications sont publiées.',
     liveHint: 'Vos modifications ne sont visibles qu’une fois publiées.',
     blocked: 'Publication impossible. {{fault}}.',
     needsReview:
