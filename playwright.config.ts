@@ -6,6 +6,8 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
+  // Tests mostly wait for audio and fixes, so each core can take a browser.
+  workers: '100%',
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

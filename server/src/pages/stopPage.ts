@@ -1,7 +1,6 @@
 import { CALLOUT_ICONS, getExperiencePath, getThumbnailUrl, type Stop } from '@cobbletale/domain';
 import type { Response } from 'express';
 
-import type { IconName } from '../html/render';
 import { sendPublicPage, toStopLink, type PageRequest } from './publicPage';
 
 export function sendStopPage(response: Response, request: PageRequest, stop: Stop): void {
