@@ -25,6 +25,8 @@ test('a walk can be completed by keyboard alone', async ({ page }) => {
   await openApp(page, `/experience/${walk.id}`, { settings: { autoPlay: null } });
   await pressWithKeyboard(page, 'Start tour');
   await pressWithKeyboard(page, 'Ask me');
+  await pressWithKeyboard(page, 'Stops');
+  await page.getByRole('dialog').press('Escape');
   for (const stop of walk.stops) {
     await pressWithKeyboard(page, 'I’m here');
     await pressWithKeyboard(page, 'Play');

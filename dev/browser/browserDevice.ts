@@ -4,6 +4,7 @@ import { showToast } from '@/design-system';
 import type { DeviceService } from '@/services/device';
 
 import { devSettings } from './devSettings';
+import { closeSheetsOnEscape } from './focusBehaviour';
 
 /** What a screen reader last said. The dev panel displays it. */
 export const lastAnnouncement = createStore(() => '');
@@ -13,6 +14,7 @@ export function createBrowserDevice(): DeviceService {
   liveRegion.role = 'log';
   liveRegion.className = 'dev-announcements';
   document.body.append(liveRegion);
+  closeSheetsOnEscape();
 
   return {
     openSettings() {

@@ -1,3 +1,5 @@
+import { t } from 'i18next';
+
 const FOCUSABLE_SELECTOR = 'button, input, textarea, a[href], [tabindex]';
 
 function syncInertAttribute({ target }: MutationRecord): void {
@@ -17,4 +19,12 @@ export function makeHiddenViewsInert(): void {
       attributeFilter: ['aria-hidden'],
     },
   );
+}
+
+/** Escape stands in for Android's back button, which closes the open sheet. */
+export function closeSheetsOnEscape(): void {
+  document.addEventListener('keydown', ({ key }) => {
+    if (key !== 'Escape') return;
+    document.querySelector<HTMLElement>(`[role=dialog] [aria-label="${t('close')}"]`)?.click();
+  });
 }

@@ -3,6 +3,7 @@ import '../screens/nativeMocks';
 
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import { alamoToHaight as walk } from '../../dev/demo/experiences/alamoToHaight';
@@ -13,6 +14,7 @@ import { pressButton, renderApp, settleScreen, startRuntime } from '../screens/p
 import type { ScreenCase } from '../screens/screenCase';
 
 const DOWNLOAD_OFFER = /^Download for offline/;
+const PHOTO_URL = `/player/photo?stopId=${walkStop.id}&index=0`;
 const TRANSCRIPT_URL = `/player/transcript?stopId=${walkStop.id}`;
 
 const laterStop = walk.stops[3]!;
@@ -134,4 +136,26 @@ it('says where a tour is saved when another one replaces it', async () => {
   await openScreen(`/experience/${museum.id}`, playWalkStop);
   await pressButton('Start guide');
   expect(screen.getByText(`Your place in “${walk.title}” is saved in the Library.`)).toBeDefined();
+});
+
+it('shows a picture that failed to load again after reconnecting', async () => {
+  const { offline } = await openScreen(PHOTO_URL, playWalkStop);
+  act(() => screen.UNSAFE_getByType(Image).props.onError());
+  for (const isConnected of [false, true]) {
+    act(() => offline.handleNetworkChange(isConnected));
+    await settleScreen();
+  }
+  expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1);
+});
+
+it('announces the caption of the next picture', async () => {
+  const { services } = await openScreen(PHOTO_URL, playWalkStop);
+  const announce = jest.spyOn(services.device, 'announce');
+  await pressButton('Next picture');
+  expect(announce).toHaveBeenCalledWith(walkStop.photos[1]!.caption);
+});
+
+it('gives no bearing to a stop that the listener stands on', async () => {
+  await openWithQueuedOffer('/player');
+  expect(screen.getByText('Right here')).toBeDefined();
 });

@@ -14,10 +14,10 @@ export function MediaPicture({ url, size, ...props }: MediaPictureProps): ReactE
   const uri = usePhotoUri(url, size);
   const isOnline = useIsOnline();
   const [failure, setFailure] = useState<{ uri: string | null; isOnline: boolean } | null>(null);
-  const hasFailed = failure?.uri === uri && failure.isOnline === isOnline;
+  if (failure && failure.isOnline !== isOnline) setFailure(null);
   return (
     <Picture
-      source={hasFailed ? null : uri}
+      source={failure?.uri === uri ? null : uri}
       onError={() => setFailure({ uri, isOnline })}
       {...props}
     />

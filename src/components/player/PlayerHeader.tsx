@@ -1,4 +1,3 @@
-import { listHeardStops } from '@cobbletale/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { navigateBack } from '@/components/navigation/navigateBack';
 import { RoundButton, Text } from '@/design-system';
 import { ignoreSecondTap } from '@/hooks/useDoubleTapGuard';
 
+import { useHeardCountText } from './useHeardCountText';
 import { useTour } from './useTour';
 
 const LONG_TITLE_LENGTH = 20;
@@ -29,9 +29,8 @@ export function PlayerHeader({
   const { t } = useTranslation('player');
   const experience = useTour((tour) => tour.experience);
   const isRehearsal = useTour((tour) => tour.isRehearsal);
-  const completedStopIds = useTour(({ state }) => state.progress.completedStopIds);
+  const heardCountText = useHeardCountText();
   const heading = title ?? experience.title;
-  const heardCount = listHeardStops(experience.stops, { completedStopIds }).length;
 
   function closeScreen(): void {
     ignoreSecondTap();
@@ -56,9 +55,7 @@ export function PlayerHeader({
           numberOfLines={1}
           className="text-center"
         >
-          {isRehearsal
-            ? t('rehearsal')
-            : (subtitle ?? t('heardCount', { heard: heardCount, total: experience.stops.length }))}
+          {isRehearsal ? t('rehearsal') : (subtitle ?? heardCountText)}
         </Text>
       </View>
       {trailing}

@@ -6,6 +6,9 @@ import { describeGuidance, getGuidance, getListenerPosition } from '@/listening/
 
 import { useTour } from './useTour';
 
+/** Closer than this, GPS error decides the bearing. */
+const MIN_GUIDANCE_DISTANCE_M = 8;
+
 type StatusLine = { text: string; bearingDeg: number | null };
 
 /** The one line that says why it is quiet: how far `stop` is, or what is wrong with location. */
@@ -15,5 +18,7 @@ export function useStatusLine(stop: Stop | undefined): StatusLine {
   const signal = useTour((tour) => tour.signal);
   const guidance = getGuidance(useTour(getListenerPosition), stop);
   if (!guidance) return { text: t(`signal.${signal}.title`), bearingDeg: null };
+  if (guidance.distanceM < MIN_GUIDANCE_DISTANCE_M)
+    return { text: t('rightHere'), bearingDeg: null };
   return { text: describeGuidance(guidance, formatters), bearingDeg: guidance.bearingDeg };
 }

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { RoundButton } from '@/design-system';
+import { ignoreSecondTap } from '@/hooks/useDoubleTapGuard';
 import { useRuntime } from '@/hooks/useRuntime';
 import { openPlayer } from '@/hooks/useTourLauncher';
 import { getNextStop } from '@/listening/guidanceText';
 
 import { TourScope } from '../TourScope';
+import { useHeardCountText } from '../useHeardCountText';
 import { useOfferPriority } from '../useOfferPriority';
 import { useStatusLine } from '../useStatusLine';
 import { useTour } from '../useTour';
@@ -46,14 +48,21 @@ function BetweenStoriesBar(): ReactElement {
   const isMuseum = experience.type === 'museum_guide';
   const nextStop = useTour((tour) => (isMuseum ? undefined : getNextStop(tour)));
   const statusLine = useStatusLine(nextStop);
+  const heardCountText = useHeardCountText();
+
+  function endTour(): void {
+    ignoreSecondTap();
+    listening.endTour();
+  }
+
   return (
     <BarFrame
       photoUrl={nextStop?.photoUrls[0] ?? experience.coverUrl}
       title={nextStop ? t('nextStopNamed', { title: nextStop.title }) : experience.title}
-      subtitle={isMuseum ? t('keypad.prompt') : statusLine.text}
+      subtitle={nextStop ? statusLine.text : heardCountText}
       onPress={openPlayer}
     >
-      <RoundButton icon="x" variant="plain" label={t('endTour')} onPress={listening.endTour} />
+      <RoundButton icon="x" variant="plain" label={t('endTour')} onPress={endTour} />
     </BarFrame>
   );
 }

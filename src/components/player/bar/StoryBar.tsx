@@ -41,7 +41,7 @@ export function StoryBar({ onPress }: StoryBarProps): ReactElement | null {
       subtitleTone={hasFailed ? 'danger' : 'secondary'}
       onPress={onPress}
     >
-      <SkipButton direction={-1} />
+      {!hasFailed && <SkipButton direction={-1} />}
       <PlayPauseButton stopId={stop.id} />
       <View className="pointer-events-none absolute inset-x-5 bottom-0">
         <StoryProgress durationSec={stop.audioSec} />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { MediaPicture } from '@/components/common/MediaPicture';
 import { BackRedirect } from '@/components/navigation/BackRedirect';
 import { Page, PageFooter, RoundButton, Text } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
 
 import { PlayerHeader } from '../PlayerHeader';
 import { describePhoto } from '../stopLabels';
@@ -17,6 +18,7 @@ type PhotoScreenProps = { stopId: string; initialIndex: number };
 
 function PhotoViewer({ stopId, initialIndex }: PhotoScreenProps): ReactElement {
   const { t } = useTranslation(['player', 'common']);
+  const { device } = useRuntime().services;
   const stop = useTour(({ experience }) => findStop(experience.stops, stopId));
   const [index, setIndex] = useState(initialIndex);
   const [scale, setScale] = useState(1);
@@ -27,8 +29,10 @@ function PhotoViewer({ stopId, initialIndex }: PhotoScreenProps): ReactElement {
   const isZoomed = scale > 1;
 
   function showPhoto(nextIndex: number): void {
-    setIndex((nextIndex + photoCount) % photoCount);
+    const wrappedIndex = (nextIndex + photoCount) % photoCount;
+    setIndex(wrappedIndex);
     setScale(1);
+    if (stop) void device.announce(describePhoto(stop, wrappedIndex));
   }
 
   return (

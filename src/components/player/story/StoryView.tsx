@@ -53,7 +53,7 @@ function Transport({ stopId }: TransportProps): ReactElement {
           tone="danger"
           title={t('audioFailed')}
           description={t('audioFailedAdvice')}
-          action={retryButton}
+          action={isCompact ? <PlayPauseButton stopId={stopId} /> : retryButton}
         />
       </View>
     );

@@ -19,7 +19,7 @@ function createLine(
   return from ? [{ id, points: [from, to], ...STYLE_BY_STATE[state] }] : [];
 }
 
-/** One line a leg. The leg to the next stop runs through `listenerPosition` when there is one. */
+/** One line a leg, and one from `listenerPosition` to the next stop, which a leg from a heard stop joins. */
 export function createWalkLines(points: RoutePoint[], listenerPosition: LatLng | null): MapLine[] {
   return points.flatMap(({ stop, position, state }, index) => {
     const previous = points[index - 1];
@@ -32,7 +32,12 @@ export function createWalkLines(points: RoutePoint[], listenerPosition: LatLng |
         state === 'heard' ? walkedState : state,
       );
     return [
-      ...createLine('walked', previous?.position, listenerPosition, walkedState),
+      ...createLine(
+        'walked',
+        previous?.position,
+        walkedState === 'heard' ? listenerPosition : position,
+        walkedState,
+      ),
       ...createLine(stop.id, listenerPosition, position, 'next'),
     ];
   });

@@ -26,7 +26,7 @@ export const player = {
   audioFailed: 'This story didn’t load',
   audioFailedAdvice: 'Your place is kept.',
   previousTourSaved: 'Your place in “{{title}}” is saved in the Library.',
-  rehearsal: 'Rehearsal · nothing is saved',
+  rehearsal: 'Rehearsal · progress isn’t saved',
   heardCount: '{{heard}} of {{total}} stops heard',
   stopOfTotal: 'Stop {{number}} of {{total}}',
   stopNumber: 'Stop {{number}}',
@@ -39,6 +39,7 @@ export const player = {
   recentre: 'Show the way to the next stop',
   showRoute: 'Show the whole route',
   arrived: 'You’ve arrived',
+  rightHere: 'Right here',
   behindYou: 'Behind you',
   allHeard: 'That’s the last stop',
   stopState: {

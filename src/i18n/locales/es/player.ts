@@ -28,7 +28,7 @@ export const player: typeof english = {
   audioFailed: 'La historia no se cargó',
   audioFailedAdvice: 'Seguirás donde lo dejaste.',
   previousTourSaved: 'Tu progreso en «{{title}}» queda guardado en la Biblioteca.',
-  rehearsal: 'Ensayo · no se guarda nada',
+  rehearsal: 'Ensayo · sin guardar el progreso',
   heardCount: '{{heard}} de {{total}} paradas oídas',
   stopOfTotal: 'Parada {{number}} de {{total}}',
   stopNumber: 'Parada {{number}}',
@@ -41,6 +41,7 @@ export const player: typeof english = {
   recentre: 'Mostrar el camino a la siguiente parada',
   showRoute: 'Mostrar toda la ruta',
   arrived: 'Has llegado',
+  rightHere: 'Aquí mismo',
   behindYou: 'Quedó atrás',
   allHeard: 'Era la última parada',
   stopState: {

@@ -28,7 +28,7 @@ export const player: typeof english = {
   audioFailed: 'Le récit n’a pas pu être chargé',
   audioFailedAdvice: 'Votre position est conservée.',
   previousTourSaved: 'Votre progression dans « {{title}} » est enregistrée dans la Collection.',
-  rehearsal: 'Répétition · rien n’est enregistré',
+  rehearsal: 'Répétition · écoute non enregistrée',
   heardCount: 'Étapes écoutées : {{heard}} sur {{total}}',
   stopOfTotal: 'Étape {{number}} sur {{total}}',
   stopNumber: 'Étape {{number}}',
@@ -41,6 +41,7 @@ export const player: typeof english = {
   recentre: 'Afficher le chemin vers la prochaine étape',
   showRoute: 'Afficher tout le parcours',
   arrived: 'Vous y êtes',
+  rightHere: 'Juste ici',
   behindYou: 'Derrière vous',
   allHeard: 'C’est la dernière étape',
   stopState: {
