@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { createFormatters, formatClock } from './formatters';
+import { createFormatters } from './formatters';
 import { initialiseI18n } from './setup';
 
 initialiseI18n();
@@ -16,12 +16,4 @@ it.each([
   expect(createFormatters(language, units).formatDistance(distanceM)).toBe(
     expected.replace(' ', '\u00a0'),
   );
-});
-
-it.each([
-  [90.9, '1:30'],
-  [5, '0:05'],
-  [-1, '0:00'],
-])('%d s reads %s', (totalSec, expected) => {
-  expect(formatClock(totalSec)).toBe(expected);
 });

@@ -26,8 +26,6 @@ export type Formatters = {
   formatTimeAgo: (dateTime: string) => string;
 };
 
-export { formatClock } from '@cobbletale/domain';
-
 /** A language's own name for itself, such as `Español`, from its ISO 639-1 `code`. */
 export function formatLanguageName(code: string): string {
   return languageCodes.getNativeName(code) || code.toUpperCase();

@@ -67,7 +67,7 @@ export function createTourAnnouncer({
       // A pause in a story is no reason to speak the next stop's directions.
       const isWalking = tour.state.playback.kind === 'idle' || tour.state.chosenStopId !== null;
       if (isWalking && getNextStop(tour)?.id !== lastNamedStopId) announceNextStop(tour);
-      const guidanceText = takeGuidanceText(tour);
+      const guidanceText = getNextStop(tour)?.id === lastNamedStopId && takeGuidanceText(tour);
       if (guidanceText) void device.announce(guidanceText);
     },
   };

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { getNextStopId } from './nextStop';
 import { isOfferBehind } from './offerQueue';
 import { createPoint, createTourDriver, HOUR_MS } from './test/tourDriver';
 import { startNextRound } from './tourProgress';
@@ -223,6 +224,12 @@ describe('a passed stop', () => {
     const tour = passFirstStop(false);
     tour.standAt(0);
     expect(tour.state).toMatchObject({ offer: { stopId: 'a', kind: 'arrived' }, queuedOffers: [] });
+  });
+
+  it('is no longer next once its prompt is dismissed', () => {
+    const tour = passFirstStop(false);
+    tour.send({ type: 'dismiss_offer' });
+    expect(getNextStopId(tour.state)).toBe('b');
   });
 
   it('does not block the next arrival', () => {

@@ -1,4 +1,5 @@
 import { computeDistanceM, toLatLng } from '../geo';
+import { findUnheardStopId, getNextStopId } from './nextStop';
 import { recordOffer, wasOffered } from './offerHistory';
 import { pausePlayback, playStop, withdrawOffers } from './playbackTransitions';
 import { findStop, type Offer, type TourContext, type TourState } from './tourState';
@@ -45,6 +46,19 @@ export function isOfferBehind(state: TourState): boolean {
     offer.source !== 'listener' &&
     !isArrivalWithin(state, offer, FAR_BEHIND_MARGIN_M)
   );
+}
+
+/** "Later". Declining the next stop from beyond it chooses the one after, so guidance never points back. */
+export function dismissOffer(state: TourState): TourState {
+  const offerIndex = state.stops.findIndex(({ id }) => id === state.offer?.stopId);
+  const isSkippingNextStop = isOfferBehind(state) && state.offer?.stopId === getNextStopId(state);
+  return {
+    ...state,
+    offer: null,
+    chosenStopId: isSkippingNextStop
+      ? findUnheardStopId(state, offerIndex + 1)
+      : state.chosenStopId,
+  };
 }
 
 /** Queues a new detection, unless its stop is heard, already offered in this way, or playing. */

@@ -133,6 +133,12 @@ describe('a loop', () => {
     expect(listDetections(createSteps(5, 5, 45, 5, 5), loop)).toEqual(['arrived first at 1']);
   });
 
+  it('offers only the first stop to a listener who sampled another from home', () => {
+    expect(listDetections(createSteps(-200, -150, 5, 5), loop, ['middle'])).toEqual([
+      'arrived first at 3',
+    ]);
+  });
+
   it('arms the last stop once the listener has left it', () => {
     expect(listDetections(createSteps(5, 5, 80, 120, 5, 5), loop)).toEqual([
       'arrived first at 1',

@@ -34,19 +34,20 @@ export function doGeofencesOverlap(first: Geofence, second: Geofence): boolean {
   return computeDistanceM(first.centre, second.centre) <= first.radiusM + second.radiusM;
 }
 
-/** The last geofence, when it overlaps the first and no stop away from it has been reached. */
+/** The last geofence, when it overlaps the first and the listener may still be at the start. */
 function findLoopEnd(
   geofences: readonly Geofence[],
   disarmedIds: ReadonlySet<string>,
-): Geofence | undefined {
+): StopDetector['loopEnd'] {
   const first = geofences[0];
   const last = geofences.at(-1);
   if (!first || !last || disarmedIds.has(last.stopId) || !doGeofencesOverlap(first, last))
-    return undefined;
+    return null;
   const distantGeofences = geofences.filter((geofence) => !doGeofencesOverlap(geofence, last));
-  const isUnwalkedLoop =
-    distantGeofences.length > 0 && distantGeofences.every(({ stopId }) => !disarmedIds.has(stopId));
-  return isUnwalkedLoop ? last : undefined;
+  const hasWalkBegun = disarmedIds.has(first.stopId);
+  const hasLeftStart =
+    hasWalkBegun && distantGeofences.some(({ stopId }) => disarmedIds.has(stopId));
+  return distantGeofences.length > 0 && !hasLeftStart ? { geofence: last, hasWalkBegun } : null;
 }
 
 /** Arms each of `geofences` except those of `disarmedStopIds`. */
@@ -58,9 +59,9 @@ export function createStopDetector(
   const loopEnd = findLoopEnd(geofences, disarmedIds);
   return {
     armedStops: geofences
-      .filter((geofence) => geofence !== loopEnd && !disarmedIds.has(geofence.stopId))
+      .filter((geofence) => geofence !== loopEnd?.geofence && !disarmedIds.has(geofence.stopId))
       .map(armStop),
-    loopEnd: loopEnd ? { geofence: loopEnd, hasWalkBegun: disarmedIds.size > 0 } : null,
+    loopEnd,
     lastFix: null,
     lastTrackFix: null,
   };

@@ -1,6 +1,6 @@
 import type { Fix } from './fix';
 import { applyFixes, restartDetection, suspendIfInactive } from './locationTransitions';
-import { arriveManually, presentNextOffer } from './offerQueue';
+import { arriveManually, dismissOffer, presentNextOffer } from './offerQueue';
 import {
   advancePosition,
   failPlayback,
@@ -60,7 +60,7 @@ function applyEvent(state: TourState, event: TourEvent, context: TourContext): T
     case 'arrive_manually':
       return arriveManually(state, event.stopId, context);
     case 'dismiss_offer':
-      return { ...state, offer: null };
+      return dismissOffer(state);
     case 'choose_next':
       return { ...state, chosenStopId: event.stopId };
     case 'mark_read':

@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { MediaPicture } from '@/components/common/MediaPicture';
+import { EditAction } from '@/components/create/EditAction';
 import { DownloadAction } from '@/components/library/DownloadAction';
 import { FavouriteAction } from '@/components/library/FavouriteAction';
 import { OfflineBanner } from '@/components/library/OfflineBanner';
@@ -14,6 +15,7 @@ import { ReviewSummary } from '@/components/reviews/ReviewSummary';
 import { ShareAction } from '@/components/share/ShareAction';
 import { PageFooter } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSession } from '@/hooks/useSession';
 
 import { ExperienceHeading } from './ExperienceHeading';
 import { ExperienceStats } from './ExperienceStats';
@@ -47,6 +49,7 @@ export function ExperienceDetails({
   coverHeight,
   onScroll,
 }: ExperienceDetailsProps): ReactElement {
+  const isOwner = useSession().user?.id === experience.ownerId;
   return (
     <>
       <View className="flex-1">
@@ -69,7 +72,11 @@ export function ExperienceDetails({
               <DownloadAction experience={experience} />
               <FavouriteAction experience={experience} />
               <ShareAction experience={experience} />
-              <ReportAction experience={experience} />
+              {isOwner ? (
+                <EditAction experience={experience} />
+              ) : (
+                <ReportAction experience={experience} />
+              )}
             </View>
             <LocationSection experience={experience} />
             <StopsSection experience={experience} />

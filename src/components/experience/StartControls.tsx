@@ -1,5 +1,6 @@
 import {
   findResumableStop,
+  formatClock,
   getLabelNumber,
   listHeardStops,
   type Experience,
@@ -14,7 +15,6 @@ import { TourButton } from '@/components/player/TourButton';
 import { ConfirmSheet, RoundButton, sizes, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTourLauncher } from '@/hooks/useTourLauncher';
-import { formatClock } from '@/i18n/formatters';
 import type { TourMode } from '@/listening/listeningTypes';
 
 type ContinueControlsProps = {

@@ -1,4 +1,4 @@
-import { findResumableStop, listHeardStops } from '@cobbletale/domain';
+import { findResumableStop, formatClock, listHeardStops } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,7 +10,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useTourLauncher } from '@/hooks/useTourLauncher';
 import type { UnfinishedTour } from '@/hooks/useUnfinishedTours';
 import { describeError } from '@/i18n/errorMessages';
-import { formatClock } from '@/i18n/formatters';
 
 import { useIsNarrow } from './useIsNarrow';
 

@@ -36,7 +36,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const bottomInset = useTabBarBottomInset();
 
   function renderTab({ routeName, labelKey, icon }: Tab): ReactElement {
-    const isSelected = state.routes[state.index]?.name === routeName;
+    const route = state.routes.find(({ name }) => name === routeName);
+    const isSelected = route === state.routes[state.index];
     const tone = isSelected ? 'accent' : 'muted';
     return (
       <Touchable
@@ -45,7 +46,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
         aria-selected={isSelected}
         aria-label={t(`tabs.${labelKey}`)}
         className="flex-1 items-center justify-end gap-1 pb-1"
-        onPress={() => navigation.navigate(routeName)}
+        onPress={() => navigation.navigate(routeName, route?.params)}
       >
         <Icon name={icon} size={22} tone={tone} />
         <Text

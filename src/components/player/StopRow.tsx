@@ -1,10 +1,9 @@
-import { getLabelNumber, type Stop } from '@cobbletale/domain';
+import { formatClock, getLabelNumber, type Stop } from '@cobbletale/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/design-system';
-import { formatClock } from '@/i18n/formatters';
 
 import { StopThumbnail } from './StopThumbnail';
 

@@ -1,11 +1,10 @@
-import type { KeypadMatch, Stop } from '@cobbletale/domain';
+import { formatClock, type KeypadMatch, type Stop } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MediaPicture } from '@/components/common/MediaPicture';
 import { Icon, Text, useIsCompact } from '@/design-system';
-import { formatClock } from '@/i18n/formatters';
 
 import { useTour } from '../useTour';
 

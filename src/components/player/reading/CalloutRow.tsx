@@ -1,17 +1,9 @@
-import type { Callout, CalloutKind } from '@cobbletale/domain';
+import { CALLOUT_ICONS, type Callout } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextStyle } from 'react-native';
 
-import { Icon, Text, type IconName } from '@/design-system';
-
-export const CALLOUT_ICONS: Record<CalloutKind, IconName> = {
-  fun_fact: 'zap',
-  history: 'clock',
-  anecdote: 'message-circle',
-  hidden_story: 'key',
-  look_for: 'eye',
-};
+import { Icon, Text } from '@/design-system';
 
 type CalloutRowProps = { callout: Callout; textStyle: TextStyle };
 

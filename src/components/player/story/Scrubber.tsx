@@ -1,10 +1,10 @@
+import { formatClock } from '@cobbletale/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 
 import { getAdjustableProps, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
-import { formatClock } from '@/i18n/formatters';
 
 import { useTour } from '../useTour';
 import { SKIP_SEC } from './transportButtons';

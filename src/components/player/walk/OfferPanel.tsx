@@ -1,4 +1,4 @@
-import { getCurrentStopId, isOfferBehind, type Stop } from '@cobbletale/domain';
+import { formatClock, getCurrentStopId, isOfferBehind, type Stop } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -6,7 +6,6 @@ import { ScrollView, View } from 'react-native';
 import { MediaPicture } from '@/components/common/MediaPicture';
 import { Icon, PageFooter, Text, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
-import { formatClock } from '@/i18n/formatters';
 
 import { StoryBar } from '../bar/StoryBar';
 import { openTranscript } from '../playerNavigation';

@@ -1,10 +1,15 @@
-import { getCurrentStopId, getLabelNumber, getNextStopId, type Stop } from '@cobbletale/domain';
+import {
+  formatClock,
+  getCurrentStopId,
+  getLabelNumber,
+  getNextStopId,
+  type Stop,
+} from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, Sheet } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
-import { formatClock } from '@/i18n/formatters';
 
 import { openTranscript } from '../playerNavigation';
 import { useTour } from '../useTour';
