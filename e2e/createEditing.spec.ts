@@ -188,6 +188,7 @@ test('when two devices edit one draft, the creator can keep both versions', asyn
   await reconnectApi();
 
   await getButton(page, 'Choose').click();
+  await expect(getText(page, 'They differ in: the details')).toBeVisible();
   await getButton(page, /^Keep both/).click();
 
   const listTitles = async () =>

@@ -1,6 +1,7 @@
 export * from './advice';
 export * from './bulkImport';
 export * from './coordinates';
+export * from './draftDifferences';
 export * from './draftEdits';
 export * from './draftMedia';
 export * from './fileKinds';

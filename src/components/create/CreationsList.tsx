@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -39,6 +39,9 @@ function OwnCreations(): ReactElement {
   const bottomClearance = useTabBarClearance();
   const [menuRowId, setMenuRowId] = useState<string | null>(null);
   const menuRow = rows.find(({ id }) => id === menuRowId);
+
+  // The menu is in a portal, so it would cover a screen that a toast or a link opens.
+  useFocusEffect(useCallback(() => (): void => setMenuRowId(null), []));
 
   function renderRow({ item: row }: { item: CreationRow }): ReactElement {
     const menuLabel = t('creations.menu', { title: row.title || t('untitled') });

@@ -6,26 +6,25 @@ import { View } from 'react-native';
 
 import { useInstitutionRequest } from '@/components/account/useInstitutionRequest';
 import { navigateBack } from '@/components/navigation/navigateBack';
-import { Icon, Page, PageBody, SectionHeading, Text, TitleBar } from '@/design-system';
+import { Icon, ListRow, Page, PageBody, SectionHeading, Text, TitleBar } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 
 import { CreationListRow } from './creations/CreationListRow';
 import { useCreations } from './creations/useCreations';
-import { getDraftHref } from './editorRoutes';
+import { getDraftHref, MY_CREATIONS_HREF } from './editorRoutes';
 import { GuestPrompt } from './GuestPrompt';
 import { TypeCard } from './TypeCard';
 
 const RECENT_DRAFT_COUNT = 2;
 
 function StartOptions(): ReactElement {
-  const { t, i18n } = useTranslation(['create', 'common']);
+  const { t, i18n } = useTranslation(['create', 'library']);
   const { authoring } = useRuntime();
   const navigation = useNavigation();
   const institution = useInstitutionRequest().request;
-  const recentDrafts = useCreations()
-    .rows.filter(({ status }) => status === 'draft')
-    .slice(0, RECENT_DRAFT_COUNT);
+  const { rows } = useCreations();
+  const recentDrafts = rows.filter(({ status }) => status === 'draft').slice(0, RECENT_DRAFT_COUNT);
 
   function startDraft(type: ExperienceType): void {
     // A second tap would replace the draft that the first one opened.
@@ -36,12 +35,20 @@ function StartOptions(): ReactElement {
 
   return (
     <>
-      {recentDrafts.length > 0 && (
+      {rows.length > 0 && (
         <View className="mb-4">
           <SectionHeading title={t('start.continue')} className="mb-1" />
           {recentDrafts.map((row) => (
             <CreationListRow key={row.id} row={row} />
           ))}
+          {rows.length > recentDrafts.length && (
+            <ListRow
+              icon="folder"
+              label={t('library:tabs.creations')}
+              value={t('library:itemCount', { count: rows.length })}
+              onPress={() => router.dismissTo(MY_CREATIONS_HREF)}
+            />
+          )}
         </View>
       )}
       <SectionHeading title={t('start.question')} />

@@ -16,7 +16,7 @@ type CreationMenuProps = { row: CreationRow; onClose: () => void };
 
 export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement {
   const { t } = useTranslation(['create', 'share']);
-  const { authoring } = useRuntime();
+  const { authoring, listening } = useRuntime();
   const shareExperience = useShareExperience();
   const [requestedWithdrawal, setRequestedWithdrawal] = useState<Withdrawal | null>(null);
   const { id, status } = row;
@@ -28,6 +28,12 @@ export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement 
     mutationFn: (kind: Withdrawal) =>
       kind === 'delete' ? authoring.deleteCreation(id) : authoring.unpublish(id),
     onSuccess(_result, kind) {
+      const isPlayingDeleted =
+        kind === 'delete' && listening.store.getState().tour?.experience.id === id;
+      if (isPlayingDeleted) {
+        listening.endTour();
+        listening.dismissRecap();
+      }
       showToast(t(`creations.${kind}.done`));
       onClose();
     },

@@ -1,7 +1,8 @@
-import type { Draft, DraftContent } from '@cobbletale/domain';
+import { findDraftDifferences, type Draft, type DraftContent } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { toServerContent } from '@/authoring/draftConversion';
 import type { ConflictChoice } from '@/authoring/draftSync';
 import type { LocalDraft } from '@/authoring/localDraft';
 import { ListRow, Sheet, Text } from '@/design-system';
@@ -23,14 +24,32 @@ export function ConflictSheet({ draft, serverDraft, onClose }: ConflictSheetProp
     ].join(' · ');
   }
 
+  function listDifferences(): string[] {
+    const { hasDifferentDetails, hasDifferentOrder, stops } = findDraftDifferences(
+      toServerContent(draft),
+      serverDraft,
+    );
+    return [
+      ...(hasDifferentDetails ? [t('conflict.details')] : []),
+      ...(hasDifferentOrder ? [t('conflict.order')] : []),
+      ...stops.map(({ title }) => t('stop.quotedTitle', { title: title.trim() || t('untitled') })),
+    ];
+  }
+
   function chooseVersion(choice: ConflictChoice): void {
     onClose();
     void authoring.sync.resolveConflict(draft.id, choice);
   }
 
+  const differences = listDifferences();
   return (
     <Sheet title={t('conflict.question')} className="gap-1.5" onClose={onClose}>
       <Text tone="secondary">{t('conflict.body')}</Text>
+      {differences.length > 0 && (
+        <Text variant="smallStrong" tone="accent" numberOfLines={4}>
+          {t('conflict.differences', { parts: differences.join(', ') })}
+        </Text>
+      )}
       <ListRow
         icon="smartphone"
         label={t('conflict.keepLocal')}

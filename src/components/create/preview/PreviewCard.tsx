@@ -37,6 +37,7 @@ export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
   useFocusEffect(
     useCallback(() => {
       if (listening.store.getState().tour?.isRehearsal) listening.endTour();
+      if (listening.store.getState().recap?.isRehearsal) listening.dismissRecap();
     }, [listening]),
   );
 

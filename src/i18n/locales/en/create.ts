@@ -295,6 +295,9 @@ export const create = {
     choose: 'Choose',
     question: 'Which version do you want?',
     body: 'This draft was edited in two places. Nothing is overwritten until you choose.',
+    differences: 'They differ in: {{parts}}',
+    details: 'the details',
+    order: 'the order of stops',
     keepLocal: 'Keep this phone’s',
     keepServer: 'Keep the other device’s',
     keepBoth: 'Keep both',
@@ -468,6 +471,7 @@ export const create = {
     heard: 'stops heard',
     finished: 'finished',
     byStop: 'Stop by stop',
-    privacy: 'Counts are anonymous, and leave out listeners who have turned them off.',
+    privacy:
+      'Counts are anonymous. They leave out people who listen in a browser, or who have turned them off.',
   },
 };

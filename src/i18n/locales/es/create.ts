@@ -297,6 +297,9 @@ export const create: typeof english = {
     choose: 'Elegir',
     question: '¿Qué versión quieres?',
     body: 'Este borrador se editó en dos sitios. No se sobrescribe nada hasta que elijas.',
+    differences: 'Se diferencian en: {{parts}}',
+    details: 'los detalles',
+    order: 'el orden de las paradas',
     keepLocal: 'La de este teléfono',
     keepServer: 'La del otro dispositivo',
     keepBoth: 'Las dos',
@@ -470,6 +473,7 @@ export const create: typeof english = {
     heard: 'paradas oídas',
     finished: 'completadas',
     byStop: 'Parada a parada',
-    privacy: 'Los recuentos son anónimos y no incluyen a quienes los han desactivado.',
+    privacy:
+      'Los recuentos son anónimos y no incluyen a quienes escuchan en el navegador ni a quienes los han desactivado.',
   },
 };

@@ -300,6 +300,9 @@ export const create: typeof english = {
     choose: 'Choisir',
     question: 'Quelle version garder ?',
     body: 'Ce brouillon a été modifié à deux endroits. Rien n’est écrasé avant votre choix.',
+    differences: 'Ce qui diffère : {{parts}}',
+    details: 'les détails',
+    order: 'l’ordre des étapes',
     keepLocal: 'Celle de ce téléphone',
     keepServer: 'Celle de l’autre appareil',
     keepBoth: 'Les deux',
@@ -473,6 +476,7 @@ export const create: typeof english = {
     heard: 'étapes écoutées',
     finished: 'terminées',
     byStop: 'Étape par étape',
-    privacy: 'Ces chiffres sont anonymes et excluent les auditeurs qui les ont désactivés.',
+    privacy:
+      'Ces chiffres sont anonymes et excluent les écoutes dans un navigateur et les auditeurs qui les ont désactivés.',
   },
 };
