@@ -120,7 +120,7 @@ test('importing a museum guide', async ({ page }) => {
   await moderator.api.call(endpoints.verifyInstitution, { params: { id: institutionId } });
   const { id } = await saveDraft(account, [], { type: 'museum_guide', title: 'Finding the Way' });
   await openApp(page, `/create/${id}`, { account });
-  await page.getByRole('switch', { name: /Published as Harbour Trust Museum/ }).click();
+  await page.getByRole('switch', { name: /Publish as Harbour Trust Museum/ }).click();
   await captureScreen(page, 'create-details-official');
   await getButton(page, /^Venue on the map/).click();
   await getField(page, 'Coordinates').fill('37.7726, -122.4602');
@@ -139,7 +139,7 @@ test('importing a museum guide', async ({ page }) => {
     createFile('IMG_0042.webp', PHOTO_PATH),
   ]);
   await expect(getButton(page, 'Retry')).toBeVisible();
-  await captureScreen(page, 'create-upload-failed');
+  await captureScreen(page, 'create-upload-offline');
   await retitleOnOtherDevice(account, id, 'Finding the Way at Sea');
   await reconnectApi();
   await getButton(page, 'Choose').click();
