@@ -1,14 +1,8 @@
 import { endpoints } from '@cobbletale/domain';
 import { addHours } from 'date-fns/addHours';
 
-import {
-  createListener,
-  getField,
-  postReview,
-  publishWalk,
-  signInModerator,
-} from './community/steps';
-import { getButton, getText, openApp } from './support/app';
+import { createListener, postReview, publishWalk, signInModerator } from './community/steps';
+import { getButton, getField, getText, openApp } from './support/app';
 import { expectAudioToAdvance } from './support/audio';
 import { createAccount, fetchExperience } from './support/backend';
 import { expect, test } from './support/fixtures';

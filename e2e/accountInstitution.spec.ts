@@ -1,8 +1,8 @@
 import { endpoints } from '@cobbletale/domain';
 
 import { navigationMuseum } from '../dev/demo/experiences/navigationMuseum';
-import { createListener, getEntry, getField, signInModerator } from './community/steps';
-import { getButton, getText, openApp } from './support/app';
+import { createListener, getEntry, signInModerator } from './community/steps';
+import { getButton, getField, getText, openApp } from './support/app';
 import { createAccount, fetchExperience, publishCopy } from './support/backend';
 import { expect, test } from './support/fixtures';
 

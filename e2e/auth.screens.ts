@@ -1,6 +1,6 @@
 import { alamoToHaight } from '../dev/demo/experiences/alamoToHaight';
-import { createListener, getField, revokeSession, submitSignIn } from './community/steps';
-import { getButton, getText, openApp } from './support/app';
+import { createListener, revokeSession, submitSignIn } from './community/steps';
+import { getButton, getField, getText, openApp } from './support/app';
 import { createLogin, waitForMailLink } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenAudit';

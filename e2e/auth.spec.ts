@@ -1,7 +1,7 @@
 import { endpoints } from '@cobbletale/domain';
 
-import { createListener, getField, revokeSession, submitSignIn } from './community/steps';
-import { disconnectApi, getButton, getText, openApp } from './support/app';
+import { createListener, revokeSession, submitSignIn } from './community/steps';
+import { disconnectApi, getButton, getField, getText, openApp } from './support/app';
 import { createLogin, signInAccount, waitForMailLink } from './support/backend';
 import { expect, test } from './support/fixtures';
 

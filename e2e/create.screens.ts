@@ -8,7 +8,6 @@ import {
   chooseFiles,
   createFile,
   fetchDraft,
-  getField,
   PHOTO_PATH,
   publishDraft,
   refuseMicrophoneOnce,
@@ -16,7 +15,7 @@ import {
   saveDraft,
   WAV_PATH,
 } from './create.support';
-import { disconnectApi, getButton, getText, moveTo, openApp } from './support/app';
+import { disconnectApi, getButton, getField, getText, moveTo, openApp } from './support/app';
 import { createAccount, getApiUrl, signInAccount, type Account } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenAudit';

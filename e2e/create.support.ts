@@ -20,10 +20,6 @@ export function createFile(name: string, sourcePath: string) {
   return { name, mimeType, buffer: readFileSync(sourcePath) };
 }
 
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
 export function getOpenDraftId(page: Page) {
   return /create\/([\w-]+)/.exec(page.url())![1]!;
 }

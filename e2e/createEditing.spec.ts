@@ -6,7 +6,6 @@ import {
   chooseFiles,
   createFile,
   fetchDraft,
-  getField,
   getOpenDraftId,
   PHOTO_PATH,
   QUAY,
@@ -16,7 +15,7 @@ import {
   saveDraft,
   WAV_PATH,
 } from './create.support';
-import { disconnectApi, getButton, getText, openApp } from './support/app';
+import { disconnectApi, getButton, getField, getText, openApp } from './support/app';
 import { expectAudioToAdvance } from './support/audio';
 import { createAccount, fetchExperience } from './support/backend';
 import { expect, test } from './support/fixtures';

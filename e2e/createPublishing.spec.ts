@@ -7,7 +7,6 @@ import {
   chooseFiles,
   createFile,
   fetchDraft,
-  getField,
   getOpenDraftId,
   PHOTO_PATH,
   publishDraft,
@@ -16,7 +15,7 @@ import {
   saveDraft,
 } from './create.support';
 import { downloadOpenExperience } from './library.support';
-import { getButton, getText, openApp } from './support/app';
+import { getButton, getField, getText, openApp } from './support/app';
 import { expectAudioToAdvance } from './support/audio';
 import { createAccount, fetchExperience } from './support/backend';
 import { expect, test } from './support/fixtures';

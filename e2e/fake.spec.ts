@@ -1,16 +1,9 @@
 import type { Page } from '@playwright/test';
 
 import { castro } from '../dev/demo/experiences/castro';
-import {
-  AUDIO_PATH,
-  chooseFiles,
-  createFile,
-  getField,
-  getOpenDraftId,
-  PHOTO_PATH,
-} from './create.support';
+import { AUDIO_PATH, chooseFiles, createFile, getOpenDraftId, PHOTO_PATH } from './create.support';
 import { downloadOpenExperience, relaunchApp } from './library.support';
-import { getButton, getText, openApp } from './support/app';
+import { getButton, getField, getText, openApp } from './support/app';
 import { expectAudioToAdvance } from './support/audio';
 import { getApiUrl } from './support/backend';
 import { expect, test } from './support/fixtures';

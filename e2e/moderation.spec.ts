@@ -4,14 +4,13 @@ import {
   createListener,
   getAverage,
   getEntry,
-  getField,
   MARKUP,
   postReview,
   publishWalk,
   signInModerator,
   submitSignIn,
 } from './community/steps';
-import { getButton, getText, openApp } from './support/app';
+import { getButton, getField, getText, openApp } from './support/app';
 import { fetchExperience } from './support/backend';
 import { expect, test } from './support/fixtures';
 

@@ -1,15 +1,8 @@
 import { endpoints } from '@cobbletale/domain';
 
 import { alamoToHaight } from '../dev/demo/experiences/alamoToHaight';
-import {
-  createListener,
-  getAverage,
-  getField,
-  hideTarget,
-  postReview,
-  publishWalk,
-} from './community/steps';
-import { disconnectApi, getButton, getText, openApp } from './support/app';
+import { createListener, getAverage, hideTarget, postReview, publishWalk } from './community/steps';
+import { disconnectApi, getButton, getField, getText, openApp } from './support/app';
 import { getApiUrl } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenAudit';

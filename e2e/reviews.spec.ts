@@ -4,7 +4,6 @@ import {
   createListener,
   getAverage,
   getEntry,
-  getField,
   hideTarget,
   MARKUP,
   postReview,
@@ -13,7 +12,7 @@ import {
   selectStars,
   submitSignIn,
 } from './community/steps';
-import { disconnectApi, getButton, getText, openApp } from './support/app';
+import { disconnectApi, getButton, getField, getText, openApp } from './support/app';
 import { fetchExperience } from './support/backend';
 import { expect, test } from './support/fixtures';
 

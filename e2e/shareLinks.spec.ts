@@ -4,9 +4,10 @@ import type { Page } from '@playwright/test';
 
 import { alamoToHaight } from '../dev/demo/experiences/alamoToHaight';
 import { navigationMuseum } from '../dev/demo/experiences/navigationMuseum';
+import { downloadOpenExperience, publishEdit } from './library.support';
 import { disconnectApi, getButton, getText, openApp } from './support/app';
 import { expectAudioToAdvance, skipToStoryEnd } from './support/audio';
-import { fetchExperience, getApiUrl } from './support/backend';
+import { createAccount, fetchExperience, getApiUrl, publishCopy } from './support/backend';
 import { expect, test } from './support/fixtures';
 
 const FRESH_INSTALL = { settings: { hasSeenOnboarding: false, autoPlay: null } };
@@ -56,6 +57,18 @@ test("a route's stop link plays that stop on a fresh install", async ({ page }) 
   await openApp(page, `/e/${alamoToHaight.id}/${stop.id}`, FRESH_INSTALL);
   await expectAudioToAdvance(page, stop);
   await expect(page.getByRole('heading', { name: stop.title })).toBeVisible();
+});
+
+test("a renumbered label's link plays the right stop of an outdated download", async ({ page }) => {
+  const owner = await createAccount();
+  const guide = await publishCopy(owner, navigationMuseum);
+  await openApp(page, `/experience/${guide.id}`);
+  await downloadOpenExperience(page);
+  await publishEdit(owner, guide.id, ({ stops: [first, second] }) => {
+    [first!.number, second!.number] = [second!.number, first!.number];
+  });
+  await openApp(page, `/e/${guide.id}/${guide.stops[0]!.number}`);
+  await expect(page.getByRole('heading', { name: guide.stops[1]!.title })).toBeVisible();
 });
 
 test('a link to a missing stop says so on Detail', async ({ page }) => {

@@ -8,14 +8,10 @@ import type { Page } from '@playwright/test';
 
 import { castro } from '../../dev/demo/experiences/castro';
 import { TEST_LOGINS, type TestLogin } from '../../dev/demo/testLogins';
-import { getButton } from '../support/app';
+import { getButton, getField } from '../support/app';
 import { createAccount, publishCopy, signInAccount, type Account } from '../support/backend';
 
 export const MARKUP = '<img src=x onerror=alert(1)> & <b>bold</b> {{name}} $t(common:back)';
-
-export function getField(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 /** A review, a moderation case or an institution request that contains `text`. */
 export function getEntry(page: Page, text: string) {

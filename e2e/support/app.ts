@@ -63,6 +63,10 @@ export function getButton(scope: Pick<Page, 'getByRole'>, name: string | RegExp)
   return scope.getByRole('button', { name, exact: true });
 }
 
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
+
 /** Visible text only: screens lower in the stack stay in the document. */
 export function getText(scope: Pick<Page, 'getByText'>, text: string | RegExp) {
   return scope.getByText(text, { exact: true }).filter({ visible: true });

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { TourButton } from '@/components/player/TourButton';
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { ConfirmSheet, RoundButton, sizes, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTourLauncher } from '@/hooks/useTourLauncher';
@@ -53,7 +53,7 @@ function ContinueControls({
           size={sizes.button}
           onPress={() => setIsConfirming(true)}
         />
-        <TourButton
+        <GuardedButton
           label={t('continue')}
           icon="play"
           className="flex-1"
@@ -88,7 +88,7 @@ export function StartControls({ experience }: StartControlsProps): ReactElement 
 
   if (!progress?.lastStopId)
     return (
-      <TourButton
+      <GuardedButton
         label={t(isMuseum ? 'startGuide' : 'startTour')}
         icon="play"
         onPress={() => startTour('continue')}
@@ -96,7 +96,7 @@ export function StartControls({ experience }: StartControlsProps): ReactElement 
     );
   if (listHeardStops(experience.stops, progress).length === experience.stops.length) {
     return (
-      <TourButton
+      <GuardedButton
         label={t(isMuseum ? 'visitAgain' : 'walkAgain')}
         icon="rotate-ccw"
         onPress={() => startTour('restart')}

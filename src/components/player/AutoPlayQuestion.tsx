@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { Sheet, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useSetting';
 
-import { TourButton } from './TourButton';
 import { useTour } from './useTour';
 
 /** Asked on the first Start of a walk. */
@@ -27,8 +27,8 @@ export function AutoPlayQuestion(): ReactElement | null {
       <Text tone="secondary" className="mb-2">
         {t('firstStart.body')}
       </Text>
-      <TourButton label={t('firstStart.automatic')} icon="play" onPress={chooseAutoPlay} />
-      <TourButton
+      <GuardedButton label={t('firstStart.automatic')} icon="play" onPress={chooseAutoPlay} />
+      <GuardedButton
         label={t('firstStart.ask')}
         icon="bell"
         variant="secondary"

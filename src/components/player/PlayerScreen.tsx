@@ -9,7 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 
 import { AutoPlayQuestion } from './AutoPlayQuestion';
 import { KeypadView } from './museum/KeypadView';
-import { RecapScreen } from './recap/RecapScreen';
+import { FinishScreen } from './recap/FinishScreen';
 import { QuizView } from './story/QuizView';
 import { StoryView } from './story/StoryView';
 import { TourScope } from './TourScope';
@@ -85,7 +85,7 @@ function TourPlayer(): ReactElement {
 
 export function PlayerScreen(): ReactElement {
   return (
-    <TourScope fallback={<RecapScreen />}>
+    <TourScope fallback={<FinishScreen />}>
       <TourPlayer />
     </TourScope>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { PageFooter, RoundButton, SwitchRow } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useSetting';
@@ -11,7 +12,6 @@ import { AutoPlaySwitch } from './AutoPlaySwitch';
 import { openTranscript } from './playerNavigation';
 import { StopListSheet } from './StopListSheet';
 import { StopRow, type StopRowState } from './StopRow';
-import { TourButton } from './TourButton';
 import { useFamilyMode } from './useFamilyMode';
 import { useTour } from './useTour';
 
@@ -106,7 +106,7 @@ export function TourStopsSheet({ onPlay, onClose }: TourStopsSheetProps): ReactE
       onClose={onClose}
     >
       <PageFooter className="border-t border-line">
-        <TourButton
+        <GuardedButton
           label={t('endTour')}
           icon="flag"
           variant="secondary"

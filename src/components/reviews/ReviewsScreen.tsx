@@ -17,6 +17,7 @@ import { useSignInGate } from '@/hooks/useSignInGate';
 
 import { OfflineBanner } from '../library/OfflineBanner';
 import { navigateBack } from '../navigation/navigateBack';
+import { NowPlayingBar } from '@/components/player/bar/NowPlayingBar';
 import { OwnReviewSection } from './OwnReviewSection';
 import { PagedList } from './PagedList';
 import { RatingOverview } from './RatingOverview';
@@ -89,11 +90,10 @@ export function ReviewsScreen({ experienceId }: ReviewsScreenProps): ReactElemen
           )
         }
       />
-      {canWrite && (
-        <PageFooter>
-          <WriteReviewButton experienceId={experienceId} />
-        </PageFooter>
-      )}
+      <PageFooter>
+        <NowPlayingBar />
+        {canWrite && <WriteReviewButton experienceId={experienceId} />}
+      </PageFooter>
     </Page>
   );
 }

@@ -1,7 +1,7 @@
-import { findLinkedStop, parseLabelNumber } from '@cobbletale/domain';
+import { findLinkedStop, findStop, parseLabelNumber } from '@cobbletale/domain';
 import { useQuery } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getExperienceOptions } from '@/api/experienceQueries';
@@ -11,25 +11,34 @@ import { useExperience } from '@/hooks/useExperience';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTourLauncher } from '@/hooks/useTourLauncher';
 
+const VERSION_CHECK_TIMEOUT_MS = 1000;
+
 type StopLinkScreenProps = { experienceId: string; stopKey: string };
 
 /** Shows Detail while the experience loads, then plays the linked stop with Detail beneath it. */
 export function StopLinkScreen({ experienceId, stopKey }: StopLinkScreenProps): ReactElement {
   const { t } = useTranslation('share');
   const { experience } = useExperience(experienceId);
-  const { isFetching } = useQuery({
+  const { data: published, isFetching } = useQuery({
     ...getExperienceOptions(useRuntime().api, experienceId),
     refetchOnMount: 'always',
   });
+  const [hasTimedOut, setHasTimedOut] = useState(false);
   const launchTour = useTourLauncher();
   const isLinkHandled = useRef(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasTimedOut(true), VERSION_CHECK_TIMEOUT_MS);
+    return (): void => clearTimeout(timer);
+  }, []);
 
   useFocusEffect(
     useCallback(() => {
       if (!experience || isLinkHandled.current) return;
-      const stop = findLinkedStop(experience.stops, stopKey);
-      // The cached version may be older than the label.
-      if (!stop && isFetching) return;
+      // The phone's version may be older than the label. Numbers can change, but stop ids last.
+      const newest = published && published.version > experience.version ? published : experience;
+      const stop = findStop(experience.stops, findLinkedStop(newest.stops, stopKey)?.id);
+      if (isFetching && (!stop || !hasTimedOut)) return;
 
       isLinkHandled.current = true;
       router.replace({ pathname: '/experience/[id]', params: { id: experience.id } });
@@ -41,7 +50,7 @@ export function StopLinkScreen({ experienceId, stopKey }: StopLinkScreenProps): 
           tone: 'danger',
         });
       }
-    }, [experience, isFetching, launchTour, stopKey, t]),
+    }, [experience, published, isFetching, hasTimedOut, launchTour, stopKey, t]),
   );
 
   return <ExperienceScreen experienceId={experienceId} />;

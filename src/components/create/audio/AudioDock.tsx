@@ -6,8 +6,8 @@ import { useStore } from 'zustand';
 
 import { findMedia, isUnchecked, type DraftMedia } from '@/authoring/localDraft';
 import { discardTake, keepTake, putTake } from '@/authoring/mediaEdits';
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { FormError } from '@/components/forms/FormError';
-import { TourButton } from '@/components/player/TourButton';
 import { Button, RoundButton, showToast, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -52,13 +52,13 @@ function TakeReview({ draft, stop, take, onRecord }: TakeReviewProps): ReactElem
         </Text>
       )}
       <View className="flex-row gap-2.5">
-        <TourButton
+        <GuardedButton
           label={t('audio.discard')}
           variant="secondary"
           className="shrink grow"
           onPress={discardReviewedTake}
         />
-        <TourButton
+        <GuardedButton
           label={t(isTooShort ? 'audio.record' : 'audio.keep')}
           icon={isTooShort ? 'mic' : 'check'}
           className="shrink grow-[3]"
@@ -104,7 +104,7 @@ export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
           className="shrink grow"
           onPress={importAudio}
         />
-        <TourButton
+        <GuardedButton
           label={t('audio.record')}
           icon="mic"
           isBusy={isStarting}
@@ -130,7 +130,7 @@ export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
         <RoundButton icon="upload" label={t('audio.importAnother')} onPress={importAudio} />
         <RoundButton icon="mic" label={t('audio.recordAgain')} onPress={startRecording} />
       </AudioPreview>
-      <TourButton label={t('common:done')} onPress={navigateBack} />
+      <GuardedButton label={t('common:done')} onPress={navigateBack} />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { TourButton } from '@/components/player/TourButton';
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { Button, Text, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -45,7 +45,7 @@ export function RecordingPanel(): ReactElement {
           className="shrink grow"
           onPress={isPaused ? recording.resume : recording.pause}
         />
-        <TourButton
+        <GuardedButton
           label={t('audio.stop')}
           icon="stop-circle"
           isBusy={phase === 'saving'}

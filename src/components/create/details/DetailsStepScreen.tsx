@@ -10,8 +10,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { TYPE_ICONS } from '@/components/common/typeIcons';
-import { TourButton } from '@/components/player/TourButton';
 import { ChoiceRow, ListRow, Page, PageBody, SectionHeading, TextField } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
@@ -110,7 +110,7 @@ export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
         </View>
       </PageBody>
       <EditorFooter draft={draft}>
-        <TourButton
+        <GuardedButton
           label={t('details.next')}
           onPress={() => router.push(getDraftHref(id, 'stops'))}
         />

@@ -9,8 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import type { LocalDraft } from '@/authoring/localDraft';
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { MapCanvas } from '@/components/map/MapCanvas';
-import { TourButton } from '@/components/player/TourButton';
 import { Button, Page, PageFooter, TextField } from '@/design-system';
 import type { MapCamera, MapViewProps } from '@/services/map';
 
@@ -128,7 +128,7 @@ export function PinEditor({
         {children}
       </ScrollView>
       <PageFooter>
-        <TourButton label={t('common:done')} onPress={closeIfValid} />
+        <GuardedButton label={t('common:done')} onPress={closeIfValid} />
       </PageFooter>
       {isLocating && (
         <StandingSheet

@@ -8,8 +8,8 @@ import { NetworkError } from '@/api/apiError';
 import type { ApiClient } from '@/api/client';
 import { isRefusal } from '@/authoring/draftSync';
 import type { LocalDraft } from '@/authoring/localDraft';
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { FormError } from '@/components/forms/FormError';
-import { TourButton } from '@/components/player/TourButton';
 import { StaleLabelsSheet } from '@/components/share/StaleLabelsSheet';
 import { showToast, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -83,7 +83,7 @@ export function PublishButton({ draft, isLive, faults }: PublishButtonProps): Re
           {t('publish.liveHint')}
         </Text>
       )}
-      <TourButton
+      <GuardedButton
         label={t(isLive ? 'publish.changes' : 'publish.action')}
         icon="upload-cloud"
         isBusy={isPending}

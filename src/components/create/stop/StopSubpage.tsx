@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TourButton } from '@/components/player/TourButton';
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { Page, PageBody, Text } from '@/design-system';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
@@ -31,7 +31,7 @@ export function StopSubpage({
         {children}
       </PageBody>
       <EditorFooter draft={draft} context="stop">
-        <TourButton label={t('done')} onPress={navigateBack} />
+        <GuardedButton label={t('done')} onPress={navigateBack} />
       </EditorFooter>
     </Page>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { toMeasuredDraft } from '@/authoring/draftConversion';
-import { TourButton } from '@/components/player/TourButton';
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { Page, RoundButton, SectionHeading, sizes, Text, useIsCompact } from '@/design-system';
 import { useFormatters } from '@/hooks/useFormatters';
 
@@ -91,7 +91,7 @@ export function StopsStepScreen({ draft }: DraftScreenProps): ReactElement {
               onPress={requestStop}
             />
           )}
-          <TourButton
+          <GuardedButton
             label={t('stops.next')}
             className="flex-1"
             onPress={() => router.push(getDraftHref(draft.id, 'preview'))}

@@ -2,6 +2,7 @@ import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import {
   fonts,
   Page,
@@ -19,7 +20,6 @@ import { StoryBar } from '../bar/StoryBar';
 import { DownloadOffer } from '../DownloadOffer';
 import { PlayerHeader } from '../PlayerHeader';
 import { openTranscript } from '../playerNavigation';
-import { TourButton } from '../TourButton';
 import { useTour } from '../useTour';
 import { Keypad } from './Keypad';
 import { MatchPreview } from './MatchPreview';
@@ -97,7 +97,7 @@ export function KeypadView({ stopsButton, onPlay, onShowStory }: KeypadViewProps
             disabled={match.kind !== 'found'}
             onPress={readMatch}
           />
-          <TourButton
+          <GuardedButton
             label={entry ? t('keypad.playNumber', { number: entry }) : t('keypad.playStop')}
             icon="play"
             className="flex-1"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { BackRedirect } from '@/components/navigation/BackRedirect';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { Page, PageBody, PageFooter, RoundButton, sizes } from '@/design-system';
@@ -10,7 +11,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 
 import { StoryBar } from '../bar/StoryBar';
 import { PlayerHeader } from '../PlayerHeader';
-import { TourButton } from '../TourButton';
 import { TourScope } from '../TourScope';
 import { useTour } from '../useTour';
 import { StopArticle } from './StopArticle';
@@ -45,7 +45,7 @@ function Transcript({ stopId }: TranscriptScreenProps): ReactElement {
       <PageBody className="gap-4" bottomClearance={sizes.gutter}>
         <StopArticle stop={stop} />
         {isInPlayer && (
-          <TourButton
+          <GuardedButton
             label={t('reading.markRead')}
             icon="check"
             variant="secondary"
@@ -66,7 +66,7 @@ function Transcript({ stopId }: TranscriptScreenProps): ReactElement {
                 size={sizes.button}
                 onPress={() => listening.send({ type: 'play', stopId })}
               />
-              <TourButton
+              <GuardedButton
                 label={t(isHeard ? 'common:done' : 'reading.markRead')}
                 icon="check"
                 className="flex-1"

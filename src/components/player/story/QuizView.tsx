@@ -2,13 +2,13 @@ import type { Stop } from '@cobbletale/domain';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { MediaPicture } from '@/components/common/MediaPicture';
 import { Page, PageBody, PageFooter } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { PlayerHeader } from '../PlayerHeader';
 import { QuizQuestion } from '../reading/QuizQuestion';
-import { TourButton } from '../TourButton';
 import { useTour } from '../useTour';
 
 type QuizViewProps = { stop: Stop; stopsButton: ReactNode };
@@ -36,7 +36,7 @@ export function QuizView({ stop, stopsButton }: QuizViewProps): ReactElement {
         {quiz && <QuizQuestion quiz={quiz} />}
       </PageBody>
       <PageFooter>
-        <TourButton
+        <GuardedButton
           label={t('quiz.close')}
           icon="arrow-right"
           onPress={() => listening.send({ type: 'close_quiz' })}

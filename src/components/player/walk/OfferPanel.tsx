@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { MediaPicture } from '@/components/common/MediaPicture';
 import { Icon, PageFooter, Text, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -10,7 +11,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { StoryBar } from '../bar/StoryBar';
 import { openTranscript } from '../playerNavigation';
 import { describeStopNumber } from '../stopLabels';
-import { TourButton } from '../TourButton';
 import { useTour } from '../useTour';
 
 /** Three buttons share the row. */
@@ -63,21 +63,21 @@ export function OfferPanel({ stop, onShowStory }: OfferPanelProps): ReactElement
       <PageFooter>
         {hasOtherStory && <StoryBar onPress={onShowStory} />}
         <View className="flex-row gap-2.5">
-          <TourButton
+          <GuardedButton
             label={t('later')}
             variant="secondary"
             className="shrink grow"
             style={NARROW_PADDING}
             onPress={() => listening.send({ type: 'dismiss_offer' })}
           />
-          <TourButton
+          <GuardedButton
             label={t('read')}
             variant="secondary"
             className="shrink grow"
             style={NARROW_PADDING}
             onPress={() => openTranscript(stop.id)}
           />
-          <TourButton
+          <GuardedButton
             label={t('play')}
             icon="play"
             className="shrink grow-[4]"

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { PageFooter, Text, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { AutoPlaySwitch } from '../AutoPlaySwitch';
 import { StoryBar } from '../bar/StoryBar';
-import { TourButton } from '../TourButton';
 import { useTour } from '../useTour';
 import { NextStopGuide } from './NextStopGuide';
 import { StopProgress } from './StopProgress';
@@ -35,13 +35,13 @@ export function WalkingPanel({ nextStop, onShowStory }: WalkingPanelProps): Reac
       <PageFooter>
         <StoryBar onPress={onShowStory} />
         {nextStop ? (
-          <TourButton
+          <GuardedButton
             label={t('imHere')}
             icon="map-pin"
             onPress={() => listening.send({ type: 'arrive_manually', stopId: nextStop.id })}
           />
         ) : (
-          <TourButton label={t('endTour')} icon="flag" onPress={listening.endTour} />
+          <GuardedButton label={t('endTour')} icon="flag" onPress={listening.endTour} />
         )}
       </PageFooter>
     </>

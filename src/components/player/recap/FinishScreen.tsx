@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { MediaPicture } from '@/components/common/MediaPicture';
 import { BackRedirect } from '@/components/navigation/BackRedirect';
 import { navigateBack } from '@/components/navigation/navigateBack';
@@ -23,7 +24,6 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 import type { Recap } from '@/listening/listeningTypes';
 
-import { TourButton } from '../TourButton';
 import { RecapSummary } from './RecapSummary';
 
 /** A listener is asked once per experience, and never about their own or one that they reviewed. */
@@ -101,8 +101,8 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
       <PageFooter className="flex-row">
         {shouldAskForReview ? (
           <>
-            <TourButton label={t('common:notNow')} variant="secondary" onPress={navigateBack} />
-            <TourButton
+            <GuardedButton label={t('common:notNow')} variant="secondary" onPress={navigateBack} />
+            <GuardedButton
               label={t('recap.write')}
               icon={isCompact ? undefined : 'edit-3'}
               className="flex-1"
@@ -110,7 +110,7 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
             />
           </>
         ) : (
-          <TourButton label={t('common:done')} className="flex-1" onPress={navigateBack} />
+          <GuardedButton label={t('common:done')} className="flex-1" onPress={navigateBack} />
         )}
       </PageFooter>
     </Page>
@@ -118,7 +118,7 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
 }
 
 /** Shows the recap of the tour that has just ended. It is taken from the store, so it shows once. */
-export function RecapScreen(): ReactElement {
+export function FinishScreen(): ReactElement {
   const { listening } = useRuntime();
   const [recap] = useState(listening.store.getState().recap);
 

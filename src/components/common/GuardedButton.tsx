@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { Button, type ButtonProps } from '@/design-system';
 import { ignoreSecondTap } from '@/hooks/useDoubleTapGuard';
 
-type TourButtonProps = Omit<ButtonProps, 'onPress'> & { onPress: () => void };
+type GuardedButtonProps = Omit<ButtonProps, 'onPress'> & { onPress: () => void };
 
 /** A button that another control replaces, as Play replaces I'm here. A double tap counts once. */
-export function TourButton({ onPress, ...props }: TourButtonProps): ReactElement {
+export function GuardedButton({ onPress, ...props }: GuardedButtonProps): ReactElement {
   function handlePress(): void {
     ignoreSecondTap();
     onPress();
