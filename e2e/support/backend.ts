@@ -84,13 +84,11 @@ export async function publishCopy(
     coverFile: demo.stops[0]!.photos[0]!.file,
     creator: { displayName: owner.displayName },
     venue: demo.venue && { name: 'Nemo Gallery', position: mirrorPosition(demo.venue.position) },
-    stops: demo.stops
-      .slice(0, 2)
-      .map((stop) => ({
-        ...stop,
-        photos: stop.photos.slice(0, 1),
-        position: stop.position && mirrorPosition(stop.position),
-      })),
+    stops: demo.stops.slice(0, 2).map((stop) => ({
+      ...stop,
+      photos: stop.photos.slice(0, 1),
+      position: stop.position && mirrorPosition(stop.position),
+    })),
     ...overrides,
   };
   await publishDemoExperience(owner.api, copy);
