@@ -10,7 +10,7 @@ declare global {
 const MIN_STORY_SEC = 3;
 
 /** The audio elements that are playing a story now. */
-export function listPlayingAudio(page: Page) {
+function listPlayingAudio(page: Page) {
   return page.evaluate(
     (minDurationSec) =>
       [...new Set(window.audioElements)]
