@@ -1,7 +1,7 @@
 import { readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { REPOSITORY_ROOT, runExpo } from '../stack/expoCli';
+import { REPOSITORY_ROOT, runExpoExport } from '../stack/expoCli';
 
 const OUTPUT_DIRECTORY = join(REPOSITORY_ROOT, 'dist');
 const MAX_ANDROID_BYTES = 8_000_000;
@@ -38,12 +38,14 @@ function checkSize(platform: string, { bundle, assets }: PlatformExport): void {
 // The Hermes compiler has no Linux build for Arm.
 const bytecodeFlags =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-await runExpo(
-  ['export', '--platform', 'ios', '--platform', 'android', '--source-maps', ...bytecodeFlags],
-  {
-    EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? 'https://api.example.com',
-  },
-);
+await runExpoExport([
+  '--platform',
+  'ios',
+  '--platform',
+  'android',
+  '--source-maps',
+  ...bytecodeFlags,
+]);
 
 const { fileMetadata } = readJson<{ fileMetadata: Record<string, PlatformExport> }>(
   'metadata.json',

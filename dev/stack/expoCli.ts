@@ -27,3 +27,8 @@ export async function runExpo(args: string[], environment?: Record<string, strin
   const [exitCode] = await once(spawnExpo(args, environment), 'exit');
   if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} exited with code ${exitCode}`);
 }
+
+/** Every export evaluates the root's config, which needs an HTTPS address. No check contacts this one. */
+export function runExpoExport(args: string[]): Promise<void> {
+  return runExpo(['export', ...args], { EXPO_PUBLIC_API_URL: 'https://api.example.com' });
+}

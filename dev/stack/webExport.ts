@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import express from 'express';
 
-import { REPOSITORY_ROOT, runExpo } from './expoCli';
+import { REPOSITORY_ROOT, runExpoExport } from './expoCli';
 
 const EXPORT_DIRECTORY = join(REPOSITORY_ROOT, 'dev', 'dist');
 
@@ -12,7 +12,7 @@ export type WebApp = { url: string; close: () => Promise<void> };
 
 /** Exports the dev entry for the browser, and serves it on a free loopback port. */
 export async function serveWebExport(): Promise<WebApp> {
-  await runExpo(['export', 'dev', '--platform', 'web']);
+  await runExpoExport(['dev', '--platform', 'web']);
 
   const server = express()
     .use(express.static(EXPORT_DIRECTORY))
