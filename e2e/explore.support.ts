@@ -9,15 +9,12 @@ import { test as base } from './support/fixtures';
 export const HAYES_STREET = { lat: 37.77589, lng: -122.43111 };
 export const LISBON = { lat: 38.7223, lng: -9.1393 };
 
-/** These tests send no mail, so nothing connects to it. */
-const UNUSED_SMTP_URL = 'smtp://mail.invalid';
-
 /** `startCatalogue` starts a server that has only `rows`, and resolves with its address. */
 export const test = base.extend<{
   startCatalogue: (rows: GeneratedExperience[]) => Promise<string>;
 }>({
   startCatalogue: async ({ page }, runTest) => {
-    const backend = await startScratchBackend(UNUSED_SMTP_URL);
+    const backend = await startScratchBackend();
     await runTest(async (rows) => {
       await insertPublishedRows(backend.db, rows);
       return backend.url;

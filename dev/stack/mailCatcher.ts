@@ -10,7 +10,10 @@ const HOST = '127.0.0.1';
 
 export type MailCatcher = { smtpUrl: string; inboxUrl: string; close: () => Promise<void> };
 
-/** Starts a local SMTP server with a web inbox, on `preferredInboxPort` when that port is free. */
+/**
+ * Starts a local SMTP server with a web inbox, on `preferredInboxPort` when that port is free.
+ * MailDev keeps its servers in module state, so a process can run only one.
+ */
 export async function startMailCatcher(preferredInboxPort?: number): Promise<MailCatcher> {
   const smtpPort = await getPort({ host: HOST });
   const inboxPort = await getPort({ host: HOST, port: preferredInboxPort });
