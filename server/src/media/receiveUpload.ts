@@ -2,7 +2,7 @@ import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { pipeline } from 'node:stream';
 import { finished } from 'node:stream/promises';
-import { setImmediate } from 'node:timers/promises';
+import { setTimeout as delay } from 'node:timers/promises';
 import { promisify } from 'node:util';
 
 import { LIMITS, UPLOAD_FIELD_NAME } from '@cobbletale/domain';
@@ -21,12 +21,14 @@ const MULTIPART_LIMITS = { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, field
 /** A file over `MAX_FILE_BYTES` is cut short there, and its `bytes` is `Infinity`. */
 export type ReceivedFile = { path: string; bytes: number };
 
+/** With 64 kB chunks, this is still faster than the worker can convert audio. */
+const CHUNK_INTERVAL_MS = 1;
 const limitChunks = pLimit(1);
 
-/** All uploads share one chunk for each event loop iteration, so fast ones cannot delay other requests. */
+/** All uploads share one chunk for each interval, so fast ones cannot delay other requests. */
 async function* paceChunks(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   for await (const chunk of chunks) {
-    await limitChunks(() => setImmediate());
+    await limitChunks(() => delay(CHUNK_INTERVAL_MS));
     yield chunk;
   }
 }
