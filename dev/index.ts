@@ -2,17 +2,23 @@ import '@expo/metro-runtime';
 import './panel/panel.css';
 
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
 
-import { BrowserApp } from './browser/BrowserApp';
-import { createBrowserRuntime } from './browser/browserRuntime';
+import { createBrowserFiles } from './browser/browserFiles';
 import { DesktopStage } from './panel/DesktopStage';
 
 const MIN_DESKTOP_WIDTH = 820;
 
+/** A phone's files need no opening, so the stand-in opens its own while the app's code loads. */
+async function startApp(): Promise<void> {
+  const [files, { registerBrowserApp }] = await Promise.all([
+    createBrowserFiles(),
+    import('./browser/registerBrowserApp'),
+  ]);
+  await registerBrowserApp(files);
+}
+
 if (window.self === window.top && window.innerWidth >= MIN_DESKTOP_WIDTH) {
   registerRootComponent(DesktopStage);
 } else {
-  const pendingRuntime = createBrowserRuntime();
-  registerRootComponent(() => createElement(BrowserApp, { pendingRuntime }));
+  void startApp();
 }

@@ -1,4 +1,5 @@
 import { createRuntime, type Runtime } from '@/runtime/createRuntime';
+import type { FileStore } from '@/services/files';
 
 import { startWalker } from '../walker/walkerMotion';
 import { connectBackend } from './browserBackend';
@@ -6,10 +7,10 @@ import { createBrowserServices } from './browserServices';
 import { devSettings } from './devSettings';
 import { makeHiddenViewsInert } from './focusBehaviour';
 
-export async function createBrowserRuntime(): Promise<Runtime> {
+export async function createBrowserRuntime(files: FileStore): Promise<Runtime> {
   const { apiUrl, transport } = await connectBackend();
   makeHiddenViewsInert();
-  const runtime = createRuntime(await createBrowserServices(transport), apiUrl);
+  const runtime = createRuntime(createBrowserServices(transport, files), apiUrl);
   startWalker(runtime.listening);
   // As a phone reports airplane mode.
   devSettings.subscribe(({ isOffline }, previous) => {

@@ -1,3 +1,4 @@
+import type { FileStore } from '@/services/files';
 import type { Services } from '@/services/services';
 import type { Transport } from '@/services/transport';
 
@@ -8,7 +9,6 @@ import { walkerSource } from '../walker/walkerSource';
 import { browserAlerts } from './browserAlerts';
 import { createBrowserAudio } from './browserAudio';
 import { createBrowserDevice } from './browserDevice';
-import { createBrowserFiles } from './browserFiles';
 import { createBrowserLocation } from './browserLocation';
 import { browserPermissions } from './browserPermissions';
 import { browserRecorder } from './browserRecorder';
@@ -17,11 +17,11 @@ import { browserSharing } from './browserSharing';
 import { browserUncaughtErrors } from './browserUncaughtErrors';
 import { devSettings } from './devSettings';
 
-export async function createBrowserServices(transport: Transport): Promise<Services> {
+export function createBrowserServices(transport: Transport, files: FileStore): Services {
   return {
     ...applyNetworkSwitches(devSettings, {
       transport,
-      files: await createBrowserFiles(),
+      files,
       audio: createBrowserAudio(),
     }),
     secrets: browserSecrets,

@@ -40,12 +40,12 @@ async function runDevStack(): Promise<void> {
   const appPort = await getPort({ port: APP_PORT });
   const appUrl = `http://localhost:${appPort}`;
 
-  const expo = spawnExpo(
-    ['start', 'dev', '--web', '--localhost', '--port', String(appPort)],
-    backend
-      ? { EXPO_PUBLIC_API_URL: backend.apiUrl, EXPO_PUBLIC_INBOX_URL: backend.inboxUrl }
-      : { EXPO_PUBLIC_API_URL: 'fake' },
-  );
+  const expo = spawnExpo(['start', 'dev', '--web', '--localhost', '--port', String(appPort)], {
+    EXPO_PUBLIC_API_URL: backend?.apiUrl ?? 'fake',
+    EXPO_PUBLIC_INBOX_URL: backend?.inboxUrl ?? '',
+    // One bundle, so that the whole app is built by the time it is reported ready.
+    EXPO_NO_METRO_LAZY: '1',
+  });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => expo.kill('SIGINT'));
   void waitForBundle(appUrl).then(() => printAddresses(appUrl, backend), console.error);
 
