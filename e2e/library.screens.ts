@@ -63,9 +63,11 @@ test('downloads in every state', async ({ page }) => {
   await getText(page, outdated.title).click({ delay: 800 });
   await captureScreen(page, 'library-download-menu');
 
+  // Removing the route releases the stalled request, so the app is closed first.
+  await page.goto('about:blank');
   await page.unrouteAll({ behavior: 'ignoreErrors' });
   await disconnectApi(page);
-  await page.reload();
+  await relaunchApp(page, '/library');
   await expect(getText(page, 'Waiting for a connection')).toBeVisible();
   await captureScreen(page, 'library-downloaded-offline');
   for (const language of ['es', 'fr']) {

@@ -23,7 +23,7 @@ export function StateMessage({
   const isCompact = useIsCompact();
   return (
     <View
-      className={`grow items-center justify-center gap-2 px-gutter ${isCompact ? 'py-2' : 'py-8'}`}
+      className={`grow items-center justify-center gap-2 px-gutter ${isCompact ? 'py-3' : 'py-8'}`}
     >
       {isCompact ? (
         <Icon name={icon} size={26} tone="accent" />
