@@ -1,6 +1,6 @@
 import { endpoints } from '@cobbletale/domain';
 
-import { createListener, revokeSession, submitSignIn } from './community/steps';
+import { createListener, revokeSessionOnNextWrite, submitSignIn } from './community/steps';
 import { disconnectApi, getButton, getField, getText, openApp } from './support/app';
 import { createLogin, signInAccount, waitForMailLink } from './support/backend';
 import { expect, test } from './support/fixtures';
@@ -96,8 +96,7 @@ test('a 401 leads to sign-in and back, with the typed text kept', async ({ page 
   const account = await createListener();
   await openApp(page, '/settings/profile', { account });
   await getField(page, 'Display name').fill('Robin of the Marsh');
-  await page.waitForLoadState('networkidle');
-  await revokeSession(account);
+  await revokeSessionOnNextWrite(page, account);
   await getButton(page, 'Save').click();
 
   await expect(getField(page, 'E-mail')).toHaveValue(account.email);

@@ -8,7 +8,7 @@ import {
   MARKUP,
   postReview,
   publishWalk,
-  revokeSession,
+  revokeSessionOnNextWrite,
   selectStars,
   submitSignIn,
 } from './community/steps';
@@ -60,8 +60,7 @@ test('a 401 while posting leads to sign-in, and the review is then posted', asyn
   const [{ walk }, account] = await Promise.all([publishWalk(), createListener()]);
   await openApp(page, `/experience/${walk.id}/review?stars=5`, { account });
   await getField(page, 'Your review').fill('Typed before the session ended.');
-  await page.waitForLoadState('networkidle');
-  await revokeSession(account);
+  await revokeSessionOnNextWrite(page, account);
   await getButton(page, 'Post review').click();
 
   await expect(page.getByRole('heading', { name: 'Sign in again' })).toBeVisible();

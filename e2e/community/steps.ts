@@ -9,7 +9,13 @@ import type { Page } from '@playwright/test';
 import { castro } from '../../dev/demo/experiences/castro';
 import { TEST_LOGINS, type TestLogin } from '../../dev/demo/testLogins';
 import { getButton, getField } from '../support/app';
-import { createAccount, publishCopy, signInAccount, type Account } from '../support/backend';
+import {
+  createAccount,
+  getApiUrl,
+  publishCopy,
+  signInAccount,
+  type Account,
+} from '../support/backend';
 
 export const MARKUP = '<img src=x onerror=alert(1)> & <b>bold</b> {{name}} $t(common:back)';
 
@@ -74,6 +80,15 @@ export async function hideTarget(target: ReportTarget) {
 /** Ends the session on the server, so that the app's next request gets a 401. */
 export function revokeSession(account: Account) {
   return account.api.call(endpoints.signOut, {});
+}
+
+/** Revokes the session just before the app's next write reaches the server, so only that gets the 401. */
+export async function revokeSessionOnNextWrite(page: Page, account: Account) {
+  let revocation: Promise<unknown> | undefined;
+  await page.route(`${getApiUrl()}/**`, async (route) => {
+    if (route.request().method() !== 'GET') await (revocation ??= revokeSession(account));
+    await route.fallback();
+  });
 }
 
 /** Makes the rating histogram throw while it renders. */
