@@ -23,6 +23,7 @@ function readRows<Row>(path: string, rowSchema: z.ZodType<Row>): Row[] {
     skip_empty_lines: true,
     columns: (names: string[]) => names.map((name) => name.toLowerCase()),
   });
+  if (records.length === 0) throw new Error(`${path} has no data rows`);
   return records.map((record, index) => {
     const { data, error } = rowSchema.safeParse(record);
     if (error) throw new Error(`${path}, data row ${index + 1}:\n${z.prettifyError(error)}`);

@@ -44,6 +44,9 @@ export function WelcomePager({ onFinish }: WelcomePagerProps): ReactElement {
         bounces={false}
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={16}
+        onLayout={() =>
+          scrollViewRef.current?.scrollTo({ x: currentIndex * width, animated: false })
+        }
         onScroll={({ nativeEvent }) =>
           setCurrentIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
