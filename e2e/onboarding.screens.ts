@@ -2,6 +2,9 @@ import { getButton, openApp } from './support/app';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenAudit';
 
+// Otherwise a capture resizes the window while Next is still scrolling.
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
 for (const { language, nextLabel, startLabel } of [
   { language: 'en', nextLabel: 'Next', startLabel: 'Get started' },
   { language: 'fr', nextLabel: 'Suivant', startLabel: 'Commencer' },
