@@ -219,3 +219,18 @@ test('a guest signs in and comes back to Create', async ({ page }) => {
 
   await expect(getText(page, 'What will you make?')).toBeVisible();
 });
+
+test('a take that a kill cut short is recovered, and can be kept', async ({ page }) => {
+  const account = await createAccount({ isVerified: false });
+  const { id, stops } = await saveDraft(account, [{ title: 'The Crane', audioUrl: null }]);
+  await openApp(page, `/create/${id}/stop/${stops[0]!.id}`, { account });
+  await getButton(page, 'Record').click();
+  await expect(page.getByRole('timer')).toHaveText(/0:(0[89]|[1-5]\d)/, { timeout: 30_000 });
+  await page.reload();
+
+  await expect(getText(page, 'Recovered take')).toBeVisible();
+  await getButton(page, 'Keep').click();
+  await expect
+    .poll(async () => (await fetchDraft(account, id)).stops[0]!.audioSec ?? 0)
+    .toBeGreaterThanOrEqual(5);
+});

@@ -1,3 +1,5 @@
+import { createId } from '@/services/ids';
+import type { FileStore } from '@/services/files';
 import { Mp3Encoder } from '@breezystack/lamejs';
 
 import type { ActiveRecording, RecorderService } from '@/services/recorder';
@@ -7,6 +9,7 @@ const BIT_RATE_KBPS = 64;
 const BLOCK_SAMPLE_COUNT = 4096;
 const INT16_MAX = 32_767;
 const SILENCE_DB = -160;
+const WRITE_INTERVAL_MS = 1000;
 
 /** Runs on the audio thread, so that a busy page drops no samples. */
 const CAPTURE_WORKLET = `
@@ -27,7 +30,7 @@ function closeMicrophone(stream: MediaStream): void {
   stream.getTracks().forEach((track) => track.stop());
 }
 
-async function startRecording(): Promise<ActiveRecording> {
+async function startRecording(files: FileStore): Promise<ActiveRecording> {
   const stream = await openMicrophone();
   const context = new AudioContext({ sampleRate: SAMPLE_RATE_HZ });
   await context.audioWorklet.addModule(
@@ -49,7 +52,21 @@ async function startRecording(): Promise<ActiveRecording> {
     status.levelDb = Math.max(SILENCE_DB, 20 * Math.log10(Math.max(...samples.map(Math.abs))));
   };
 
+  const path = `recordings/${createId()}.mp3`;
+  let lastWrite = Promise.resolve();
+
+  async function writeChunks(): Promise<void> {
+    const uri = URL.createObjectURL(new Blob(chunks, { type: 'audio/mpeg' }));
+    await files.importFile(uri, path).finally(() => URL.revokeObjectURL(uri));
+  }
+
+  const writeTimer = setInterval(
+    () => (lastWrite = lastWrite.then(writeChunks)),
+    WRITE_INTERVAL_MS,
+  );
+
   return {
+    path,
     getStatus: () => ({ ...status }),
     pause() {
       status.isCapturing = false;
@@ -59,23 +76,26 @@ async function startRecording(): Promise<ActiveRecording> {
     },
     async stop() {
       status.isCapturing = false;
+      clearInterval(writeTimer);
       closeMicrophone(stream);
       await context.close();
-      const file = new Blob([...chunks, new Uint8Array(encoder.flush())], { type: 'audio/mpeg' });
-      return { uri: URL.createObjectURL(file), extension: 'mp3', durationSec: status.durationSec };
+      chunks.push(new Uint8Array(encoder.flush()));
+      await lastWrite.then(writeChunks);
     },
   };
 }
 
 /** Chromium's own recorder yields only Opus, which the server refuses, so this encodes MP3. */
-export const browserRecorder: RecorderService = {
-  async requestAccess() {
-    try {
-      closeMicrophone(await openMicrophone());
-      return true;
-    } catch {
-      return false;
-    }
-  },
-  start: startRecording,
-};
+export function createBrowserRecorder(files: FileStore): RecorderService {
+  return {
+    async requestAccess() {
+      try {
+        closeMicrophone(await openMicrophone());
+        return true;
+      } catch {
+        return false;
+      }
+    },
+    start: () => startRecording(files),
+  };
+}

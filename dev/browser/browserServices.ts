@@ -11,7 +11,7 @@ import { createBrowserAudio } from './browserAudio';
 import { createBrowserDevice } from './browserDevice';
 import { createBrowserLocation } from './browserLocation';
 import { browserPermissions } from './browserPermissions';
-import { browserRecorder } from './browserRecorder';
+import { createBrowserRecorder } from './browserRecorder';
 import { browserSecrets } from './browserSecrets';
 import { browserSharing } from './browserSharing';
 import { browserUncaughtErrors } from './browserUncaughtErrors';
@@ -26,7 +26,7 @@ export function createBrowserServices(transport: Transport, files: FileStore): S
     }),
     secrets: browserSecrets,
     location: createBrowserLocation(walkerSource),
-    recorder: browserRecorder,
+    recorder: createBrowserRecorder(files),
     alerts: browserAlerts,
     device: createBrowserDevice(),
     permissions: browserPermissions,

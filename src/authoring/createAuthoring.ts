@@ -15,7 +15,7 @@ import { createDraftLifecycle, type DraftLifecycle } from './draftLifecycle';
 import { createDraftStore, type DraftStore } from './draftStore';
 import { createDraftSync, type DraftSync } from './draftSync';
 import { setContent } from './localDraft';
-import { removeAccountFiles, removeUnusedMedia } from './mediaFiles';
+import { removeAccountFiles, removeDraftFiles, removeUnusedMedia } from './mediaFiles';
 import { createMediaImporter, type MediaImporter } from './mediaImporter';
 import { createMediaUploader, type MediaUploader } from './mediaUploader';
 import { createRecordingSession, type RecordingSession } from './recordingSession';
@@ -61,7 +61,12 @@ export function createAuthoring({
 
   // The editor reports a failed write from `drafts.writeStates`.
   const fileStorage = createRecordStorage(createFileBackend(files, 'drafts'), () => undefined);
-  const drafts = createDraftStore({ storage, fileStorage, session });
+  const drafts = createDraftStore({
+    storage,
+    fileStorage,
+    session,
+    onErased: (draft) => void removeDraftFiles(files, draft),
+  });
   const importer = createMediaImporter({ drafts, files, session });
   const uploader = createMediaUploader({ api, drafts, files });
   const sync = createDraftSync({ api, drafts, uploader, onSaved: invalidateCreations });
@@ -91,7 +96,7 @@ export function createAuthoring({
     importer,
     uploader,
     sync,
-    recording: createRecordingSession({ recorder, files, importTake: importer.importTake }),
+    recording: createRecordingSession({ recorder, files, drafts }),
     editContent(draftId, change) {
       void drafts.update(draftId, (draft) => setContent(draft, change(draft.content)));
     },

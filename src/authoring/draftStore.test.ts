@@ -98,10 +98,8 @@ describe('stored drafts', () => {
     await phone.importAudio(id, 'accepted.mp3');
     await waitForSync();
     await phone.importAudio(id, 'unchecked.mp3');
-    await phone.importer.importTake(
-      { draftId: id, stopId: STOP_ID },
-      { uri: 'take', extension: 'm4a', durationSec: 9 },
-    );
+    await phone.recording.start({ draftId: id, stopId: STOP_ID });
+    await phone.recording.finish();
     expect((await relaunchPhone(phone)).listMediaFiles()).toEqual([
       'picked/accepted.mp3',
       'picked/unchecked.mp3',

@@ -35,6 +35,8 @@ type DraftStoreOptions = {
   storage: RecordStorage;
   fileStorage: RecordStorage;
   session: SessionStore;
+  /** Called for each draft of an account that is erased. */
+  onErased: (draft: LocalDraft) => void;
 };
 
 /**
@@ -42,13 +44,19 @@ type DraftStoreOptions = {
  * keystroke costs the same in a draft of any size. A patch is keyed by its snapshot's id and is
  * removed only once the next snapshot is written, so a kill always leaves a matching pair.
  */
-export function createDraftStore({ storage, fileStorage, session }: DraftStoreOptions): DraftStore {
+export function createDraftStore({
+  storage,
+  fileStorage,
+  session,
+  onErased,
+}: DraftStoreOptions): DraftStore {
   const store = createStore<RecordsById<LocalDraft>>(() => ({}));
   const writeStates = createStore<RecordsById<WriteState>>(() => ({}));
   const snapshots = createAccountCollection({
     storage: fileStorage,
     session,
     format: SNAPSHOT_FORMAT,
+    onErased: ({ draft }) => onErased(draft),
   });
   const patches = createAccountCollection({ storage, session, format: PATCH_FORMAT });
   const snapshotWrites = new Map<string, Promise<void>>();

@@ -26,7 +26,6 @@ type PickedMedia = PickedFile & Pick<DraftMedia, 'kind'>;
 
 /** Brings picked files onto the phone. Those that fail are listed in the draft's `refusals`. */
 type FileCopier = {
-  createLocalMedia: (kind: DraftMedia['kind'], extension?: string) => DraftMedia & { path: string };
   copyMedia: (draftId: string, pickedMedia: PickedMedia[]) => Promise<DraftMedia[]>;
   readScripts: (draftId: string, pickedFiles: PickedFile[]) => Promise<ImportedFile[]>;
 };
@@ -46,11 +45,14 @@ export function createFileCopier({ drafts, files, session }: FileCopierOptions):
     return `${getMediaDirectory(user.id)}/${fileName}`;
   }
 
-  const createLocalMedia: FileCopier['createLocalMedia'] = (kind, extension) => {
+  function createLocalMedia(
+    kind: DraftMedia['kind'],
+    extension: string | undefined,
+  ): DraftMedia & { path: string } {
     const id = createId();
     const path = getPath(`${id}.${extension ?? DEFAULT_EXTENSION[kind]}`);
     return { ...createDraftMedia({ id, kind }), path };
-  };
+  }
 
   /** Resolves to a refusal code, or to null once the file is at `path`. */
   async function copyFile(

@@ -146,7 +146,7 @@ export function listPendingUploads(draft: LocalDraft): DraftMedia[] {
   return listAttachedMedia(draft).filter((media) => media.url === null);
 }
 
-/** True for an imported file that the server has not judged. A recording's format and length are known. */
+/** True for a file that the server has not judged, except a finished recording, whose length is known. */
 export function isUnchecked({ url, audioSec }: DraftMedia): boolean {
   return url === null && audioSec === null;
 }

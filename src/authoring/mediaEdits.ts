@@ -21,7 +21,11 @@ import {
 
 export type MediaSlot = { kind: 'cover' } | { kind: 'audio' | 'photo'; stopId: string };
 
-function updateMedia(draft: LocalDraft, mediaId: string, changes: Partial<DraftMedia>): LocalDraft {
+export function updateMedia(
+  draft: LocalDraft,
+  mediaId: string,
+  changes: Partial<DraftMedia>,
+): LocalDraft {
   const media = findMedia(draft, mediaId);
   return media ? putMedia(draft, [{ ...media, ...changes }]) : draft;
 }

@@ -6,7 +6,6 @@ import {
 } from '@cobbletale/domain';
 
 import { createId } from '@/services/ids';
-import type { RecordedFile } from '@/services/recorder';
 
 import { createFileCopier, type FileCopierOptions, type PickedFile } from './fileCopier';
 import {
@@ -16,9 +15,7 @@ import {
   type DraftMedia,
   type LocalDraft,
 } from './localDraft';
-import { addRefusals, attachMedia, putTake, removeRefusals, type MediaSlot } from './mediaEdits';
-
-export type TakeTarget = { draftId: string; stopId: string };
+import { addRefusals, attachMedia, removeRefusals, type MediaSlot } from './mediaEdits';
 
 export type ImportSummary = {
   newStopCount: number;
@@ -33,8 +30,6 @@ export type MediaImporter = {
   importIntoSlot: (draftId: string, slot: MediaSlot, pickedFiles: PickedFile[]) => Promise<void>;
   /** Makes stops of audio files, and joins photos and scripts to them by file name. */
   importAsStops: (draftId: string, pickedFiles: PickedFile[]) => Promise<ImportSummary>;
-  /** Rejects when the file cannot be copied. */
-  importTake: (target: TakeTarget, file: RecordedFile) => Promise<void>;
 };
 
 function selectFiles<Kind extends FileKind>(
@@ -68,7 +63,7 @@ function storeImportResult(
 }
 
 export function createMediaImporter(options: FileCopierOptions): MediaImporter {
-  const { drafts, files } = options;
+  const { drafts } = options;
   const copier = createFileCopier(options);
 
   function clearEarlierRefusals(draftId: string, pickedFiles: PickedFile[]): void {
@@ -119,14 +114,6 @@ export function createMediaImporter(options: FileCopierOptions): MediaImporter {
         autoNumberedCount: draft.content.type === 'museum_guide' ? unnumberedCount : 0,
         duplicateCount,
       };
-    },
-    async importTake({ draftId, stopId }, { uri, extension, durationSec }) {
-      const take = {
-        ...copier.createLocalMedia('audio', extension),
-        audioSec: Math.floor(durationSec),
-      };
-      await files.importFile(uri, take.path);
-      await drafts.update(draftId, (draft) => putTake(draft, stopId, take));
     },
   };
 }

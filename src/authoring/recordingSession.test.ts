@@ -1,81 +1,91 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { createRecordingSession } from './recordingSession';
-
-const TARGET = { draftId: 'draft', stopId: 'stop' };
+import { findMedia, type LocalDraft } from './localDraft';
+import { launchWithDraft, relaunchPhone, STOP_ID, waitForSync } from './test/testPhone';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function createFixture({ isAllowed = true, freeBytes = Infinity } = {}) {
-  const status = { isCapturing: true, durationSec: 42, levelDb: -20 };
-  const recording = {
-    getStatus: () => status,
-    pause: () => void (status.isCapturing = false),
-    resume: () => void (status.isCapturing = true),
-    stop: vi.fn(async () => ({ uri: 'take', extension: 'm4a', durationSec: status.durationSec })),
-  };
-  const recorder = { requestAccess: async () => isAllowed, start: vi.fn(async () => recording) };
-  const importTake = vi.fn(async () => undefined);
-  const session = createRecordingSession({
-    recorder,
-    files: { getFreeBytes: async () => freeBytes },
-    importTake,
-  });
-  return { session, status, recorder, recording, importTake };
+async function launchWithTarget() {
+  const { phone, id } = await launchWithDraft();
+  return { phone, id, target: { draftId: id, stopId: STOP_ID } };
+}
+
+async function launchAndRecord() {
+  const { phone, id, target } = await launchWithTarget();
+  await phone.recording.start(target);
+  return { phone, id };
+}
+
+function findTake(draft: LocalDraft) {
+  return findMedia(draft, draft.takes[STOP_ID]);
 }
 
 describe('a recording session', () => {
-  it.each([
-    ['limit_reached', { durationSec: 1199.05 }],
-    ['interrupted', { isCapturing: false }],
-  ])('stops itself and keeps the take: %s', async (code, change) => {
-    const { session, status, importTake } = createFixture();
-    await session.start(TARGET);
-    Object.assign(status, change);
-    await vi.advanceTimersByTimeAsync(500);
-    expect(importTake).toHaveBeenCalledExactlyOnceWith(
-      TARGET,
-      expect.objectContaining({ durationSec: status.durationSec }),
-    );
-    expect(session.getState()).toMatchObject({ phase: 'idle', notice: { code } });
+  it('gives the take the length from before the recorder resets it', async () => {
+    const { phone, id } = await launchAndRecord();
+    await phone.recording.finish();
+    expect(findTake(phone.getDraft(id))?.audioSec).toBe(42);
   });
 
   it.each([
-    ['microphone_denied', { isAllowed: false }],
-    ['storage_full', { freeBytes: 1_000_000 }],
-  ])('does not start: %s', async (code, options) => {
-    const { session, recorder } = createFixture(options);
-    await session.start(TARGET);
-    expect(recorder.start).not.toHaveBeenCalled();
-    expect(session.getState().notice?.code).toBe(code);
+    ['limit_reached', { durationSec: 1199.05 }, 1199],
+    ['interrupted', { isCapturing: false }, 42],
+  ])('stops itself and keeps the take: %s', async (code, change, expectedSec) => {
+    const { phone, id } = await launchAndRecord();
+    Object.assign(phone.recorder.status, change);
+    await vi.advanceTimersByTimeAsync(500);
+    expect(findTake(phone.getDraft(id))?.audioSec).toBe(expectedSec);
+    expect(phone.recording.getState()).toMatchObject({ phase: 'idle', notice: { code } });
+  });
+
+  it('leaves a take of unknown length when the app is killed', async () => {
+    const { phone, id } = await launchAndRecord();
+    const relaunched = await relaunchPhone(phone);
+    expect(findTake(relaunched.getDraft(id))).toMatchObject({ audioSec: null });
+    expect(relaunched.listMediaFiles()).toEqual(['take']);
+  });
+
+  it('leaves no file once the account is erased', async () => {
+    const { phone } = await launchAndRecord();
+    await phone.recording.finish();
+    await phone.session.eraseAccount();
+    await waitForSync();
+    expect(phone.listMediaFiles()).toEqual([]);
+  });
+
+  it('does not start when the microphone is refused', async () => {
+    const { phone, target } = await launchWithTarget();
+    phone.recorder.requestAccess.mockResolvedValue(false);
+    await phone.recording.start(target);
+    expect(phone.recording.getState()).toMatchObject({
+      phase: 'idle',
+      notice: { code: 'microphone_denied' },
+    });
+  });
+
+  it('does not start on a full disk', async () => {
+    const { phone, target } = await launchWithTarget();
+    phone.files.disk.capacityBytes = 1_000_000;
+    await phone.recording.start(target);
+    expect(phone.recording.getState()).toMatchObject({
+      phase: 'idle',
+      notice: { code: 'storage_full' },
+    });
   });
 
   it('stays paused when the system restarts the recorder', async () => {
-    const { session, status } = createFixture();
-    await session.start(TARGET);
-    session.pause();
-    status.isCapturing = true;
+    const { recording, recorder } = (await launchAndRecord()).phone;
+    recording.pause();
+    recorder.status.isCapturing = true;
     await vi.advanceTimersByTimeAsync(500);
-    expect([session.getState().phase, status.isCapturing]).toEqual(['paused', false]);
+    expect([recording.getState().phase, recorder.status.isCapturing]).toEqual(['paused', false]);
   });
 
-  it('retries a take that could not be stored', async () => {
-    const { session, importTake } = createFixture();
-    importTake.mockRejectedValueOnce(new Error('No space left'));
-    await session.start(TARGET);
-    await session.finish();
-    expect(session.getState().notice?.code).toBe('save_failed');
-
-    await session.finish();
-    expect(importTake).toHaveBeenCalledTimes(2);
-    expect(session.getState().notice).toBeNull();
-  });
-
-  it('releases the microphone when it is closed while starting', async () => {
-    const { session, recorder, recording } = createFixture();
-    recorder.start.mockImplementation(() => session.close().then(() => recording));
-    await session.start(TARGET);
-    expect(recording.stop).toHaveBeenCalledOnce();
+  it('releases the microphone and the file when it is closed while starting', async () => {
+    const { phone, target } = await launchWithTarget();
+    await Promise.all([phone.recording.start(target), phone.recording.close()]);
+    expect(phone.recorder.status.isCapturing).toBe(false);
+    expect(phone.listMediaFiles()).toEqual([]);
   });
 });

@@ -1,26 +1,25 @@
+import { putTake, updateMedia } from './mediaEdits';
+import { createDraftMedia } from './localDraft';
+import type { DraftStore } from './draftStore';
+import { createId } from '@/services/ids';
 import { LIMITS } from '@cobbletale/domain';
 import { createStore } from 'zustand/vanilla';
 
 import type { FileStore } from '@/services/files';
-import type { ActiveRecording, RecordedFile, RecorderService } from '@/services/recorder';
+import type { ActiveRecording, RecorderService } from '@/services/recorder';
 import type { ReadonlyStore } from '@/store/readonlyStore';
-
-import type { MediaImporter, TakeTarget } from './mediaImporter';
 
 export const LEVEL_HISTORY_LENGTH = 44;
 const POLL_INTERVAL_MS = 100;
 /** A second early, so that polling delay and encoder padding cannot push a take past the limit. */
 const AUTO_STOP_SEC = LIMITS.audioSec.max - 1;
-/** The longest take and its copy. */
+/** The longest take, and room for its draft. */
 const MIN_FREE_BYTES = 20_000_000;
 
+type TakeTarget = { draftId: string; stopId: string };
+
 export type RecordingNotice =
-  | 'microphone_denied'
-  | 'storage_full'
-  | 'recorder_failed'
-  | 'save_failed'
-  | 'interrupted'
-  | 'limit_reached';
+  'microphone_denied' | 'storage_full' | 'recorder_failed' | 'interrupted' | 'limit_reached';
 
 type RecordingState = {
   phase: 'idle' | 'starting' | 'recording' | 'paused' | 'saving';
@@ -31,12 +30,12 @@ type RecordingState = {
   notice: { stopId: string; code: RecordingNotice } | null;
 };
 
-/** Records one take at a time. A finished take is stored in its draft's `takes`. */
+/** Records one take at a time. A take joins its draft's `takes` as it starts, so that a kill cannot lose it. */
 export type RecordingSession = ReadonlyStore<RecordingState> & {
   start: (target: TakeTarget) => Promise<void>;
   pause: () => void;
   resume: () => void;
-  /** Ends the recording, if any, and stores it. Also retries a take that could not be stored. */
+  /** Ends the recording, if any. */
   finish: () => Promise<void>;
   /** As `finish`, and also cancels a start that is still waiting for the microphone. */
   close: () => Promise<void>;
@@ -45,14 +44,14 @@ export type RecordingSession = ReadonlyStore<RecordingState> & {
 
 type RecordingSessionOptions = {
   recorder: RecorderService;
-  files: Pick<FileStore, 'getFreeBytes'>;
-  importTake: MediaImporter['importTake'];
+  files: Pick<FileStore, 'getFreeBytes' | 'remove'>;
+  drafts: DraftStore;
 };
 
 export function createRecordingSession({
   recorder,
   files,
-  importTake,
+  drafts,
 }: RecordingSessionOptions): RecordingSession {
   const store = createStore<RecordingState>(() => ({
     phase: 'idle',
@@ -62,40 +61,31 @@ export function createRecordingSession({
   }));
   let active: {
     target: TakeTarget;
+    takeId: string;
     recording: ActiveRecording;
     timer: ReturnType<typeof setInterval>;
   } | null = null;
-  let unsavedTake: { target: TakeTarget; file: RecordedFile } | null = null;
   let isStartCancelled = false;
 
   function setIdle({ stopId }: TakeTarget, code: RecordingNotice | null): void {
     store.setState({ phase: 'idle', notice: code && { stopId, code } });
   }
 
-  async function saveTake(
-    target: TakeTarget,
-    file: RecordedFile,
-    notice: RecordingNotice | null,
-  ): Promise<void> {
-    unsavedTake = null;
-    try {
-      await importTake(target, file);
-      setIdle(target, notice);
-    } catch {
-      unsavedTake = { target, file };
-      setIdle(target, 'save_failed');
-    }
-  }
-
   async function stopRecording(notice: RecordingNotice | null): Promise<void> {
     if (!active) return;
-    const { target, recording, timer } = active;
+    const { target, takeId, recording, timer } = active;
     active = null;
     clearInterval(timer);
     store.setState({ phase: 'saving' });
-    const file = await recording.stop().catch(() => null);
-    if (file) await saveTake(target, file, notice);
-    else setIdle(target, 'recorder_failed');
+    // Stopping resets the duration.
+    const audioSec = Math.floor(recording.getStatus().durationSec);
+    try {
+      await recording.stop();
+    } catch {
+      return setIdle(target, 'recorder_failed');
+    }
+    await drafts.update(target.draftId, (draft) => updateMedia(draft, takeId, { audioSec }));
+    setIdle(target, notice);
   }
 
   function pollStatus(recording: ActiveRecording): void {
@@ -117,26 +107,19 @@ export function createRecordingSession({
     const recording = await recorder.start();
     if (isStartCancelled) {
       await recording.stop();
+      await files.remove(recording.path);
       return setIdle(target, null);
     }
-    active = {
-      target,
-      recording,
-      timer: setInterval(() => pollStatus(recording), POLL_INTERVAL_MS),
-    };
+    const take = createDraftMedia({ id: createId(), kind: 'audio', path: recording.path });
+    const timer = setInterval(() => pollStatus(recording), POLL_INTERVAL_MS);
+    active = { target, takeId: take.id, recording, timer };
     store.setState({ phase: 'recording' });
-  }
-
-  async function finishRecording(): Promise<void> {
-    if (unsavedTake) await saveTake(unsavedTake.target, unsavedTake.file, null);
-    else await stopRecording(null);
+    await drafts.update(target.draftId, (draft) => putTake(draft, target.stopId, take));
   }
 
   return {
     ...store,
     async start(target) {
-      if (unsavedTake) await finishRecording();
-      if (unsavedTake) return setIdle(target, 'save_failed');
       if (store.getState().phase !== 'idle') return;
       isStartCancelled = false;
       store.setState({ phase: 'starting', durationSec: 0, levelsDb: [], notice: null });
@@ -152,10 +135,10 @@ export function createRecordingSession({
       active?.recording.resume();
       store.setState({ phase: 'recording' });
     },
-    finish: finishRecording,
+    finish: () => stopRecording(null),
     close() {
       isStartCancelled = true;
-      return finishRecording();
+      return stopRecording(null);
     },
     clearNotice: () => store.setState({ notice: null }),
   };

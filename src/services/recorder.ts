@@ -6,15 +6,14 @@ export type RecordingStatus = {
   levelDb: number;
 };
 
-/** A temporary file. Copy it into the `FileStore` at once. */
-export type RecordedFile = { uri: string; extension: string; durationSec: number };
-
 export type ActiveRecording = {
+  /** The `FileStore` path that is being written, which keeps the sound so far if the app is killed. */
+  path: string;
   getStatus: () => RecordingStatus;
   pause: () => void;
   resume: () => void;
   /** Finalises the file and releases the microphone. */
-  stop: () => Promise<RecordedFile>;
+  stop: () => Promise<void>;
 };
 
 export type RecorderService = {

@@ -22,6 +22,8 @@ type AccountCollectionOptions<Value> = {
   format: RecordFormat<Value>;
   /** Combines a guest's record with the account's record of the same id. The default keeps the guest's. */
   mergeGuestRecord?: (guestValue: Value, accountValue: Value) => Value;
+  /** Called for each record of an account that is erased. */
+  onErased?: (value: Value) => void;
 };
 
 /**
@@ -33,6 +35,7 @@ export function createAccountCollection<Value>({
   session,
   format,
   mergeGuestRecord,
+  onErased,
 }: AccountCollectionOptions<Value>): AccountCollection<Value> {
   const store = createStore<RecordsById<Value>>(() => ({}));
   const recordsByOwner = new Map<string, RecordsById<Value>>();
@@ -73,7 +76,10 @@ export function createAccountCollection<Value>({
   }
 
   function eraseRecords(userId: string): void {
-    for (const id of Object.keys(getRecords(userId))) void storage.remove(getKey(userId, id));
+    for (const [id, value] of Object.entries(getRecords(userId))) {
+      void storage.remove(getKey(userId, id));
+      onErased?.(value);
+    }
     recordsByOwner.delete(userId);
   }
 

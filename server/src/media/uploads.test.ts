@@ -75,6 +75,7 @@ describe('an audio upload', () => {
   it.each([
     ['MP3', createMp3(42), 42, 'audio/mpeg'],
     ['raw AAC', createAdts(17), 17, 'audio/mp4'],
+    ['raw AAC cut within a frame', createAdts(17).subarray(0, -2), 17, 'audio/mp4'],
     ['M4A', readFixture('tagged.m4a'), 10, 'audio/mp4'],
   ])(
     'of %s is judged by content, not by name or MIME type',

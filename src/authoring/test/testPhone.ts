@@ -1,3 +1,4 @@
+import { createFakeRecorder } from './fakeRecorder';
 import { randomUUID } from 'node:crypto';
 
 import { appendStop, type User } from '@cobbletale/domain';
@@ -57,7 +58,7 @@ export async function launchPhone(
     onUnauthenticated: session.expire,
     onReachability: connectivity.setOnline,
   });
-  const services = { files, recorder: { requestAccess: vi.fn(), start: vi.fn() } };
+  const services = { files, recorder: createFakeRecorder(files) };
   const authoring = createAuthoring({
     services,
     storage,
@@ -71,14 +72,14 @@ export async function launchPhone(
   return {
     ...authoring,
     server,
-    files,
+    ...services,
     records,
     session,
     connectivity,
     getDraft: (id: string) => authoring.drafts.find(id)!,
     listMediaFiles: () =>
       [...files.contents]
-        .filter(([path]) => path.startsWith('draft-media/'))
+        .filter(([path]) => !path.startsWith('drafts/'))
         .map(([, content]) => content),
     setTitle: (id: string, title: string) =>
       authoring.editContent(id, (content) => ({ ...content, title })),

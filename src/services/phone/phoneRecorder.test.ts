@@ -11,13 +11,11 @@ vi.mock('expo-audio', () => ({
   setAudioModeAsync: vi.fn(async () => undefined),
   AudioModule: {
     AudioRecorder: class {
-      uri = 'file:///take.m4a';
-      durationMillis = 42_000;
+      uri = 'file:///container/Documents/ExpoAudio/take.aac';
       prepareToRecordAsync = prepareToRecordAsync;
       record = vi.fn();
       release = vi.fn();
-      getStatus = () => ({ isRecording: true, durationMillis: this.durationMillis });
-      stop = async () => void (this.durationMillis = 0);
+      stop = vi.fn(async () => undefined);
     },
   },
 }));
@@ -25,13 +23,15 @@ vi.mock('expo-audio', () => ({
 beforeEach(() => void vi.clearAllMocks());
 
 describe('phoneRecorder', () => {
-  it('reports the duration from before the recorder resets it', async () => {
-    const recording = await phoneRecorder.start();
-    expect(await recording.stop()).toEqual({
-      uri: 'file:///take.m4a',
-      extension: 'm4a',
-      durationSec: 42,
-    });
+  it('gives the path of its file in the document directory from the start', async () => {
+    expect((await phoneRecorder.start()).path).toBe('ExpoAudio/take.aac');
+  });
+
+  it('records in a format and a directory that outlast a kill', async () => {
+    await phoneRecorder.start();
+    expect(prepareToRecordAsync.mock.lastCall).toMatchObject([
+      { directory: 'document', ios: { extension: '.aac' } },
+    ]);
   });
 
   it('allows recording only until it stops', async () => {
@@ -48,9 +48,9 @@ describe('phoneRecorder', () => {
     expect(setAudioModeAsync).toHaveBeenLastCalledWith(PLAYBACK_AUDIO_MODE);
   });
 
-  it('returns the file when a call blocks the mode change', async () => {
+  it('stops when a call blocks the mode change', async () => {
     const recording = await phoneRecorder.start();
     vi.mocked(setAudioModeAsync).mockRejectedValueOnce(new Error('The session is interrupted'));
-    expect((await recording.stop()).uri).toBe('file:///take.m4a');
+    await expect(recording.stop()).resolves.toBeUndefined();
   });
 });

@@ -18,7 +18,17 @@ const SPEECH_OPTIONS: RecordingOptions = {
   numberOfChannels: 1,
   bitRate: 64_000,
   isMeteringEnabled: true,
+  directory: 'document',
+  // This extension selects ADTS, which plays wherever it is cut. An M4A file needs an index that a
+  // killed iOS app never writes. Android keeps M4A, because its player cannot seek in ADTS.
+  ios: { ...RecordingPresets.HIGH_QUALITY.ios, extension: '.aac' },
 };
+
+/** expo-audio writes in a directory of its own, directly below the document directory. */
+function getRecordingPath({ uri }: AudioRecorder): string {
+  if (!uri) throw new Error('The prepared recorder has no file URI');
+  return uri.split('/').slice(-2).join('/');
+}
 
 function readStatus(recorder: AudioRecorder): RecordingStatus {
   const { isRecording, durationMillis, metering = SILENCE_DB } = recorder.getStatus();
@@ -42,27 +52,17 @@ async function startRecording(): Promise<ActiveRecording> {
     // Without the options, iOS overwrites the previous file.
     await recorder.prepareToRecordAsync(SPEECH_OPTIONS);
     recorder.record();
+    return {
+      path: getRecordingPath(recorder),
+      getStatus: () => readStatus(recorder),
+      pause: () => recorder.pause(),
+      resume: () => recorder.record(),
+      stop: () => recorder.stop().finally(() => releaseRecorder(recorder)),
+    };
   } catch (error) {
     await releaseRecorder(recorder);
     throw error;
   }
-
-  return {
-    getStatus: () => readStatus(recorder),
-    pause: () => recorder.pause(),
-    resume: () => recorder.record(),
-    async stop() {
-      try {
-        // `stop` resets the duration.
-        const { durationSec } = readStatus(recorder);
-        await recorder.stop();
-        if (!recorder.uri) throw new Error('The recorder stopped without a file URI');
-        return { uri: recorder.uri, extension: 'm4a', durationSec };
-      } finally {
-        await releaseRecorder(recorder);
-      }
-    },
-  };
 }
 
 export const phoneRecorder: RecorderService = {

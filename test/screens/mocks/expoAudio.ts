@@ -57,8 +57,9 @@ export const RecordingPresets = { HIGH_QUALITY: {} };
 export const AudioModule = {
   AudioRecorder: jest.fn(() => ({
     prepareToRecordAsync: jest.fn(),
+    uri: 'file:///documents/Audio/take.m4a',
     record: jest.fn(),
-    stop: jest.fn(),
+    stop: jest.fn(async () => undefined),
     release: jest.fn(),
     getStatus: () => ({ isRecording: true, durationMillis: 7000, metering: -20 }),
   })),

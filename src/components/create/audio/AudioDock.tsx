@@ -22,7 +22,8 @@ type TakeReviewProps = AudioDockProps & { take: DraftMedia; onRecord: () => void
 function TakeReview({ draft, stop, take, onRecord }: TakeReviewProps): ReactElement {
   const { t } = useTranslation(['create', 'errors']);
   const { drafts, recording } = useRuntime().authoring;
-  const isTooShort = (take.audioSec ?? 0) < LIMITS.audioSec.min;
+  // A take that was never stopped has no length, and the server judges it.
+  const isTooShort = take.audioSec !== null && take.audioSec < LIMITS.audioSec.min;
 
   function keepReviewedTake(): void {
     recording.clearNotice();
@@ -44,7 +45,12 @@ function TakeReview({ draft, stop, take, onRecord }: TakeReviewProps): ReactElem
 
   return (
     <>
-      <AudioPreview key={take.id} media={take} label={t('audio.newTake')} tone="accent" />
+      <AudioPreview
+        key={take.id}
+        media={take}
+        label={t(isUnchecked(take) ? 'audio.recoveredTake' : 'audio.newTake')}
+        tone="accent"
+      />
       {isTooShort && <FormError message={t('errors:codes.audio_too_short')} />}
       {!isTooShort && stop.audioUrl !== null && (
         <Text variant="small" tone="secondary">

@@ -23,19 +23,14 @@ export function RecordingNoticeBanner({ stopId }: RecordingNoticeBannerProps): R
       title={t(`audio.notices.${code}.title`)}
       description={t(`audio.notices.${code}.body`)}
       action={
-        <>
-          {code === 'microphone_denied' && (
-            <Button
-              label={t('common:openSettings')}
-              size="small"
-              variant="outline"
-              onPress={services.device.openSettings}
-            />
-          )}
-          {code === 'save_failed' && (
-            <Button label={t('common:retry')} size="small" onPress={recording.finish} />
-          )}
-        </>
+        code === 'microphone_denied' && (
+          <Button
+            label={t('common:openSettings')}
+            size="small"
+            variant="outline"
+            onPress={services.device.openSettings}
+          />
+        )
       }
     />
   );

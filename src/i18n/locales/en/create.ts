@@ -239,10 +239,6 @@ export const create = {
         title: 'Recording didn’t work',
         body: 'Another app may be using the microphone. Try again.',
       },
-      save_failed: {
-        title: 'Your take isn’t saved yet',
-        body: 'Free some space and retry, without closing Cobbletale.',
-      },
       interrupted: {
         title: 'Recording was interrupted',
         body: 'Everything up to then is in this take.',
@@ -252,6 +248,7 @@ export const create = {
         body: 'Keep this take, and go on in another stop.',
       },
     },
+    recoveredTake: 'Recovered take',
   },
   uploads: {
     uploading_one: 'Uploading {{count, number}} file',

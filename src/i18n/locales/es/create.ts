@@ -239,10 +239,6 @@ export const create: typeof english = {
         title: 'No se pudo grabar',
         body: 'Puede que otra app use el micrófono. Inténtalo de nuevo.',
       },
-      save_failed: {
-        title: 'Tu toma aún no está guardada',
-        body: 'Libera espacio y reinténtalo sin cerrar Cobbletale.',
-      },
       interrupted: {
         title: 'Se interrumpió la grabación',
         body: 'Todo lo anterior está en esta toma.',
@@ -252,6 +248,7 @@ export const create: typeof english = {
         body: 'Guarda esta toma y sigue en otra parada.',
       },
     },
+    recoveredTake: 'Toma recuperada',
   },
   uploads: {
     uploading_one: 'Subiendo {{count, number}} archivo',

@@ -241,10 +241,6 @@ export const create: typeof english = {
         title: 'L’enregistrement a échoué',
         body: 'Une autre app utilise peut-être le micro. Réessayez.',
       },
-      save_failed: {
-        title: 'Votre prise n’est pas enregistrée',
-        body: 'Libérez de l’espace et réessayez sans fermer Cobbletale.',
-      },
       interrupted: {
         title: 'Enregistrement interrompu',
         body: 'Tout ce qui précède est dans cette prise.',
@@ -254,6 +250,7 @@ export const create: typeof english = {
         body: 'Gardez cette prise et continuez dans une autre étape.',
       },
     },
+    recoveredTake: 'Prise récupérée',
   },
   uploads: {
     uploading_one: 'Envoi de {{count, number}} fichier',
