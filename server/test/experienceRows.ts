@@ -15,6 +15,7 @@ const DEFAULTS = {
   description: '',
   language: 'en',
   city: '',
+  venue: '',
   startLat: null,
   startLng: null,
   durationMin: 30,
@@ -28,7 +29,12 @@ export type GeneratedExperience = Partial<Pick<ExperienceRow, 'id' | keyof typeo
 
 function toRecord(experience: GeneratedExperience): object {
   const record = { id: randomUUID(), ...DEFAULTS, ...experience };
-  return { ...record, words: toTsvector(`${record.title} ${record.city} ${record.description}`) };
+  const { title, city, venue, description } = record;
+  return {
+    ...record,
+    words: toTsvector(`${title} ${city} ${venue} ${description}`),
+    venueWords: toTsvector(venue),
+  };
 }
 
 /** Inserts published experiences in bulk. They can be searched but have no stops or media. */
@@ -41,13 +47,14 @@ export async function insertPublishedRows(
       for (let start = 0; start < rows.length; start += BATCH_SIZE) {
         await tx.execute(sql`
           insert into ${experiences} (id, type, title, description, language, city, start_lat, start_lng,
-            duration_min, rating_avg, rating_count, owner_id, institution_id, words,
+            duration_min, rating_avg, rating_count, owner_id, institution_id, words, venue, venue_words,
             cover_key, status, owner_status, version)
           select *, md5(id::text) || '.webp', 'published', 'published', 1
           from json_to_recordset(${JSON.stringify(rows.slice(start, start + BATCH_SIZE).map(toRecord))})
             as batch (id uuid, type text, title text, description text, language text, city text,
               "startLat" float8, "startLng" float8, "durationMin" int, "ratingAvg" float8,
-              "ratingCount" int, "ownerId" uuid, "institutionId" uuid, words tsvector)`);
+              "ratingCount" int, "ownerId" uuid, "institutionId" uuid, words tsvector, venue text,
+              "venueWords" tsvector)`);
       }
     }),
   );

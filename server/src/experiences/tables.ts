@@ -123,6 +123,10 @@ export const experiences = pgTable(
       .using('gin', table.words)
       .with({ fastupdate: false })
       .where(PUBLISHED_ROWS),
+    // For a word that many venues share, reading this order beats sorting all of its matches.
+    index('experiences_venue_order_index')
+      .on(table.official.desc().nullsFirst(), table.ratingRank, table.id)
+      .where(sql`${PUBLISHED_ROWS} and venue <> ''`),
     index('experiences_venue_words_index')
       .using('gin', table.venueWords)
       .with({ fastupdate: false })

@@ -1,10 +1,10 @@
-import { foldPlaceName, splitQuery, type Place } from '@cobbletale/domain';
+import { foldPlaceName, type Place } from '@cobbletale/domain';
 import { and, between, desc, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
 import { experiences, isPublished } from '../experiences/tables';
 import { getPrefixUpperBound } from '../search/bytewiseText';
-import { quotePrefix } from '../search/lexemes';
+import { findPrefixMatch } from '../search/textMatch';
 import { ensureCitiesImported } from './importCities';
 import { cities, cityNames } from './tables';
 
@@ -79,7 +79,8 @@ async function findCitiesByNameAndArea(db: Database, foldedQuery: string): Promi
 }
 
 async function findVenues(db: Database, query: string): Promise<RankedPlace[]> {
-  const tsquery = splitQuery(query).map(quotePrefix).join(' & ');
+  const match = await findPrefixMatch(db, query);
+  if (!match) return [];
   const rows = await db
     .select({
       name: experiences.venue,
@@ -91,8 +92,9 @@ async function findVenues(db: Database, query: string): Promise<RankedPlace[]> {
     .where(
       and(
         isPublished,
+        sql`${experiences.venue} <> ''`,
         isNotNull(experiences.startLat),
-        sql`${experiences.venueWords} @@ ${tsquery}::tsquery`,
+        sql`${experiences.venueWords} @@ ${match.tsquery}::tsquery`,
       ),
     )
     .orderBy(desc(experiences.official), experiences.ratingRank, experiences.id)

@@ -105,6 +105,12 @@ function toTerms(query: string): Term[] {
   }));
 }
 
+/** Lets every word of `query` be half typed. Null when no experience can match. */
+export async function findPrefixMatch(db: Database, query: string): Promise<TextMatch | null> {
+  const terms = splitQuery(query).map((text) => ({ text, isPrefix: true }));
+  return terms.length > 0 ? toTextMatch(terms, await findTypedWords(db, terms)) : null;
+}
+
 /** Lets each suspect term be a typo or the start of a word. */
 async function findLenientMatch(
   db: Database,

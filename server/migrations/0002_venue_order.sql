@@ -1,0 +1,1 @@
+CREATE INDEX "experiences_venue_order_index" ON "experiences" USING btree ("official" DESC NULLS FIRST,"rating_rank","id") WHERE status = 'published' and venue <> '';
