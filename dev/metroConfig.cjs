@@ -12,6 +12,8 @@ const repositoryRoot = path.dirname(__dirname);
 exports.createMetroConfig = function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [repositoryRoot];
+  // The dev server stores uploads there, and each would look like an edit to refresh for.
+  config.resolver.blockList = [config.resolver.blockList, /[/\\]\.data[/\\]/].flat();
   config.resolver.assetExts.push('mvt');
   return withNativeWind(config, {
     input: path.join(repositoryRoot, 'global.css'),

@@ -31,5 +31,10 @@ export function createBrowserDevice(): DeviceService {
       liveRegion.append(line);
       lastAnnouncement.setState(text);
     },
+    focusView(view) {
+      if (!devSettings.getState().isScreenReaderEnabled || !(view instanceof HTMLElement)) return;
+      if (view.tabIndex < 0) view.tabIndex = -1;
+      view.focus({ preventScroll: true });
+    },
   };
 }

@@ -88,7 +88,6 @@ export function createFileCopier({ drafts, files, session }: FileCopierOptions):
   }
 
   return {
-    createLocalMedia,
     async copyMedia(draftId, pickedMedia) {
       const copies = pickedMedia.map((file) => {
         const { kind, name, size } = file;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, type Ref } from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -24,7 +24,7 @@ const LARGE_FONT_SIZE = 24;
 
 export type TextVariant = keyof typeof VARIANTS;
 
-type TextProps = NativeTextProps & { variant?: TextVariant; tone?: Tone };
+type TextProps = NativeTextProps & { variant?: TextVariant; tone?: Tone; ref?: Ref<NativeText> };
 
 /** Font and colour come from `variant` and `tone`; `className` is for layout and alignment. */
 export function Text({

@@ -3,10 +3,9 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import { useCallback } from 'react';
 
-import { showToast } from '@/design-system';
+import { ignoreSecondTap, showToast } from '@/design-system';
 import type { ActiveTour, TourOptions } from '@/listening/listeningTypes';
 
-import { ignoreSecondTap } from './useDoubleTapGuard';
 import { useRuntime } from './useRuntime';
 
 export function openPlayer(): void {

@@ -18,6 +18,11 @@ export type Formatters = {
   formatDistance: (distanceM: number) => string;
   /** `42 min` or `1 h 5 min`. */
   formatDuration: (durationMin: number) => string;
+  /** The next three are for screen readers, which misread `m`, `h` and `1:12`. */
+  formatSpokenDistance: (distanceM: number) => string;
+  formatSpokenDuration: (durationMin: number) => string;
+  /** `1 minute 12 seconds`. */
+  formatSpokenClock: (durationSec: number) => string;
   /** `32 MB`. */
   formatBytes: (bytes: number) => string;
   /** `4.8`. */
@@ -40,17 +45,42 @@ function roundForDisplay(value: number): number {
   return Number(value.toFixed(value < 10 ? 1 : 0));
 }
 
+type Quantity<Unit> = { unit: Unit; value: number };
+type DistanceUnit = 'metres' | 'kilometres' | 'feet' | 'miles';
+type TimeUnit = 'hours' | 'minutes' | 'seconds';
+
+function convertDistance(distanceM: number, units: Units): Quantity<DistanceUnit> {
+  if (units === 'metric') {
+    const metres = roundToStep(distanceM, distanceM < 100 ? 1 : 10);
+    return metres < 1000
+      ? { unit: 'metres', value: metres }
+      : { unit: 'kilometres', value: roundForDisplay(distanceM / 1000) };
+  }
+  const feet = roundToStep(distanceM / METRES_PER_FOOT, 10);
+  return feet < 1000
+    ? { unit: 'feet', value: feet }
+    : { unit: 'miles', value: roundForDisplay(distanceM / METRES_PER_MILE) };
+}
+
 export function createFormatters(language: string, units: Units): Formatters {
   const t = getFixedT(language, 'common');
+
+  function spellQuantity({ unit, value }: Quantity<DistanceUnit | TimeUnit>): string {
+    return t(`spokenUnits.${unit}`, { count: value });
+  }
+
+  /** `total` counts `smallUnit`, sixty of which make a `largeUnit`. */
+  function spellTime(total: number, largeUnit: TimeUnit, smallUnit: TimeUnit): string {
+    const large = spellQuantity({ unit: largeUnit, value: Math.floor(total / 60) });
+    const small = spellQuantity({ unit: smallUnit, value: total % 60 });
+    if (total < 60) return small;
+    return total % 60 === 0 ? large : `${large} ${small}`;
+  }
+
   return {
     formatDistance(distanceM) {
-      const isMetric = units === 'metric';
-      const shortValue = isMetric ? distanceM : distanceM / METRES_PER_FOOT;
-      const value = roundToStep(shortValue, shortValue < 100 ? 1 : 10);
-      if (value < 1000) return t(isMetric ? 'units.metres' : 'units.feet', { value });
-      return isMetric
-        ? t('units.kilometres', { value: roundForDisplay(distanceM / 1000) })
-        : t('units.miles', { value: roundForDisplay(distanceM / METRES_PER_MILE) });
+      const { unit, value } = convertDistance(distanceM, units);
+      return t(`units.${unit}`, { value });
     },
     formatDuration(durationMin) {
       const hours = Math.floor(durationMin / 60);
@@ -60,6 +90,9 @@ export function createFormatters(language: string, units: Units): Formatters {
         ? t('units.hours', { hours })
         : t('units.hoursAndMinutes', { hours, minutes });
     },
+    formatSpokenDistance: (distanceM) => spellQuantity(convertDistance(distanceM, units)),
+    formatSpokenDuration: (durationMin) => spellTime(durationMin, 'hours', 'minutes'),
+    formatSpokenClock: (durationSec) => spellTime(Math.floor(durationSec), 'minutes', 'seconds'),
     formatBytes(bytes) {
       if (bytes < 1e6) return t('units.kilobytes', { value: Math.ceil(bytes / 1e3) });
       if (bytes < 1e9) return t('units.megabytes', { value: roundForDisplay(bytes / 1e6) });

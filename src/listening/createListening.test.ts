@@ -78,6 +78,7 @@ async function startTour({
     },
     device: {
       openSettings: vi.fn(),
+      focusView: vi.fn(),
       isScreenReaderEnabled: () => true,
       announce: vi.fn(async (_text: string) => {}),
     },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button, type ButtonProps } from '@/design-system';
-import { ignoreSecondTap } from '@/hooks/useDoubleTapGuard';
+import { Button, type ButtonProps, ignoreSecondTap } from '@/design-system';
 
 type GuardedButtonProps = Omit<ButtonProps, 'onPress'> & { onPress: () => void };
 

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { navigateBack } from '@/components/navigation/navigateBack';
-import { RoundButton, Text } from '@/design-system';
-import { ignoreSecondTap } from '@/hooks/useDoubleTapGuard';
+import { ignoreSecondTap, RoundButton, Text } from '@/design-system';
 
 import { useHeardCountText } from './useHeardCountText';
 import { useTour } from './useTour';

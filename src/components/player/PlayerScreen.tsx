@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Page, RoundButton } from '@/design-system';
-import { ignoreSecondTap } from '@/hooks/useDoubleTapGuard';
+import { ignoreSecondTap, Page, RoundButton } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { AutoPlayQuestion } from './AutoPlayQuestion';

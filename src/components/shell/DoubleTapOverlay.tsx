@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useDoubleTapGuard } from '@/hooks/useDoubleTapGuard';
+import { useDoubleTapGuard } from '@/design-system';
 
 /** Takes every touch for a moment after `ignoreSecondTap`. */
 export function DoubleTapOverlay(): ReactElement | null {

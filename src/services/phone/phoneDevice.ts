@@ -40,5 +40,8 @@ export function createPhoneDevice(): DeviceService {
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
       await waitForAnnouncement(text);
     },
+    focusView(view) {
+      if (isScreenReaderEnabled) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+    },
   };
 }

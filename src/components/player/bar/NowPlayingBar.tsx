@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { RoundButton } from '@/design-system';
-import { ignoreSecondTap } from '@/hooks/useDoubleTapGuard';
+import { ignoreSecondTap, RoundButton } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { openPlayer } from '@/hooks/useTourLauncher';
 import { getNextStop } from '@/listening/guidanceText';

@@ -1,17 +1,17 @@
 import type { player as english } from '../en/player';
+import { playerWalk } from './playerWalk';
 
 export const player: typeof english = {
+  ...playerWalk,
   play: 'Écouter',
   pause: 'Pause',
   read: 'Lire',
   later: 'Plus tard',
   playNamed: 'Écouter {{title}}',
   readNamed: 'Lire {{title}}',
-  walkToNamed: 'Aller ensuite à {{title}}',
   openPlayer: 'Ouvrir le lecteur',
   minimise: 'Réduire le lecteur',
   endTour: 'Terminer la visite',
-  imHere: 'J’y suis',
   map: 'Carte',
   stops: 'Étapes',
   transcript: 'Texte',
@@ -32,95 +32,15 @@ export const player: typeof english = {
   heardCount: 'Étapes écoutées : {{heard}} sur {{total}}',
   stopOfTotal: 'Étape {{number}} sur {{total}}',
   stopNumber: 'Étape {{number}}',
-  nextStop: 'Prochaine étape',
-  nextStopNamed: 'Ensuite : {{title}}',
-  afterThisStory: 'En attente de la fin du récit',
-  directionsFrom: 'Indications de {{name}}',
-  autoPlay: 'Lecture auto à l’arrivée',
-  chime: 'Carillon à l’arrivée',
-  recentre: 'Afficher le chemin vers la prochaine étape',
-  showRoute: 'Afficher tout le parcours',
-  arrived: 'Vous y êtes',
-  rightHere: 'Juste ici',
-  behindYou: 'Derrière vous',
-  allHeard: 'C’est la dernière étape',
   stopState: {
     heard: 'Écoutée',
     next: 'Suivante',
     current: 'En cours',
   },
-  compass: {
-    north: '{{distance}} au nord',
-    northEast: '{{distance}} au nord-est',
-    east: '{{distance}} à l’est',
-    southEast: '{{distance}} au sud-est',
-    south: '{{distance}} au sud',
-    southWest: '{{distance}} au sud-ouest',
-    west: '{{distance}} à l’ouest',
-    northWest: '{{distance}} au nord-ouest',
-  },
-  signal: {
-    accuracy: '{{title}} · à {{distance}} près',
-    allow: 'Autoriser la position',
-    resume: 'Reprendre',
-    good: {
-      title: 'Bon signal GPS',
-      advice: 'Chaque récit est prêt dès votre arrivée à l’étape.',
-    },
-    searching: {
-      title: 'Localisation…',
-      advice: 'Cela prend quelques secondes en extérieur.',
-    },
-    weak: {
-      title: 'GPS faible',
-      advice: 'Éloignez-vous des immeubles ou touchez « J’y suis ».',
-    },
-    lost: {
-      title: 'Aucun signal GPS',
-      advice: 'Placez-vous à ciel ouvert ou touchez « J’y suis » à l’étape.',
-    },
-    services_off: {
-      title: 'Localisation désactivée',
-      advice: 'Activez-la dans les réglages ou touchez « J’y suis » à chaque étape.',
-    },
-    approximate: {
-      title: 'Position approximative',
-      advice:
-        'Activez la position exacte dans les réglages ou touchez « J’y suis » à chaque étape.',
-    },
-    denied: {
-      title: 'Position non autorisée',
-      advice: 'Autorisez-la dans les réglages ou touchez « J’y suis » à chaque étape.',
-    },
-    undetermined: {
-      title: 'Position non partagée',
-      advice: 'Partagez-la pour entendre chaque récit à l’arrivée, ou touchez « J’y suis ».',
-    },
-    suspended: {
-      title: 'Balade en pause',
-      advice:
-        'La localisation s’est arrêtée après une heure d’inactivité, pour ménager la batterie.',
-    },
-  },
-  alerts: {
-    channelName: 'Arrivées pendant une balade',
-    arrived: 'Vous y êtes : {{title}}',
-    passed: 'Vous avez dépassé {{title}}. L’écouter ?',
-    trackingBody: 'Votre position est suivie pour lancer chaque étape',
-    suspendedTitle: 'Votre balade est en pause',
-    suspendedBody:
-      'La localisation est arrêtée pour ménager la batterie. Reprenez {{title}} quand vous voulez.',
-  },
   download: {
     offer: 'Télécharger · {{size}}',
     dismiss: 'Continuer sans télécharger',
     started: 'Téléchargement pendant l’écoute.',
-  },
-  firstStart: {
-    title: 'Quand vous atteignez une étape',
-    body: 'Rangez votre téléphone et marchez. Il tinte et vibre à chaque étape. Ce choix reste modifiable.',
-    automatic: 'Lancer automatiquement',
-    ask: 'Me demander',
   },
   keypad: {
     open: 'Clavier',

@@ -1,0 +1,81 @@
+export const playerWalk = {
+  walkToNamed: 'Walk to {{title}} next',
+  imHere: 'I’m here',
+  nextStop: 'Next stop',
+  nextStopNamed: 'Next: {{title}}',
+  afterThisStory: 'Waiting for this story to end',
+  directionsFrom: 'Directions from {{name}}',
+  autoPlay: 'Auto-play on arrival',
+  chime: 'Chime on arrival',
+  recentre: 'Show the way to the next stop',
+  showRoute: 'Show the whole route',
+  arrived: 'You’ve arrived',
+  rightHere: 'Right here',
+  behindYou: 'Behind you',
+  allHeard: 'That’s the last stop',
+  compass: {
+    north: '{{distance}} north',
+    northEast: '{{distance}} north-east',
+    east: '{{distance}} east',
+    southEast: '{{distance}} south-east',
+    south: '{{distance}} south',
+    southWest: '{{distance}} south-west',
+    west: '{{distance}} west',
+    northWest: '{{distance}} north-west',
+  },
+  signal: {
+    accuracy: '{{title}} · within {{distance}}',
+    allow: 'Allow location',
+    resume: 'Resume',
+    good: {
+      title: 'GPS good',
+      advice: 'Each story is ready as you reach its stop.',
+    },
+    searching: {
+      title: 'Finding you…',
+      advice: 'This takes a few seconds outdoors.',
+    },
+    weak: {
+      title: 'Weak GPS',
+      advice: 'Step away from tall buildings, or tap “I’m here”.',
+    },
+    lost: {
+      title: 'No GPS signal',
+      advice: 'Find some open sky, or tap “I’m here” at the stop.',
+    },
+    services_off: {
+      title: 'Location is off',
+      advice: 'Turn it on in Settings, or tap “I’m here” at each stop.',
+    },
+    approximate: {
+      title: 'Approximate location only',
+      advice: 'Turn on Precise Location in Settings, or tap “I’m here” at each stop.',
+    },
+    denied: {
+      title: 'Location not allowed',
+      advice: 'Allow it in Settings, or tap “I’m here” at each stop.',
+    },
+    undetermined: {
+      title: 'Location not shared',
+      advice: 'Share it to hear each story on arrival, or tap “I’m here”.',
+    },
+    suspended: {
+      title: 'Walk paused',
+      advice: 'Location stopped after a quiet hour, to save your battery.',
+    },
+  },
+  alerts: {
+    channelName: 'Arrivals on a walk',
+    arrived: 'You’ve arrived at {{title}}',
+    passed: 'You passed {{title}}. Play it?',
+    trackingBody: 'Following your position to play each stop',
+    suspendedTitle: 'Your walk is paused',
+    suspendedBody: 'Location is off to save your battery. Resume {{title}} when you’re ready.',
+  },
+  firstStart: {
+    title: 'When you reach a stop',
+    body: 'Pocket your phone and walk. It chimes and buzzes at each stop. You can change this at any time.',
+    automatic: 'Play automatically',
+    ask: 'Ask me',
+  },
+};
