@@ -27,7 +27,7 @@ export function getOpenDraftId(page: Page) {
 export async function chooseFiles(
   page: Page,
   buttonName: string,
-  files: ReturnType<typeof createFile>[],
+  files: { name: string; mimeType: string; buffer: Buffer }[],
 ) {
   const chooser = page.waitForEvent('filechooser');
   await getButton(page, buttonName).click();

@@ -4,7 +4,7 @@ import { endpoints, type DraftContent, type Stop } from '@cobbletale/domain';
 import { expect, type Page } from '@playwright/test';
 
 import { getDemoMediaPath } from '../dev/seed/seedExperience';
-import { getButton } from './support/app';
+import { getButton, getTab } from './support/app';
 import { expectAudioToAdvance, expectSilence } from './support/audio';
 import { getAppUrl, type Account } from './support/backend';
 
@@ -38,7 +38,7 @@ export async function relaunchApp(page: Page, path: string) {
 }
 
 export async function selectTab(page: Page, name: string) {
-  await page.getByRole('tab', { name, exact: true }).click();
+  await getTab(page, name).click();
 }
 
 /** Plays `stop` from the open Detail screen. */

@@ -1,14 +1,14 @@
-import type { LatLng } from '@cobbletale/domain';
+import type { LatLng, Session } from '@cobbletale/domain';
 import type { Page } from '@playwright/test';
 
 import type { Settings } from '@/store/settingsStore';
 
 import type { DevSettings } from '../../dev/browser/devSettings';
-import { getApiUrl, getAppUrl, type Account } from './backend';
+import { getApiUrl, getAppUrl } from './backend';
 
 export type AppOptions = {
   /** Starts signed in. */
-  account?: Account;
+  account?: Session;
   /** Grants location and sets the browser's position. Without it, a location prompt is denied. */
   position?: LatLng;
   settings?: Partial<Settings>;
@@ -61,6 +61,10 @@ export async function openApp(
 
 export function getButton(scope: Pick<Page, 'getByRole'>, name: string | RegExp) {
   return scope.getByRole('button', { name, exact: true });
+}
+
+export function getTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true });
 }
 
 export function getField(page: Page, name: string) {
