@@ -1,4 +1,3 @@
-import { findStop, isOfferBehind, type Stop } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -14,31 +13,8 @@ import { useOfferPriority } from '../useOfferPriority';
 import { useStatusLine } from '../useStatusLine';
 import { useTour } from '../useTour';
 import { BarFrame } from './BarFrame';
+import { OfferBar } from './OfferBar';
 import { StoryBar } from './StoryBar';
-
-type OfferBarProps = { stop: Stop };
-
-function OfferBar({ stop }: OfferBarProps): ReactElement {
-  const { t } = useTranslation('player');
-  const { listening } = useRuntime();
-  const isBehind = useTour(({ state }) => isOfferBehind(state));
-  return (
-    <BarFrame
-      photoUrl={stop.photoUrls[0] ?? null}
-      title={stop.title}
-      subtitle={t(isBehind ? 'behindYou' : 'arrived')}
-      subtitleTone={isBehind ? 'accent' : 'success'}
-      onPress={openPlayer}
-    >
-      <RoundButton
-        icon="play"
-        variant="primary"
-        label={t('play')}
-        onPress={() => listening.send({ type: 'play', stopId: stop.id })}
-      />
-    </BarFrame>
-  );
-}
 
 function BetweenStoriesBar(): ReactElement {
   const { t } = useTranslation('player');
@@ -67,12 +43,9 @@ function BetweenStoriesBar(): ReactElement {
 }
 
 function TourBar(): ReactElement {
-  const offeredStop = useTour(({ experience, state }) =>
-    findStop(experience.stops, state.offer?.stopId),
-  );
   const hasStory = useTour(({ state }) => state.playback.kind !== 'idle');
   const { shouldShowOffer } = useOfferPriority();
-  if (offeredStop && shouldShowOffer) return <OfferBar stop={offeredStop} />;
+  if (shouldShowOffer) return <OfferBar onPress={openPlayer} />;
   return hasStory ? <StoryBar onPress={openPlayer} /> : <BetweenStoriesBar />;
 }
 
