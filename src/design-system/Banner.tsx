@@ -1,7 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from 'expo-router';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { applyOpacity, palette, type Tone } from './theme';
 
@@ -24,13 +26,17 @@ export function Banner({
   action,
   isFullWidth = false,
 }: BannerProps): ReactElement {
+  // Covered screens also gain a banner, as when the connection drops.
+  const [hasAppearedInFocus] = useState(useNavigation().isFocused);
+  useAnnouncement(hasAppearedInFocus ? title : null);
+
   return (
     <View
       className={`flex-row flex-wrap items-center justify-end gap-x-3.5 gap-y-2 py-3 ${isFullWidth ? 'px-gutter' : 'rounded-field px-4'}`}
       style={{ backgroundColor: applyOpacity(palette[tone], 0.14) }}
     >
       <Icon name={icon} size={22} tone={tone} />
-      <View role="status" aria-live="polite" className="shrink grow basis-36">
+      <View role="status" className="shrink grow basis-36">
         <Text variant="label">{title}</Text>
         {description ? (
           <Text variant="small" tone="secondary">

@@ -1,12 +1,38 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { applyOpacity, palette } from './theme';
 import { Touchable } from './Touchable';
 
 /** How much of the previous segment stays in view. */
 const SCROLL_LEAD = 80;
+
+const FADE_WIDTH = 36;
+
+type EdgeFadeProps = { edge: 'left' | 'right' };
+
+/** Shows that more segments lie beyond `edge`. */
+function EdgeFade({ edge }: EdgeFadeProps): ReactElement {
+  const clear = applyOpacity(palette.chip, 0);
+  return (
+    <LinearGradient
+      colors={edge === 'left' ? [palette.chip, clear] : [clear, palette.chip]}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 0 }}
+      style={{
+        position: 'absolute',
+        top: 0,
+        bottom: 0,
+        [edge]: 0,
+        width: FADE_WIDTH,
+        pointerEvents: 'none',
+      }}
+    />
+  );
+}
 
 type Segment<Value> = { value: Value; label: string; icon?: IconName };
 
@@ -24,6 +50,9 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const [offsetsByValue, setOffsetsByValue] = useState<Record<string, number>>({});
+  const [viewportWidth, setViewportWidth] = useState(Infinity);
+  const [contentWidth, setContentWidth] = useState(0);
+  const [scrollOffset, setScrollOffset] = useState(0);
   const selectedOffset = offsetsByValue[value] ?? 0;
 
   useEffect(() => {
@@ -37,6 +66,10 @@ export function SegmentedControl<Value extends string>({
         horizontal
         showsHorizontalScrollIndicator={false}
         contentContainerClassName="grow"
+        scrollEventThrottle={32}
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
+        onScroll={({ nativeEvent }) => setScrollOffset(nativeEvent.contentOffset.x)}
       >
         <View role="tablist" className="grow flex-row">
           {segments.map((segment) => {
@@ -52,7 +85,7 @@ export function SegmentedControl<Value extends string>({
                   setOffsetsByValue((offsets) => ({ ...offsets, [segment.value]: layout.x }))
                 }
                 onPress={() => onChange(segment.value)}
-                className={`min-h-target grow flex-row items-center justify-center gap-1.5 rounded-full ${segment.icon ? 'px-3.5' : 'px-2'} ${isSelected ? 'bg-accent' : ''}`}
+                className={`min-h-target grow flex-row items-center justify-center gap-1.5 rounded-full ${segment.icon ? 'px-3.5' : 'px-2.5'} ${isSelected ? 'bg-accent' : ''}`}
               >
                 {segment.icon && <Icon name={segment.icon} size={16} tone={tone} />}
                 <Text variant={segments.length > 3 ? 'caption' : 'smallStrong'} tone={tone}>
@@ -63,6 +96,8 @@ export function SegmentedControl<Value extends string>({
           })}
         </View>
       </ScrollView>
+      {scrollOffset > 1 && <EdgeFade edge="left" />}
+      {contentWidth - viewportWidth - scrollOffset > 1 && <EdgeFade edge="right" />}
     </View>
   );
 }

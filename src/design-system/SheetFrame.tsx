@@ -1,11 +1,16 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { scheduleFocus, useScreenReader } from './screenReader';
+import { SheetFooter, SheetFooterContext } from './SheetFooter';
 import { RegisterSheetContext } from './SheetHost';
+import { dismissEarlierToasts } from './toasts';
+import { getLastPressedView } from './Touchable';
 import { useBackButton } from './useBackButton';
+import { ignoreSecondTap } from './useDoubleTapGuard';
 
 const TOP_GAP = 24;
 const ANIMATION = { duration: 220 };
@@ -28,6 +33,7 @@ type SheetFrameProps = {
   title: string;
   /** A tall sheet has a fixed height, for a virtualised list; any other fits its content. */
   isTall?: boolean;
+  footer?: ReactNode;
   onClose: () => void;
   children: ReactNode;
 };
@@ -36,18 +42,25 @@ type SheetFrameProps = {
 export function SheetFrame({
   title,
   isTall = false,
+  footer,
   onClose,
   children,
 }: SheetFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const registerSheet = use(RegisterSheetContext);
-  // The second tap of a double tap lands on the backdrop while the sheet is still opening.
-  const hasOpened = useRef(false);
+  const device = useScreenReader();
 
   useEffect(() => {
     Keyboard.dismiss();
+    ignoreSecondTap();
+    dismissEarlierToasts();
     return registerSheet?.();
   }, [registerSheet]);
+
+  useEffect(() => {
+    const opener = getLastPressedView();
+    return (): void => void scheduleFocus(device, opener);
+  }, [device]);
 
   useBackButton(onClose);
 
@@ -56,6 +69,8 @@ export function SheetFrame({
       <View
         role="dialog"
         aria-modal
+        // Unlike `Pressable`, a native `View` does not read `aria-modal`.
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onClose}
         className="absolute inset-0"
@@ -63,26 +78,26 @@ export function SheetFrame({
         <View
           className="absolute inset-0 bg-black/60"
           onStartShouldSetResponder={() => true}
-          onResponderRelease={() => {
-            if (hasOpened.current) onClose();
-          }}
+          onResponderRelease={onClose}
         />
-        <BottomSheet
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          enablePanDownToClose
-          enableDynamicSizing={!isTall}
-          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-          topInset={insets.top + TOP_GAP}
-          animationConfigs={ANIMATION}
-          backgroundComponent={SheetBackground}
-          handleComponent={SheetHandle}
-          onChange={() => (hasOpened.current = true)}
-          onClose={onClose}
-        >
-          {children}
-        </BottomSheet>
+        <SheetFooterContext value={footer}>
+          <BottomSheet
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            enablePanDownToClose
+            enableDynamicSizing={!isTall}
+            snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+            topInset={insets.top + TOP_GAP}
+            animationConfigs={ANIMATION}
+            backgroundComponent={SheetBackground}
+            handleComponent={SheetHandle}
+            footerComponent={footer ? SheetFooter : undefined}
+            onClose={onClose}
+          >
+            {children}
+          </BottomSheet>
+        </SheetFooterContext>
       </View>
     </Portal>
   );

@@ -20,9 +20,10 @@ type StarPickerProps = {
 export function StarPicker({ value, onChange }: StarPickerProps): ReactElement {
   const { t } = useTranslation();
   const verdictKey = VERDICT_KEYS[value - 1];
-  const valueText = verdictKey
-    ? `${t('starCount', { count: value })} · ${t(`starPicker.${verdictKey}`)}`
-    : t('starPicker.hint');
+  const ratingParts = verdictKey && [
+    t('starCount', { count: value }),
+    t(`starPicker.${verdictKey}`),
+  ];
 
   function selectStars(stars: number): void {
     onChange(Math.min(LIMITS.stars.max, Math.max(LIMITS.stars.min, stars)));
@@ -40,7 +41,7 @@ export function StarPicker({ value, onChange }: StarPickerProps): ReactElement {
           min: 0,
           max: LIMITS.stars.max,
           value,
-          valueText,
+          valueText: ratingParts?.join(', ') ?? t('starPicker.unrated'),
           onStep: (direction) => selectStars(value + direction),
         })}
         onStartShouldSetResponder={() => true}
@@ -64,7 +65,7 @@ export function StarPicker({ value, onChange }: StarPickerProps): ReactElement {
         </View>
       </View>
       <Text aria-hidden variant="small" tone="secondary">
-        {valueText}
+        {ratingParts?.join(' · ') ?? t('starPicker.hint')}
       </Text>
     </View>
   );

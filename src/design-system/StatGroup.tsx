@@ -5,7 +5,14 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export type Stat = { value: string; label: string; icon?: IconName; onPress?: () => void };
+export type Stat = {
+  value: string;
+  label: string;
+  /** Replaces `value` and `label` for screen readers. */
+  accessibilityLabel?: string;
+  icon?: IconName;
+  onPress?: () => void;
+};
 
 type StatGroupProps = { stats: Stat[] };
 
@@ -13,7 +20,7 @@ type StatGroupProps = { stats: Stat[] };
 export function StatGroup({ stats }: StatGroupProps): ReactElement {
   return (
     <View className="flex-row">
-      {stats.map(({ value, label, icon, onPress }, index) => {
+      {stats.map(({ value, label, accessibilityLabel, icon, onPress }, index) => {
         const className = `min-h-target flex-1 items-center px-1 ${index > 0 ? 'border-l border-line' : ''}`;
         const content = (
           <>
@@ -32,11 +39,22 @@ export function StatGroup({ stats }: StatGroupProps): ReactElement {
           </>
         );
         return onPress ? (
-          <Touchable key={label} className={className} onPress={onPress}>
+          <Touchable
+            key={label}
+            aria-label={accessibilityLabel}
+            className={className}
+            onPress={onPress}
+          >
             {content}
           </Touchable>
         ) : (
-          <View key={label} accessible className={className}>
+          <View
+            key={label}
+            accessible
+            role="group"
+            aria-label={accessibilityLabel}
+            className={className}
+          >
             {content}
           </View>
         );

@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { fonts, palette } from './theme';
 
@@ -35,9 +36,13 @@ export function TextField({
   const isOverLimit = characterLimit !== undefined && length > characterLimit;
   const validBorder = isFocused ? 'border-accent' : 'border-chip';
 
+  const spokenCount =
+    characterLimit !== undefined && t('spokenCharacterCount', { length, limit: characterLimit });
+  useAnnouncement(error && `${label}: ${error}`);
+
   return (
     <View className="gap-1.5">
-      <View className="flex-row justify-between gap-3">
+      <View aria-hidden className="flex-row justify-between gap-3">
         <Text variant="small" tone="secondary" className="shrink">
           {label}
         </Text>
@@ -52,7 +57,7 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
-          accessibilityHint={error ?? hint}
+          accessibilityHint={[error ?? hint, spokenCount].filter(Boolean).join(' ')}
           keyboardAppearance="dark"
           placeholderTextColor={palette.muted}
           selectionColor={palette.accent}

@@ -7,7 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { NowPlayingBar } from '@/components/player/bar/NowPlayingBar';
 import { Icon, Text, Touchable, type IconName } from '@/design-system';
 
-import { CREATE_BUTTON_RISE, TAB_ROW_HEIGHT, useTabBarBottomInset } from './useTabBarClearance';
+import {
+  CREATE_BUTTON_RISE,
+  TAB_ROW_HEIGHT,
+  useHasNowPlayingBar,
+  useTabBarBottomInset,
+} from './useTabBarClearance';
 
 type Tab = {
   routeName: string;
@@ -34,6 +39,7 @@ const styles = StyleSheet.create({
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const bottomInset = useTabBarBottomInset();
+  const hasNowPlayingBar = useHasNowPlayingBar();
 
   function renderTab({ routeName, labelKey, icon }: Tab): ReactElement {
     const route = state.routes.find(({ name }) => name === routeName);
@@ -63,6 +69,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
 
   return (
     <View style={styles.overlay}>
+      {/* Hides the list in the gap between the two bars. */}
+      {hasNowPlayingBar && <View className="absolute inset-x-0 bottom-0 top-8 bg-ground" />}
       <View className="mx-3">
         <NowPlayingBar />
       </View>

@@ -14,11 +14,13 @@ export function useTabBarBottomInset(): number {
   return Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_INSET);
 }
 
+export function useHasNowPlayingBar(): boolean {
+  return useStore(useRuntime().listening.store, ({ tour, recap }) => Boolean(tour ?? recap));
+}
+
 /** The height that the tab bar and the now-playing bar cover at the bottom of a tab's screen. */
 export function useTabBarClearance(): number {
-  const hasNowPlayingBar = useStore(useRuntime().listening.store, ({ tour, recap }) =>
-    Boolean(tour ?? recap),
-  );
+  const hasNowPlayingBar = useHasNowPlayingBar();
   return (
     useTabBarBottomInset() +
     TAB_ROW_HEIGHT +

@@ -29,6 +29,7 @@ export const common = {
     good: 'Good',
     veryGood: 'Very good',
     wonderful: 'Wonderful',
+    unrated: 'Not rated',
   },
   types: {
     route: 'Route',
@@ -76,4 +77,5 @@ export const common = {
     seconds_one: '{{count, number}} second',
     seconds_other: '{{count, number}} seconds',
   },
+  spokenCharacterCount: '{{length, number}} of {{limit, number}} characters',
 };

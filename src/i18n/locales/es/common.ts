@@ -31,6 +31,7 @@ export const common: typeof english = {
     good: 'Bien',
     veryGood: 'Muy bien',
     wonderful: 'Excelente',
+    unrated: 'Sin valorar',
   },
   types: {
     route: 'Ruta',
@@ -78,4 +79,5 @@ export const common: typeof english = {
     seconds_one: '{{count, number}} segundo',
     seconds_other: '{{count, number}} segundos',
   },
+  spokenCharacterCount: '{{length, number}} de {{limit, number}} caracteres',
 };

@@ -31,6 +31,7 @@ export const common: typeof english = {
     good: 'Bien',
     veryGood: 'Très bien',
     wonderful: 'Formidable',
+    unrated: 'Pas de note',
   },
   types: {
     route: 'Parcours',
@@ -78,4 +79,5 @@ export const common: typeof english = {
     seconds_one: '{{count, number}} seconde',
     seconds_other: '{{count, number}} secondes',
   },
+  spokenCharacterCount: '{{length, number}} sur {{limit, number}} caractères',
 };
