@@ -35,7 +35,7 @@ export async function listAxeViolations(page: Page) {
 }
 
 /**
- * Saves `screenshots/NAME-WIDTH.png` at each phone size, and checks the smallest for axe
+ * Saves `screenshots/NAME-WIDTH.png` at each phone size, and checks each for axe
  * violations and small targets. A finding fails the test without stopping it.
  */
 export async function captureScreen(page: Page, name: string) {
@@ -44,8 +44,9 @@ export async function captureScreen(page: Page, name: string) {
     await page.setViewportSize(viewport);
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     await page.screenshot({ path: `screenshots/${name}-${viewport.width}.png` });
+    const label = `${name} at ${viewport.width} px`;
+    expect.soft(await listAxeViolations(page), `axe violations on ${label}`).toEqual([]);
+    expect.soft(await listSmallTargets(page), `small targets on ${label}`).toEqual([]);
   }
-  expect.soft(await listAxeViolations(page), `axe violations on ${name}`).toEqual([]);
-  expect.soft(await listSmallTargets(page), `small targets on ${name}`).toEqual([]);
   await page.setViewportSize(initialViewport);
 }
