@@ -5,6 +5,7 @@ import {
   fetchWalk,
   getPointNear,
   getScrubber,
+  getStopRow,
   pauseAt,
   playFromStopList,
   startTour,
@@ -131,13 +132,37 @@ test('the now-playing bar controls the story from Explore', async ({ page }) => 
   await expectSilence(page);
 });
 
+test('a paused story is closed from the bar in one tap, and can be continued', async ({ page }) => {
+  const walk = await fetchWalk();
+  await startTour(page, walk, { settings: { autoPlay: true } });
+  await getButton(page, 'I’m here').click();
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Minimise player').click();
+  await getButton(page, 'Close player').click();
+  await expect(getText(page, 'Your place is saved.')).toBeVisible();
+  await expect(getButton(page, /^Open player/)).toBeHidden();
+  await expect(getButton(page, 'Continue')).toBeVisible();
+});
+
+test('a stop sampled from home leaves the walk to be started at stop 1', async ({ page }) => {
+  const walk = await fetchWalk();
+  await openApp(page, `/experience/${walk.id}`, { position: getPointNear(walk.stops[0]!, 2000) });
+  await getStopRow(page, walk.stops[2]!).click();
+  await expectAudioToAdvance(page, walk.stops[2]);
+  await skipToStoryEnd(page);
+  await expect(getText(page, `Next: ${walk.stops[3]!.title}`)).toBeVisible();
+  await getButton(page, 'Minimise player').click();
+  await getButton(page, 'Start tour').click();
+  await expect(getText(page, `Next: ${walk.stops[0]!.title}`)).toBeVisible();
+});
+
 test('a stop can be completed in silence by reading it', async ({ page }) => {
   const walk = await fetchWalk();
   await startTour(page, walk, { position: getPointNear(walk.stops[0]!, 5) });
   await getButton(page, 'Read').click();
   await expect(page.getByText('Hello, and welcome.')).toBeVisible();
   await getButton(page, 'Mark as read').click();
-  await expect(getText(page, '1 of 8 stops heard')).toBeVisible();
+  await expect(getText(page, '1 of 8 stops done')).toBeVisible();
   await expectSilence(page);
 });
 

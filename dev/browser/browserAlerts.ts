@@ -2,6 +2,8 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Alert, AlertResponse, AlertService } from '@/services/alerts';
 
+import { lastAnnouncement } from './browserDevice';
+
 /** The alert that a locked phone would be showing. The dev panel displays it. */
 export const shownAlert = createStore<Alert | null>(() => null);
 
@@ -17,6 +19,8 @@ export const browserAlerts: AlertService = {
   vibrate: () => void navigator.vibrate?.(300),
   show: async (alert) => shownAlert.setState(alert, true),
   dismiss: async () => shownAlert.setState(null, true),
+  showGuidance: async (text) => lastAnnouncement.setState(text),
+  dismissGuidance: async () => lastAnnouncement.setState(''),
   onResponse(listener) {
     responseListeners.add(listener);
     return () => void responseListeners.delete(listener);

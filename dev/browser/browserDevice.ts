@@ -24,6 +24,7 @@ export function createBrowserDevice(): DeviceService {
       );
     },
     isScreenReaderEnabled: () => devSettings.getState().isScreenReaderEnabled,
+    isInForeground: () => document.visibilityState === 'visible',
     async announce(text) {
       if (!devSettings.getState().isScreenReaderEnabled) return;
       const line = document.createElement('p');

@@ -2,10 +2,16 @@ import type { Fix } from '@cobbletale/domain';
 
 import type { LocationService } from '@/services/location';
 
+import { consumeWalkerJump } from '../walker/walkerSource';
 import { devSettings } from './devSettings';
 import { createGeolocationSource, type PositionSource } from './geolocationSource';
 
 const FIX_INTERVAL_MS = 1000;
+
+/** A jump delivers both fixes of its arrival at once, ahead of any prompt for a stop that it crossed. */
+function createFixBatch(fix: Fix): Fix[] {
+  return consumeWalkerJump() ? [{ ...fix, timestampMs: fix.timestampMs - 1 }, fix] : [fix];
+}
 
 /** Reports the selected source's position once a second, as a phone does even when it is still. */
 export function createBrowserLocation(walkerSource: PositionSource): LocationService {
@@ -42,7 +48,7 @@ export function createBrowserLocation(walkerSource: PositionSource): LocationSer
     watchFixes,
     async startTourUpdates(_notice, listener) {
       stopTourWatch?.();
-      stopTourWatch = watchFixes((fix) => listener([fix]));
+      stopTourWatch = watchFixes((fix) => listener(createFixBatch(fix)));
     },
     async stopTourUpdates() {
       stopTourWatch?.();

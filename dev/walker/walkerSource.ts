@@ -13,19 +13,27 @@ const GPS_PROFILES = {
 };
 const APPROXIMATE_ACCURACY_M = 2000;
 
-type WalkerState = { position: LatLng; isPaused: boolean; restUntilMs: number };
+type WalkerState = { position: LatLng; isPaused: boolean; restUntilMs: number; hasJumped: boolean };
 
 export const walkerState = createStore<WalkerState>(() => ({
   position: INITIAL_POSITION,
   isPaused: false,
   restUntilMs: 0,
+  hasJumped: false,
 }));
 
 /** Long enough for the two fixes of an arrival. */
 const JUMP_REST_MS = 3000;
 
 export function moveWalkerTo(position: LatLng): void {
-  walkerState.setState({ position, restUntilMs: Date.now() + JUMP_REST_MS });
+  walkerState.setState({ position, restUntilMs: Date.now() + JUMP_REST_MS, hasJumped: true });
+}
+
+/** True on the first call after `moveWalkerTo`. */
+export function consumeWalkerJump(): boolean {
+  const { hasJumped } = walkerState.getState();
+  walkerState.setState({ hasJumped: false });
+  return hasJumped;
 }
 
 /** Rounds to a grid of about a kilometre, as a phone does without Precise Location. */

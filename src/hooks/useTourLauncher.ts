@@ -12,10 +12,20 @@ export function openPlayer(): void {
   router.navigate('/player', { dangerouslySingular: true });
 }
 
+function openTour({ stopId, isReading }: TourOptions = {}): void {
+  openPlayer();
+  if (isReading && stopId) router.navigate({ pathname: '/player/transcript', params: { stopId } });
+}
+
+/** True when the tour, once closed, is listed under In progress. */
+export function canContinueLater({ isRehearsal, state: { progress } }: ActiveTour): boolean {
+  return !isRehearsal && progress.lastStopId !== null && progress.finishedAt === null;
+}
+
 /** Says where to find a tour that starting another has ended. */
-function reportReplacedTour({ experience, isRehearsal, state: { progress } }: ActiveTour): void {
-  if (isRehearsal || !progress.lastStopId || progress.finishedAt) return;
-  showToast(t('player:previousTourSaved', { title: experience.title }), { tone: 'info' });
+function reportReplacedTour(tour: ActiveTour): void {
+  if (!canContinueLater(tour)) return;
+  showToast(t('player:previousTourSaved', { title: tour.experience.title }), { tone: 'info' });
 }
 
 /** Returns the function that starts or resumes an experience and opens the Player. */
@@ -24,7 +34,7 @@ export function useTourLauncher(): (experience: Experience, options?: TourOption
   return useCallback(
     (experience, options) => {
       const { tour } = listening.store.getState();
-      void listening.startTour(experience, options).then(openPlayer);
+      void listening.startTour(experience, options).then(() => openTour(options));
       ignoreSecondTap();
       if (tour && tour.experience.id !== experience.id) reportReplacedTour(tour);
     },

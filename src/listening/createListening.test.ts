@@ -1,152 +1,12 @@
-import {
-  computeDestination,
-  createEmptyProgress,
-  type Experience,
-  type Fix,
-  type LocationAccess,
-  type User,
-} from '@cobbletale/domain';
+import { createEmptyProgress, getNextStopId, type User } from '@cobbletale/domain';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { createFormatters } from '@/i18n/formatters';
-import { initialiseI18n } from '@/i18n/setup';
-import { createPhoneAudio } from '@/services/phone/phoneAudio';
-import { createProgressStore } from '@/store/progressStore';
-import { createRecordStorage } from '@/store/recordStorage';
-import { createSessionStore } from '@/store/sessionStore';
-import { createSettingsStore, type Settings } from '@/store/settingsStore';
-
-import { fakePlayers } from '../../test/fakeExpoAudio';
-import { createMemoryBackend, createMemorySecrets } from '../../test/memoryStorage';
-import { createListening } from './createListening';
-import type { TourOptions } from './listeningTypes';
+import { flushPromises, resetTestPhone, startTour, WALK } from './test/testTour';
 
 vi.mock('expo-audio', () => import('../../test/fakeExpoAudio'));
 vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
 
-const createPoint = (eastM: number) => computeDestination({ lat: 10, lng: 10 }, 90, eastM);
-const flushPromises = () => vi.advanceTimersByTimeAsync(0);
-
-const WALK = {
-  id: 'walk',
-  type: 'route',
-  title: 'Walk',
-  coverUrl: '',
-  stops: Array.from({ length: 10 }, (_, order) => ({
-    id: `stop${order}`,
-    order,
-    title: `Stop ${order}`,
-    directions: `Directions ${order}`,
-    audioUrl: `audio${order}`,
-    audioSec: 60,
-    triggerRadiusM: 30,
-    photoUrls: [] as string[],
-    ...createPoint(order * 300),
-  })),
-} as Experience;
-
-type StartOptions = TourOptions & {
-  experience?: Experience;
-  settings?: Partial<Settings>;
-  access?: LocationAccess;
-};
-
-async function startTour({
-  experience = WALK,
-  settings: initialSettings = {},
-  access = 'granted',
-  ...tourOptions
-}: StartOptions = {}) {
-  const storage = createRecordStorage(createMemoryBackend(), () => {});
-  const session = createSessionStore(storage, createMemorySecrets());
-  const settings = createSettingsStore(storage);
-  const progress = createProgressStore(storage, session);
-  const phone = {
-    access,
-    isRecording: false,
-    wasTrackingAtPrompt: false,
-    fixListener: null as ((fixes: Fix[]) => void) | null,
-  };
-  const services = {
-    audio: createPhoneAudio(),
-    alerts: {
-      requestPermission: async () => void (phone.wasTrackingAtPrompt = phone.fixListener !== null),
-      vibrate: vi.fn(),
-      show: vi.fn(async () => {}),
-      dismiss: vi.fn(async () => {}),
-      onResponse: vi.fn(),
-    },
-    device: {
-      openSettings: vi.fn(),
-      focusView: vi.fn(),
-      isScreenReaderEnabled: () => true,
-      announce: vi.fn(async (_text: string) => {}),
-    },
-    location: {
-      getAccess: async () => phone.access,
-      requestAccess: vi.fn(async () => phone.access),
-      getCurrentFix: vi.fn(),
-      watchFixes: vi.fn(),
-      startTourUpdates: async (_notice: unknown, listener: (fixes: Fix[]) => void) =>
-        void (phone.fixListener = listener),
-      stopTourUpdates: async () => void (phone.fixListener = null),
-    },
-  };
-  const offline = {
-    resolveMediaUri: (url: string) => url,
-    retainExperience: () => () => {},
-    prefetchStop: vi.fn(),
-  };
-  const listening = createListening({
-    ...{ services, storage, session, settings, progress, offline },
-    getFormatters: () => createFormatters('en', 'metric'),
-    isRecording: () => phone.isRecording,
-    onError: (error) => expect.unreachable(String(error)),
-  });
-  const milestones: string[] = [];
-  listening.onMilestone(({ kind }) => milestones.push(kind));
-  await Promise.all([settings.update(initialSettings), progress.load(), listening.load()]);
-  void listening.startTour(experience, tourOptions);
-  await flushPromises();
-
-  const [player, chime] = [fakePlayers[0]!, fakePlayers[1]!];
-
-  /** Moves the clock without running a timer, as on a locked Android phone. */
-  function standAt(eastM: number) {
-    for (let fixCount = 0; fixCount < 2; fixCount++) {
-      vi.setSystemTime(Date.now() + 1000);
-      phone.fixListener?.([{ ...createPoint(eastM), accuracyM: 5, timestampMs: Date.now() }]);
-    }
-  }
-
-  function playToEnd(stopId: string) {
-    listening.send({ type: 'play', stopId });
-    player.changeStatus({ isLoaded: true });
-    player.changeStatus({ playing: false, didJustFinish: true });
-  }
-
-  return {
-    listening,
-    services,
-    offline,
-    phone,
-    session,
-    progress,
-    settings,
-    milestones,
-    player,
-    chime,
-    standAt,
-    playToEnd,
-  };
-}
-
-initialiseI18n();
-beforeEach(() => {
-  vi.useFakeTimers();
-  fakePlayers.length = 0;
-  return () => void vi.clearAllTimers();
-});
+beforeEach(resetTestPhone);
 
 describe('an arrival', () => {
   it('chimes, vibrates and notifies', async () => {
@@ -281,63 +141,6 @@ describe('location', () => {
   });
 });
 
-describe('a screen reader', () => {
-  it('hears the directions after a story, then each distance milestone once', async () => {
-    const { standAt, playToEnd, services } = await startTour({ stopId: 'stop0' });
-    standAt(0);
-    playToEnd('stop0');
-    expect(services.device.announce).toHaveBeenCalledWith(
-      'Next: Stop 1. 300\u00a0m east. Directions 1',
-    );
-
-    services.device.announce.mockClear();
-    for (const eastM of [50, 110, 90, 120, 210]) standAt(eastM);
-    expect(services.device.announce.mock.calls.flat()).toEqual([
-      '190\u00a0m east',
-      '90\u00a0m east',
-    ]);
-  });
-
-  it("hears the first stop's directions at Start, also without location", async () => {
-    const { services } = await startTour({ access: 'denied' });
-    expect(services.device.announce).toHaveBeenCalledWith('Next: Stop 0. Directions 0');
-  });
-
-  it('hears nothing over a story that Start plays', async () => {
-    const { services } = await startTour({ stopId: 'stop0' });
-    expect(services.device.announce).not.toHaveBeenCalled();
-  });
-
-  it('hears the directions to a chosen stop', async () => {
-    const { listening, services } = await startTour();
-    listening.send({ type: 'choose_next', stopId: 'stop4' });
-    expect(services.device.announce).toHaveBeenLastCalledWith('Next: Stop 4. Directions 4');
-  });
-
-  it('hears that a story failed', async () => {
-    const { player, services } = await startTour({ stopId: 'stop0' });
-    player.emitStatus({ error: 'Source error' });
-    expect(services.device.announce).toHaveBeenCalledExactlyOnceWith(
-      expect.stringContaining('This story didn’t load'),
-    );
-  });
-
-  it('hears that the tour is complete', async () => {
-    const { playToEnd, services } = await startTour();
-    WALK.stops.forEach(({ id }) => playToEnd(id));
-    expect(services.device.announce).toHaveBeenLastCalledWith('You heard it all');
-  });
-
-  it('hears that the signal is lost', async () => {
-    const { standAt, services } = await startTour();
-    standAt(-500);
-    await vi.advanceTimersByTimeAsync(30_000);
-    expect(services.device.announce).toHaveBeenLastCalledWith(
-      expect.stringContaining('No GPS signal'),
-    );
-  });
-});
-
 describe('records', () => {
   const createSession = (id: string) => ({ token: id, user: { id } as User });
 
@@ -345,6 +148,14 @@ describe('records', () => {
     const { playToEnd, listening } = await startTour();
     WALK.stops.forEach(({ id }) => playToEnd(id));
     expect(listening.store.getState()).toMatchObject({ tour: null, recap: { experience: WALK } });
+  });
+
+  it('closing the tour keeps its progress and leaves no recap', async () => {
+    const { playToEnd, listening, progress } = await startTour();
+    playToEnd('stop0');
+    listening.closeTour();
+    expect(listening.store.getState()).toEqual({ tour: null, recap: null });
+    expect(progress.getState()[WALK.id]?.completedStopIds).toEqual(['stop0']);
   });
 
   it('each milestone is counted once', async () => {
@@ -389,5 +200,60 @@ describe('records', () => {
     await session.start(createSession('ana'));
     await session.end();
     expect([listening.store.getState().tour, progress.getState()]).toEqual([null, {}]);
+  });
+});
+
+describe('a stop played by itself before the walk is started', () => {
+  async function sampleThirdStop() {
+    const tour = await startTour({ stopId: 'stop2' });
+    tour.playToEnd('stop2');
+    const getProgress = () => tour.progress.getState()[WALK.id]!;
+    return { ...tour, getProgress, isSampleOnly: () => tour.listening.isSampleOnly(getProgress()) };
+  }
+
+  it('is only a sample when it is heard far away', async () => {
+    const { standAt, isSampleOnly } = await sampleThirdStop();
+    standAt(-5000);
+    expect(isSampleOnly()).toBe(true);
+  });
+
+  it('starts the walk when it is heard on site', async () => {
+    const { standAt, isSampleOnly } = await sampleThirdStop();
+    standAt(600);
+    expect(isSampleOnly()).toBe(false);
+  });
+
+  it('starts the walk when another stop follows in the Player', async () => {
+    const { playToEnd, isSampleOnly } = await sampleThirdStop();
+    playToEnd('stop3');
+    expect(isSampleOnly()).toBe(false);
+  });
+
+  it('starts the walk when it is the fourth', async () => {
+    const { listening, isSampleOnly } = await sampleThirdStop();
+    for (const stopId of ['stop3', 'stop4', 'stop5']) void listening.startTour(WALK, { stopId });
+    expect(isSampleOnly()).toBe(false);
+  });
+
+  it('stays heard for a listener who continues from home', async () => {
+    const { listening, standAt, getProgress } = await sampleThirdStop();
+    vi.setSystemTime(Date.now() + 86_400_000);
+    void listening.startTour(WALK);
+    standAt(-5000);
+    expect(getProgress().completedStopIds).toEqual(['stop2']);
+  });
+
+  it('leaves the first stop next once the listener comes to the route', async () => {
+    const { listening, standAt } = await sampleThirdStop();
+    vi.setSystemTime(Date.now() + 86_400_000);
+    standAt(-300);
+    expect(getNextStopId(listening.store.getState().tour!.state)).toBe('stop0');
+  });
+
+  it('is offered on site another day', async () => {
+    const { listening, standAt } = await sampleThirdStop();
+    vi.setSystemTime(Date.now() + 86_400_000);
+    standAt(600);
+    expect(listening.store.getState().tour?.state.offer?.stopId).toBe('stop2');
   });
 });

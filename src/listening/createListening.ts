@@ -4,6 +4,7 @@ import {
   findResumableStop,
   listHeardStops,
   mergeProgress,
+  resolveSample,
   startNextRound,
   type Experience,
   type Progress,
@@ -28,7 +29,7 @@ import { runTour, type TourRunner } from './tourRunner';
 
 export type Listening = Pick<
   TourRecords,
-  'load' | 'onMilestone' | 'wasReviewRequested' | 'recordReviewRequest'
+  'load' | 'onMilestone' | 'isSampleOnly' | 'wasReviewRequested' | 'recordReviewRequest'
 > & {
   store: ReadonlyStore<ListeningState>;
   /**
@@ -40,6 +41,8 @@ export type Listening = Pick<
   pause: () => void;
   /** Ends the tour, leaving a recap if any stop was heard. */
   endTour: () => void;
+  /** Puts the tour away for later, with its progress saved and no recap. */
+  closeTour: () => void;
   dismissRecap: () => void;
   /** Prompts for location, then for arrival notifications. */
   requestPermissions: () => Promise<void>;
@@ -67,6 +70,11 @@ export function createListening(dependencies: ListeningDependencies): Listening 
     liveStore.setState({ tour: null, recap: null });
   }
 
+  function closeTour(): void {
+    runner?.dispatch({ type: 'end' });
+    discardTour();
+  }
+
   function closeWithRecap(): void {
     const { tour } = liveStore.getState();
     if (!tour) return;
@@ -87,6 +95,13 @@ export function createListening(dependencies: ListeningDependencies): Listening 
     const nextRound = startNextRound(saved, Date.now());
     void progress.set(experienceId, nextRound);
     return nextRound;
+  }
+
+  function settleSample({ experience, isRehearsal, state }: ActiveTour): void {
+    if (isRehearsal || !records.isSampleOnly(state.progress)) return;
+    const resolution = resolveSample(state, Date.now());
+    if (resolution === 'keep') records.clearSample(experience.id);
+    if (resolution === 'discard') runner?.dispatch({ type: 'discard_sample' });
   }
 
   function openTour(experience: Experience, mode: TourMode): void {
@@ -119,6 +134,7 @@ export function createListening(dependencies: ListeningDependencies): Listening 
       onSettled(tour) {
         const isIdle = tour.state.playback.kind === 'idle' && tour.state.quizStopId === null;
         if (isIdle && !isReplay && isComplete(tour)) closeWithRecap();
+        else settleSample(tour);
       },
     });
   }
@@ -127,25 +143,31 @@ export function createListening(dependencies: ListeningDependencies): Listening 
     const access = await services.location.requestAccess();
     // Android refuses to start location updates while the next prompt covers the app.
     await tourLocation.refresh();
-    if (access === 'granted' && settings.getState().notifyOnArrival) {
+    const shouldNotify =
+      settings.getState().notifyOnArrival || services.device.isScreenReaderEnabled();
+    if (access === 'granted' && shouldNotify) {
       await services.alerts.requestPermission(t('player:alerts.channelName'));
     }
   }
 
-  function startTour(experience: Experience, { stopId, mode = 'continue' }: TourOptions): void {
+  function startTour(
+    experience: Experience,
+    { stopId, mode = 'continue', isReading }: TourOptions,
+  ): void {
     const { tour } = liveStore.getState();
     const isAlreadyOpen =
       mode === 'continue' && tour?.experience.id === experience.id && !tour.isRehearsal;
+    const isWalk = experience.type !== 'museum_guide';
     if (!isAlreadyOpen) {
-      runner?.dispatch({ type: 'end' });
-      discardTour();
+      closeTour();
       openTour(experience, mode);
       // Sampling one stop, perhaps from home, is no reason to ask for permissions.
-      if (experience.type !== 'museum_guide' && !stopId) requestPermissions().catch(onError);
+      if (isWalk && !stopId) requestPermissions().catch(onError);
     }
     const state = liveStore.getState().tour?.state;
+    if (isWalk && state && stopId) records.recordSample(state.progress, stopId);
     const firstStopId = stopId ?? (state && findResumableStop(state.stops, state.progress)?.id);
-    if (firstStopId) runner?.dispatch({ type: 'play', stopId: firstStopId });
+    if (firstStopId && !isReading) runner?.dispatch({ type: 'play', stopId: firstStopId });
     runner?.dispatch({ type: 'resume_location' });
   }
 
@@ -171,6 +193,7 @@ export function createListening(dependencies: ListeningDependencies): Listening 
       runner?.dispatch({ type: 'end' });
       closeWithRecap();
     },
+    closeTour,
     dismissRecap: () => liveStore.setState({ recap: null }),
     requestPermissions,
   };

@@ -22,7 +22,12 @@ export type Recap = { experience: Experience; progress: Progress; isRehearsal: b
 export type ListeningState = { tour: ActiveTour | null; recap: Recap | null };
 
 export type TourMode = 'continue' | 'restart' | 'rehearsal';
-export type TourOptions = { stopId?: string; mode?: TourMode };
+export type TourOptions = {
+  stopId?: string;
+  mode?: TourMode;
+  /** Starts the tour without sound, for a listener who will read `stopId`. */
+  isReading?: boolean;
+};
 
 export type ListeningDependencies = {
   services: Pick<Services, 'audio' | 'alerts' | 'location' | 'device'>;

@@ -11,15 +11,22 @@ function showAlert({ services, onError }: ListeningDependencies, alert: Alert): 
   services.alerts.show(alert).catch(onError);
 }
 
+/** A screen reader takes no announcement from an app in the background, but reads its notification. */
+export function speakText({ services, onError }: ListeningDependencies, text: string): void {
+  const { device, alerts } = services;
+  if (device.isInForeground()) void device.announce(text);
+  else if (device.isScreenReaderEnabled()) alerts.showGuidance(text).catch(onError);
+}
+
 /** Buzzes, notifies, chimes and announces. Resolves when a story may start without talking over them. */
 export async function alertDetection(
   dependencies: ListeningDependencies,
   experience: Experience,
-  { detection, isAutoPlaying, isSilent }: AlertEffect,
+  { detection, isBehind, isAutoPlaying, isSilent }: AlertEffect,
 ): Promise<void> {
   const { services, settings, isRecording } = dependencies;
   const { notifyOnArrival, chimeOnArrival } = settings.getState();
-  const title = t(`player:alerts.${detection.kind}`, {
+  const title = t(`player:alerts.${isBehind ? 'passed' : detection.kind}`, {
     title: findStop(experience.stops, detection.stopId)?.title,
   });
   if (isRecording()) return;
@@ -37,9 +44,9 @@ export async function alertDetection(
   await services.device.announce(title);
 }
 
-export function alertAudioFailure({ services }: ListeningDependencies): void {
-  services.alerts.vibrate();
-  void services.device.announce(`${t('player:audioFailed')}. ${t('player:audioFailedAdvice')}`);
+export function alertAudioFailure(dependencies: ListeningDependencies): void {
+  dependencies.services.alerts.vibrate();
+  speakText(dependencies, `${t('player:audioFailed')}. ${t('player:audioFailedAdvice')}`);
 }
 
 export function alertSuspension(dependencies: ListeningDependencies, experience: Experience): void {

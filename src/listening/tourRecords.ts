@@ -1,5 +1,8 @@
 import {
+  extendSample,
+  isSampleOnly,
   offerHistorySchema,
+  sampleSchema,
   type DiagnosticEvent,
   type OfferHistory,
   type Progress,
@@ -18,20 +21,34 @@ const tourMarksSchema = z.object({
   startedRound: z.int().nullable(),
   recappedRound: z.int().nullable(),
   wasReviewRequested: z.boolean(),
+  wasReviewRequestedOnCompletion: z.boolean().default(false),
+  sample: sampleSchema.nullable().default(null),
 });
 type TourMarks = z.infer<typeof tourMarksSchema>;
 
-const NO_MARKS: TourMarks = { startedRound: null, recappedRound: null, wasReviewRequested: false };
+const NO_MARKS: TourMarks = {
+  startedRound: null,
+  recappedRound: null,
+  wasReviewRequested: false,
+  wasReviewRequestedOnCompletion: false,
+  sample: null,
+};
 
 /** Everything that a tour leaves on the phone, and the milestones that follow from it. */
 export type TourRecords = {
   load: () => Promise<void>;
   getOfferHistory: (experienceId: string) => OfferHistory | undefined;
   recordStart: (progress: Progress) => void;
+  /** Call before `stopId` is played by itself, with the `progress` from before it. */
+  recordSample: (progress: Progress, stopId: string) => void;
+  clearSample: (experienceId: string) => void;
+  /** True when the stops in `progress` were only sampled, so that the walk is still to be started. */
+  isSampleOnly: (progress: Progress) => boolean;
   recordEffect: (experienceId: string, effect: RecordEffect) => void;
   recordRecap: (progress: Progress) => void;
-  wasReviewRequested: (experienceId: string) => boolean;
-  recordReviewRequest: (experienceId: string) => void;
+  /** A complete tour asks once more, even when an early end has asked. */
+  wasReviewRequested: (experienceId: string, isComplete: boolean) => boolean;
+  recordReviewRequest: (experienceId: string, isComplete: boolean) => void;
   onMilestone: (listener: (milestone: Milestone) => void) => void;
 };
 
@@ -80,6 +97,13 @@ export function createTourRecords({
       updateMarks(experienceId, { startedRound: round });
       emitMilestone({ kind: 'started', experienceId });
     },
+    recordSample(record, stopId) {
+      const { experienceId } = record;
+      const sample = extendSample(record, getMarks(experienceId).sample, stopId);
+      updateMarks(experienceId, { sample });
+    },
+    clearSample: (experienceId) => updateMarks(experienceId, { sample: null }),
+    isSampleOnly: (record) => isSampleOnly(record, getMarks(record.experienceId).sample),
     recordEffect(experienceId, effect) {
       if (effect.kind === 'save_progress') saveProgress(effect.progress);
       else if (effect.kind === 'save_offer_history')
@@ -92,8 +116,16 @@ export function createTourRecords({
       updateMarks(experienceId, { recappedRound: round });
       void settings.update({ finishedTourCount: settings.getState().finishedTourCount + 1 });
     },
-    wasReviewRequested: (experienceId) => getMarks(experienceId).wasReviewRequested,
-    recordReviewRequest: (experienceId) => updateMarks(experienceId, { wasReviewRequested: true }),
+    wasReviewRequested(experienceId, isComplete) {
+      const { wasReviewRequested, wasReviewRequestedOnCompletion } = getMarks(experienceId);
+      return isComplete ? wasReviewRequestedOnCompletion : wasReviewRequested;
+    },
+    recordReviewRequest(experienceId, isComplete) {
+      updateMarks(experienceId, {
+        wasReviewRequested: true,
+        ...(isComplete && { wasReviewRequestedOnCompletion: true }),
+      });
+    },
     onMilestone: (listener) => void milestoneListeners.push(listener),
   };
 }

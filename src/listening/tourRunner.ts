@@ -90,6 +90,7 @@ export function runTour(
         alertedStopId = effect.detection.stopId;
         const prelude = alertDetection(dependencies, experience, effect).catch(onError);
         if (effect.isAutoPlaying) audio.delayNextPlay(prelude);
+        void announcer.yieldToAlert(tour, prelude);
         return;
       }
       case 'set_audio':
@@ -106,7 +107,7 @@ export function runTour(
         dismissAlert();
         return tourLocation.setSubscriber(locationSubscriber);
       case 'complete_stop':
-        if (isWalk) announcer.announceNextStop(tour);
+        announcer.resetGuidance();
         return onRecordEffect(effect);
       case 'save_progress':
       case 'save_offer_history':
@@ -136,6 +137,7 @@ export function runTour(
       ...locationStatus,
       isSuspended: state.isLocationSuspended,
       lastFix: state.detector.lastFix,
+      quality: state.signalQuality,
       nowMs,
     });
     const hasAudioFailed =
@@ -160,6 +162,7 @@ export function runTour(
       isClosed = true;
       clearInterval(clock);
       audio.close();
+      services.alerts.dismissGuidance().catch(onError);
       if (!isWalk) return;
       tourLocation.setSubscriber(null);
       dismissAlert();

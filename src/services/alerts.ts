@@ -14,6 +14,9 @@ export type AlertService = {
   /** Does nothing while the app is on screen. */
   show: (alert: Alert) => Promise<void>;
   dismiss: () => Promise<void>;
+  /** Posts `text` for a screen reader to read. It replaces earlier guidance, but no alert. */
+  showGuidance: (text: string) => Promise<void>;
+  dismissGuidance: () => Promise<void>;
   /** Also reports the alert that launched the app. Returns the function that unsubscribes. */
   onResponse: (listener: (response: AlertResponse) => void) => () => void;
 };

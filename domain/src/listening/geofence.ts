@@ -1,4 +1,11 @@
-import { EARTH_RADIUS_M, toLatLng, toRadians, wrapLongitude, type LatLng } from '../geo';
+import {
+  computeDistanceM,
+  EARTH_RADIUS_M,
+  toLatLng,
+  toRadians,
+  wrapLongitude,
+  type LatLng,
+} from '../geo';
 
 /** The circle in which a stop triggers. */
 export type Geofence = { stopId: string; centre: LatLng; radiusM: number };
@@ -16,6 +23,17 @@ export function createGeofences(stops: readonly LocatedStop[]): Geofence[] {
     const centre = toLatLng(stop);
     return centre ? [{ stopId: stop.id, centre, radiusM: stop.triggerRadiusM }] : [];
   });
+}
+
+/** True when `position` is at most `marginM` outside the trigger radius of `stop`. */
+export function isNearStop(
+  stop: LocatedStop | undefined,
+  position: LatLng | null,
+  marginM: number,
+): boolean {
+  const centre = stop && toLatLng(stop);
+  if (!stop || !centre || !position) return false;
+  return computeDistanceM(centre, position) <= stop.triggerRadiusM + marginM;
 }
 
 /** Metres east and north of `origin`, on a plane that is accurate at walking distances. */

@@ -1,9 +1,10 @@
 export * from './fix';
-export { createGeofences, type Geofence, type LocatedStop } from './geofence';
+export { createGeofences, isNearStop, type Geofence, type LocatedStop } from './geofence';
 export * from './guidance';
 export * from './nextStop';
 export { offerHistorySchema, type OfferHistory } from './offerHistory';
-export { getNextQueuedOffer, isOfferBehind } from './offerQueue';
+export { getNextQueuedOffer, getOfferKind } from './offerQueue';
+export { extendSample, isSampleOnly, resolveSample, sampleSchema } from './sampling';
 export * from './signal';
 export * from './stopDetector';
 export type { AudioTarget, TourEffect } from './tourEffects';

@@ -1,7 +1,9 @@
 import { computeDistanceM } from '../geo';
+import { updateCourse } from './course';
 import { getAccuracyM, type Fix } from './fix';
 import { isAnotherDay } from './offerHistory';
 import { enqueueOffer } from './offerQueue';
+import { updateSignalQuality } from './signal';
 import { detectStops } from './stopDetector';
 import { createTourState, type TourState } from './tourState';
 
@@ -30,8 +32,11 @@ export function applyFixes(initial: TourState, fixes: readonly Fix[], nowMs: num
     : initial;
   for (const fix of [...fixes].sort((first, second) => first.timestampMs - second.timestampMs)) {
     const { detector, detections } = detectStops(state.detector, fix);
+    if (detector.lastFix !== fix) continue;
+    const signalQuality = updateSignalQuality(state.signalQuality, fix);
+    const course = updateCourse(state.course, fix);
     const source = nowMs - fix.timestampMs > MAX_FRESH_FIX_AGE_MS ? 'delayed_fix' : 'fix';
-    state = recordMovement({ ...state, detector }, nowMs);
+    state = recordMovement({ ...state, detector, signalQuality, course }, nowMs);
     for (const detection of detections)
       state = enqueueOffer(state, { ...detection, source }, nowMs);
   }

@@ -1,22 +1,33 @@
-import { findStop, getCurrentStopId, type TourState } from './tourState';
+import { computeDistanceM, toLatLng, type LatLng } from '../geo';
+import { listStopIdsBehind } from './offerQueue';
+import { findStop, getCurrentStopId, type TourState, type TourStop } from './tourState';
 
-/** The stop in the player is never next. */
-function getExcludedStopIds(state: TourState): Set<string | null> {
-  return new Set([...state.progress.completedStopIds, getCurrentStopId(state)]);
+/** The first of `stops` when there is no `position`. */
+function findNearestStop(stops: TourStop[], position: LatLng | null): TourStop | undefined {
+  function measureDistanceM(stop: TourStop): number {
+    const centre = toLatLng(stop);
+    return position && centre ? computeDistanceM(position, centre) : Infinity;
+  }
+  const distancesM = stops.map(measureDistanceM);
+  return stops[distancesM.indexOf(Math.min(...distancesM))];
 }
 
-/** The first unheard stop at or after `startIndex`, wrapping round to skipped ones. */
-export function findUnheardStopId(state: TourState, startIndex: number): string | null {
-  const excludedIds = getExcludedStopIds(state);
-  const searchOrder = [...state.stops.slice(startIndex), ...state.stops.slice(0, startIndex)];
-  return searchOrder.find((stop) => !excludedIds.has(stop.id))?.id ?? null;
-}
-
-/** The listener's chosen stop, else the first unheard stop from the last one played. */
+/**
+ * The listener's chosen stop, else the first unheard stop from the last one played, else the nearest
+ * unheard one. The stop in the player is never next, and a stop left behind comes last.
+ */
 export function getNextStopId(state: TourState): string | null {
-  const { stops, progress, chosenStopId } = state;
-  const chosenStop = findStop(stops, chosenStopId);
-  if (chosenStop && !getExcludedStopIds(state).has(chosenStop.id)) return chosenStop.id;
-  const lastIndex = stops.findIndex((stop) => stop.id === progress.lastStopId);
-  return findUnheardStopId(state, Math.max(0, lastIndex));
+  const { stops, progress, chosenStopId, skippedStopIds, lastActivity } = state;
+  const excludedIds = new Set([...progress.completedStopIds, getCurrentStopId(state)]);
+  const behindIds = new Set([...skippedStopIds, ...listStopIdsBehind(state)]);
+  const isUnheard = ({ id }: TourStop): boolean => !excludedIds.has(id);
+  const isCandidate = (stop: TourStop): boolean => isUnheard(stop) && !behindIds.has(stop.id);
+  const lastIndex = stops.findIndex(({ id }) => id === progress.lastStopId);
+
+  const nextStop =
+    findStop(stops.filter(isUnheard), chosenStopId) ??
+    stops.slice(Math.max(0, lastIndex)).find(isCandidate) ??
+    findNearestStop(stops.filter(isCandidate), lastActivity.position) ??
+    findNearestStop(stops.filter(isUnheard), lastActivity.position);
+  return nextStop?.id ?? null;
 }

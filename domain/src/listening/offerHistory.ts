@@ -29,7 +29,12 @@ export function resumeOfferHistory(
   return { round, arrivedStopIds: [], passedStopIds: [], updatedAtMs: nowMs };
 }
 
-const LIST_NAME_BY_KIND = { arrived: 'arrivedStopIds', passed: 'passedStopIds' } as const;
+/** `nearby` and `passed` share a list, so a stop gets only one of the two questions. */
+const LIST_NAME_BY_KIND = {
+  arrived: 'arrivedStopIds',
+  nearby: 'passedStopIds',
+  passed: 'passedStopIds',
+} as const;
 
 export function wasOffered(history: OfferHistory, { stopId, kind }: Detection): boolean {
   return history[LIST_NAME_BY_KIND[kind]].includes(stopId);

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { getNextStopId } from './nextStop';
-import { isOfferBehind } from './offerQueue';
+import { getOfferKind } from './offerQueue';
 import { createPoint, createTourDriver, HOUR_MS } from './test/tourDriver';
 import { startNextRound } from './tourProgress';
 
@@ -128,7 +128,15 @@ describe('auto-play', () => {
     tour.standAt(310);
     tour.send({ type: 'audio_finished', stopId: 'a' });
     expect(tour.state).toMatchObject({ playback: { kind: 'idle' }, offer: { stopId: 'b' } });
-    expect(isOfferBehind(tour.state)).toBe(true);
+    expect(getOfferKind(tour.state)).toBe('passed');
+  });
+
+  it('alerts a queued arrival that is now far behind as behind', () => {
+    const tour = arriveDuringStory();
+    tour.standAt(310);
+    expect(tour.send({ type: 'audio_finished', stopId: 'a' })).toContainEqual(
+      expect.objectContaining({ kind: 'alert', isBehind: true }),
+    );
   });
 
   it('plays the nearby stop before offering the one behind', () => {
@@ -236,6 +244,41 @@ describe('a passed stop', () => {
     const tour = passFirstStop(true);
     tour.standAt(200);
     expect(tour.state.playback).toEqual({ kind: 'playing', stopId: 'b' });
+  });
+});
+
+describe('a stop reached on weak GPS', () => {
+  function dwellAtFirstStop() {
+    const tour = createTourDriver({ autoPlay: true });
+    tour.dwellOnWeakGps(0);
+    return tour;
+  }
+
+  it('is asked about and never auto-played', () => {
+    expect(dwellAtFirstStop().state).toMatchObject({
+      playback: { kind: 'idle' },
+      offer: { stopId: 'a', kind: 'nearby' },
+    });
+  });
+
+  it('is asked about once, across a restart and a departure', () => {
+    const tour = dwellAtFirstStop();
+    tour.restartApp();
+    tour.dwellOnWeakGps(0);
+    tour.sendFix(120);
+    expect(tour.listAlerts()).toEqual(['nearby a']);
+  });
+
+  it('stays armed for an arrival', () => {
+    const tour = dwellAtFirstStop();
+    tour.standAt(0);
+    expect(tour.state.playback).toEqual({ kind: 'playing', stopId: 'a' });
+  });
+
+  it('keeps its unanswered question, as passed, once it is behind', () => {
+    const tour = dwellAtFirstStop();
+    tour.sendFix(120);
+    expect(getOfferKind(tour.state)).toBe('passed');
   });
 });
 

@@ -1,5 +1,4 @@
-import { computeDistanceM, toLatLng } from '../geo';
-import { findUnheardStopId, getNextStopId } from './nextStop';
+import { isNearStop } from './geofence';
 import { recordOffer, wasOffered } from './offerHistory';
 import { pausePlayback, playStop, withdrawOffers } from './playbackTransitions';
 import { findStop, type Offer, type TourContext, type TourState } from './tourState';
@@ -11,20 +10,20 @@ const LEFT_STOP_MARGIN_M = 15;
 /** After this long without a fix, the listener may have walked beyond `FAR_BEHIND_MARGIN_M`. */
 const MAX_POSITION_AGE_MS = 60_000;
 
-function isArrivalWithin(state: TourState, offer: Offer, marginM: number): boolean {
-  const stop = findStop(state.stops, offer.stopId);
-  const centre = stop && toLatLng(stop);
-  const position = state.detector.lastTrackFix;
-  if (offer.kind !== 'arrived' || !stop || !centre || !position) return false;
-  return computeDistanceM(centre, position) <= stop.triggerRadiusM + marginM;
+/** True when the listener is within `marginM` of the radius of an offered stop that was not passed. */
+function isOfferWithin({ stops, detector }: TourState, offer: Offer, marginM: number): boolean {
+  return (
+    offer.kind !== 'passed' &&
+    isNearStop(findStop(stops, offer.stopId), detector.lastTrackFix, marginM)
+  );
 }
 
-/** The queued arrival that the listener is still near, earliest in route order. */
+/** The queued offer that the listener is still near, earliest in route order. */
 function findNearbyOffer(state: TourState): Offer | undefined {
   const getRouteIndex = (offer: Offer): number =>
     state.stops.findIndex(({ id }) => id === offer.stopId);
   return state.queuedOffers
-    .filter((offer) => isArrivalWithin(state, offer, FAR_BEHIND_MARGIN_M))
+    .filter((offer) => isOfferWithin(state, offer, FAR_BEHIND_MARGIN_M))
     .sort((first, second) => getRouteIndex(first) - getRouteIndex(second))[0];
 }
 
@@ -34,30 +33,35 @@ export function getNextQueuedOffer(state: TourState): Offer | undefined {
 }
 
 function dropOfferLeftBehind(state: TourState): TourState {
-  if (!state.offer || isArrivalWithin(state, state.offer, LEFT_STOP_MARGIN_M)) return state;
+  if (!state.offer || isOfferWithin(state, state.offer, LEFT_STOP_MARGIN_M)) return state;
   return { ...state, offer: null };
 }
 
-/** True when the offer on screen is for a stop that the listener has gone by. */
-export function isOfferBehind(state: TourState): boolean {
-  const { offer } = state;
-  return (
-    offer !== null &&
-    offer.source !== 'listener' &&
-    !isArrivalWithin(state, offer, FAR_BEHIND_MARGIN_M)
-  );
+function isBehind(state: TourState, offer: Offer): boolean {
+  return offer.source !== 'listener' && !isOfferWithin(state, offer, FAR_BEHIND_MARGIN_M);
 }
 
-/** "Later". Declining the next stop from beyond it chooses the one after, so guidance never points back. */
+/** How to word the offer on screen: `passed` once the listener has gone by, however it was detected. */
+export function getOfferKind(state: TourState): Offer['kind'] | null {
+  const { offer } = state;
+  return offer && (isBehind(state, offer) ? 'passed' : offer.kind);
+}
+
+/** The stops that the listener has gone by, and is being asked about or is about to be. */
+export function listStopIdsBehind(state: TourState): string[] {
+  const offers = state.offer ? [state.offer, ...state.queuedOffers] : [];
+  return offers.filter((offer) => isBehind(state, offer)).map(({ stopId }) => stopId);
+}
+
+/** "Later". Declining a stop from beyond it skips it, so guidance does not point back. */
 export function dismissOffer(state: TourState): TourState {
-  const offerIndex = state.stops.findIndex(({ id }) => id === state.offer?.stopId);
-  const isSkippingNextStop = isOfferBehind(state) && state.offer?.stopId === getNextStopId(state);
+  const { offer, chosenStopId, skippedStopIds } = state;
+  if (!offer || !isBehind(state, offer)) return { ...state, offer: null };
   return {
     ...state,
     offer: null,
-    chosenStopId: isSkippingNextStop
-      ? findUnheardStopId(state, offerIndex + 1)
-      : state.chosenStopId,
+    chosenStopId: chosenStopId === offer.stopId ? null : chosenStopId,
+    skippedStopIds: [...skippedStopIds, offer.stopId],
   };
 }
 
@@ -72,7 +76,7 @@ export function enqueueOffer(state: TourState, offer: Offer, nowMs: number): Tou
   }
   const withdrawn = withdrawOffers(state, offer.stopId);
   // "I'm here" is used when the position is wrong, so only an arrival overrules it.
-  const shouldKeepOffer = withdrawn.offer?.source === 'listener' && offer.kind === 'passed';
+  const shouldKeepOffer = withdrawn.offer?.source === 'listener' && offer.kind !== 'arrived';
   const cleared = shouldKeepOffer ? withdrawn : dropOfferLeftBehind(withdrawn);
   return { ...cleared, queuedOffers: [...cleared.queuedOffers, offer], quizStopId: null };
 }
@@ -100,9 +104,10 @@ function canAutoPlay(state: TourState, offer: Offer, nowMs: number): boolean {
   return (
     isWaitingForStory &&
     !isListenerBusy &&
+    offer.kind === 'arrived' &&
     offer.source !== 'delayed_fix' &&
     positionAgeMs <= MAX_POSITION_AGE_MS &&
-    isArrivalWithin(state, offer, FAR_BEHIND_MARGIN_M)
+    isOfferWithin(state, offer, FAR_BEHIND_MARGIN_M)
   );
 }
 
@@ -119,7 +124,7 @@ export function presentNextOffer(
   const offer = current.playback.kind === 'playing' ? undefined : getNextQueuedOffer(current);
   if (!offer) return { state: current, newOffer: null };
 
-  const state = isArrivalWithin(current, offer, LEFT_STOP_MARGIN_M)
+  const state = isOfferWithin(current, offer, LEFT_STOP_MARGIN_M)
     ? dropOfferLeftBehind(current)
     : current;
   if (state.offer) return { state, newOffer: null };

@@ -37,6 +37,7 @@ export function playStop(state: TourState, stopId: string, nowMs: number): TourS
     offer: null,
     queuedOffers: saved.offer ? [...saved.queuedOffers, saved.offer] : saved.queuedOffers,
     chosenStopId: state.chosenStopId === stopId ? null : state.chosenStopId,
+    skippedStopIds: stopId === state.progress.lastStopId ? state.skippedStopIds : [],
     quizStopId: null,
     isReading: false,
   };
@@ -79,6 +80,7 @@ export function markStopRead(state: TourState, stopId: string, nowMs: number): T
   const completed = {
     ...saved,
     progress: recordCompletion(saved.progress, state.stops, stopId, nowMs),
+    skippedStopIds: [],
   };
   const isOtherStopPlaying = state.playback.kind === 'playing' && state.playback.stopId !== stopId;
   if (isOtherStopPlaying) return savePosition(completed, nowMs);

@@ -163,3 +163,31 @@ describe('a loop', () => {
     ]);
   });
 });
+
+describe('a dwell on weak fixes', () => {
+  const createWeakSteps = (east: number, length: number): Step[] =>
+    Array.from({ length }, () => ({ east, accuracyM: 70 }));
+
+  it('is reported once, after 15 s inside the radius', () => {
+    expect(listDetections(createWeakSteps(10, 90))).toEqual(['nearby a at 15']);
+  });
+
+  it('continues through fixes that scatter just outside', () => {
+    expect(listDetections([...createWeakSteps(10, 8), ...createWeakSteps(45, 8)])).toEqual([
+      'nearby a at 15',
+    ]);
+  });
+
+  it('restarts after a fix well outside', () => {
+    const steps = [
+      ...createWeakSteps(10, 10),
+      ...createWeakSteps(80, 1),
+      ...createWeakSteps(10, 10),
+    ];
+    expect(listDetections(steps)).toEqual([]);
+  });
+
+  it('does not begin outside the radius', () => {
+    expect(listDetections(createWeakSteps(45, 90))).toEqual([]);
+  });
+});

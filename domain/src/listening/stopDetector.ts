@@ -1,11 +1,12 @@
 import { computeDistanceM } from '../geo';
-import { getAccuracyM, MAX_ARRIVAL_ACCURACY_M, type Fix } from './fix';
+import { hasDwelled, updateDwellStartMs } from './dwellRule';
+import { isAccurateFix, type Fix } from './fix';
 import type { Geofence } from './geofence';
 import { hasDeparted, isTrackFix, measureApproachM, type TrackSegment } from './passRule';
 
 const ARRIVAL_FIX_COUNT = 2;
 
-export type Detection = { stopId: string; kind: 'arrived' | 'passed' };
+export type Detection = { stopId: string; kind: 'arrived' | 'nearby' | 'passed' };
 
 type ArmedStop = {
   geofence: Geofence;
@@ -13,6 +14,8 @@ type ArmedStop = {
   /** Null until the track has come near. */
   closestApproachM: number | null;
   wasPassed: boolean;
+  dwellStartMs: number | null;
+  wasNearby: boolean;
 };
 
 export type StopDetector = {
@@ -27,7 +30,14 @@ export type StopDetector = {
 export type DetectionResult = { detector: StopDetector; detections: Detection[] };
 
 function armStop(geofence: Geofence): ArmedStop {
-  return { geofence, consecutiveInsideCount: 0, closestApproachM: null, wasPassed: false };
+  return {
+    geofence,
+    consecutiveInsideCount: 0,
+    closestApproachM: null,
+    wasPassed: false,
+    dwellStartMs: null,
+    wasNearby: false,
+  };
 }
 
 export function doGeofencesOverlap(first: Geofence, second: Geofence): boolean {
@@ -68,7 +78,7 @@ export function createStopDetector(
 }
 
 function isInside({ centre, radiusM }: Geofence, fix: Fix): boolean {
-  return getAccuracyM(fix) <= MAX_ARRIVAL_ACCURACY_M && computeDistanceM(centre, fix) <= radiusM;
+  return isAccurateFix(fix) && computeDistanceM(centre, fix) <= radiusM;
 }
 
 function trackStop(stop: ArmedStop, fix: Fix, segment: TrackSegment | null): ArmedStop {
@@ -82,7 +92,9 @@ function trackStop(stop: ArmedStop, fix: Fix, segment: TrackSegment | null): Arm
       ? stop.closestApproachM
       : Math.min(approachM, stop.closestApproachM ?? Infinity);
   const wasPassed = closestApproachM !== null && hasDeparted(geofence, closestApproachM, fix);
-  return { geofence, consecutiveInsideCount, closestApproachM, wasPassed };
+  const dwellStartMs = updateDwellStartMs(geofence, stop.dwellStartMs, fix);
+  const wasNearby = stop.wasNearby || hasDwelled(dwellStartMs, fix);
+  return { geofence, consecutiveInsideCount, closestApproachM, wasPassed, dwellStartMs, wasNearby };
 }
 
 function updateLoopEnd(
@@ -101,8 +113,9 @@ function updateLoopEnd(
 
 /**
  * Applies one fix. A stop is `arrived` on the second consecutive fix that is within its radius and
- * accurate to 50 m, and `passed` when the track came near and then left without an arrival. Each is
- * reported once, in route order. A fix that is not newer than the previous one is ignored.
+ * accurate to 50 m, `nearby` after 15 s there on weaker fixes, and `passed` when the track came near
+ * and then left without an arrival. Each is reported once, in route order. A fix that is not newer
+ * than the previous one is ignored.
  */
 export function detectStops(detector: StopDetector, fix: Fix): DetectionResult {
   if (detector.lastFix && fix.timestampMs <= detector.lastFix.timestampMs)
@@ -118,6 +131,7 @@ export function detectStops(detector: StopDetector, fix: Fix): DetectionResult {
       detections.push({ stopId, kind: 'arrived' });
       continue;
     }
+    if (stop.wasNearby && !previous.wasNearby) detections.push({ stopId, kind: 'nearby' });
     if (stop.wasPassed && !previous.wasPassed) detections.push({ stopId, kind: 'passed' });
     armedStops.push(stop);
   }

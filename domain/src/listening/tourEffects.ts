@@ -8,7 +8,13 @@ import type { TourState } from './tourState';
 export type AudioTarget = { stopId: string; isPlaying: boolean };
 
 export type TourEffect =
-  | { kind: 'alert'; detection: Detection; isAutoPlaying: boolean; isSilent: boolean }
+  | {
+      kind: 'alert';
+      detection: Detection;
+      isBehind: boolean;
+      isAutoPlaying: boolean;
+      isSilent: boolean;
+    }
   | { kind: 'set_audio'; target: AudioTarget; startSec: number }
   | { kind: 'stop_audio' }
   | { kind: 'seek_audio'; stopId: string; positionSec: number }

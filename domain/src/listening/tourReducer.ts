@@ -1,6 +1,6 @@
 import type { Fix } from './fix';
 import { applyFixes, restartDetection, suspendIfInactive } from './locationTransitions';
-import { arriveManually, dismissOffer, presentNextOffer } from './offerQueue';
+import { arriveManually, dismissOffer, getOfferKind, presentNextOffer } from './offerQueue';
 import {
   advancePosition,
   failPlayback,
@@ -10,6 +10,7 @@ import {
   playStop,
   seekPlayback,
 } from './playbackTransitions';
+import { discardSample } from './sampling';
 import { listStateEffects, type TourEffect } from './tourEffects';
 import { getCurrentStopId, type Offer, type TourContext, type TourState } from './tourState';
 
@@ -33,7 +34,10 @@ export type AudioReport =
   | { type: 'audio_paused' | 'audio_resumed' | 'audio_finished' | 'audio_failed' };
 
 export type TourEvent =
-  TourCommand | (AudioReport & { stopId: string }) | { type: 'fixes'; fixes: readonly Fix[] };
+  | TourCommand
+  | (AudioReport & { stopId: string })
+  | { type: 'fixes'; fixes: readonly Fix[] }
+  | { type: 'discard_sample' };
 
 export type TourTransition = { state: TourState; effects: TourEffect[] };
 
@@ -69,6 +73,8 @@ function applyEvent(state: TourState, event: TourEvent, context: TourContext): T
       return { ...state, quizStopId: null };
     case 'resume_location':
       return state.isLocationSuspended ? restartDetection(state, nowMs) : state;
+    case 'discard_sample':
+      return discardSample(state, nowMs);
     case 'end':
       return { ...pausePlayback(state, 'listener', nowMs), queuedOffers: [] };
     case 'fixes':
@@ -91,14 +97,13 @@ function isOutdatedReport({ playback }: TourState, event: TourEvent): boolean {
   }
 }
 
-function createAlertEffect(
-  { playback, isReading }: TourState,
-  { stopId, kind }: Offer,
-): TourEffect {
+function createAlertEffect(state: TourState, { stopId, kind }: Offer): TourEffect {
+  const { playback, isReading } = state;
   const mayBeInCall = playback.kind === 'paused' && playback.pausedBy === 'system';
   return {
     kind: 'alert',
     detection: { stopId, kind },
+    isBehind: getOfferKind(state) === 'passed',
     isAutoPlaying: playback.kind === 'playing',
     isSilent: isReading || mayBeInCall,
   };

@@ -1,8 +1,10 @@
 import type { Stop } from '../api/experiences';
 import type { Progress } from '../api/library';
 import type { LatLng } from '../geo';
+import type { Course } from './course';
 import { createGeofences, type LocatedStop } from './geofence';
 import { resumeOfferHistory, type OfferHistory } from './offerHistory';
+import type { SignalQuality } from './signal';
 import { createStopDetector, type Detection, type StopDetector } from './stopDetector';
 
 export type TourStop = LocatedStop & Pick<Stop, 'audioSec' | 'quiz'>;
@@ -31,11 +33,17 @@ export type TourState = {
   offerHistory: OfferHistory;
   /** The listener's own choice of the next stop. */
   chosenStopId: string | null;
+  /** Stops declined from beyond them since the last story. They are next only when no other is left. */
+  skippedStopIds: string[];
   /** The stop whose quiz family mode is asking. */
   quizStopId: string | null;
   /** True from reading a stop until the next play. Arrivals then make no sound. */
   isReading: boolean;
   detector: StopDetector;
+  /** Both are null before the first usable fix. */
+  signalQuality: SignalQuality | null;
+  course: Course | null;
+  /** `position` changes only on a movement that GPS error cannot explain. */
   lastActivity: { atMs: number; position: LatLng | null };
   isLocationSuspended: boolean;
 };
@@ -66,12 +74,15 @@ export function createTourState({
     queuedOffers: [],
     offerHistory,
     chosenStopId: null,
+    skippedStopIds: [],
     quizStopId: null,
     isReading: false,
     detector: createStopDetector(createGeofences(stops), [
       ...progress.completedStopIds,
       ...offerHistory.arrivedStopIds,
     ]),
+    signalQuality: null,
+    course: null,
     lastActivity: { atMs: nowMs, position: null },
     isLocationSuspended: false,
   };

@@ -54,3 +54,10 @@ it('reports the Play action of the notification that launched the app', async ()
   phoneAlerts.onResponse(listener);
   expect(listener).toHaveBeenCalledWith({ ...ALERT.target, isActionPressed: true });
 });
+
+it('posts guidance without replacing the alert', async () => {
+  await phoneAlerts.show(ALERT);
+  await phoneAlerts.showGuidance('90 metres east');
+  const [alertCall, guidanceCall] = vi.mocked(Notifications.scheduleNotificationAsync).mock.calls;
+  expect(guidanceCall![0].identifier).not.toBe(alertCall![0].identifier);
+});

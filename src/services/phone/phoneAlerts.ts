@@ -9,6 +9,7 @@ const CHANNEL_ID = 'tour';
 const CATEGORY_ID = 'tour';
 const ACTION_ID = 'accept';
 const NOTIFICATION_ID = 'tourAlert';
+const GUIDANCE_NOTIFICATION_ID = 'tourGuidance';
 
 const targetSchema = z.object({ experienceId: z.string(), stopId: z.string().optional() });
 
@@ -48,5 +49,13 @@ export const phoneAlerts: AlertService = {
     });
   },
   dismiss: () => Notifications.dismissNotificationAsync(NOTIFICATION_ID),
+  async showGuidance(text) {
+    await Notifications.scheduleNotificationAsync({
+      identifier: GUIDANCE_NOTIFICATION_ID,
+      content: { body: text },
+      trigger: { channelId: CHANNEL_ID },
+    });
+  },
+  dismissGuidance: () => Notifications.dismissNotificationAsync(GUIDANCE_NOTIFICATION_ID),
   onResponse: (listener) => subscribeToResponses(toAlertResponse, listener),
 };

@@ -38,6 +38,16 @@ it('resolves an announcement when the screen reader has finished it', async () =
   });
 });
 
+it('waits for the announcements queued before it', async () => {
+  const onSpoken = vi.fn();
+  void device.announce('x'.repeat(100));
+  void device.announce('Arrived').then(onSpoken);
+  await vi.advanceTimersByTimeAsync(7000);
+  expect(onSpoken).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(onSpoken).toHaveBeenCalled();
+});
+
 it('does not wait for a timer in the background', async () => {
   AppState.currentState = 'background';
   await expect(device.announce('Arrived')).resolves.toBeUndefined();

@@ -6,14 +6,18 @@ import type { DeviceService } from '../device';
 /** Android does not report the end of an announcement, so its length is estimated. */
 const SPEECH_MS_PER_CHARACTER = 70;
 
-function waitForAnnouncement(text: string): Promise<void> {
+function isInForeground(): boolean {
+  return AppState.currentState === 'active';
+}
+
+function waitForAnnouncement(text: string, timeoutMs: number): Promise<void> {
   return new Promise((resolve) => {
     function finishWaiting(): void {
       clearTimeout(timer);
       subscriptions.forEach((subscription) => subscription.remove());
       resolve();
     }
-    const timer = setTimeout(finishWaiting, text.length * SPEECH_MS_PER_CHARACTER);
+    const timer = setTimeout(finishWaiting, timeoutMs);
     const subscriptions = [
       AccessibilityInfo.addEventListener('announcementFinished', ({ announcement }) => {
         if (announcement === text) finishWaiting();
@@ -26,6 +30,8 @@ function waitForAnnouncement(text: string): Promise<void> {
 
 export function createPhoneDevice(): DeviceService {
   let isScreenReaderEnabled = false;
+  /** When the last queued announcement is estimated to end. */
+  let speechEndMs = 0;
   function setScreenReaderEnabled(isEnabled: boolean): void {
     isScreenReaderEnabled = isEnabled;
   }
@@ -35,10 +41,13 @@ export function createPhoneDevice(): DeviceService {
   return {
     openSettings: () => void openSettings(),
     isScreenReaderEnabled: () => isScreenReaderEnabled,
+    isInForeground,
     async announce(text) {
-      if (!isScreenReaderEnabled || AppState.currentState !== 'active') return;
+      if (!isScreenReaderEnabled || !isInForeground()) return;
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
-      await waitForAnnouncement(text);
+      const nowMs = Date.now();
+      speechEndMs = Math.max(nowMs, speechEndMs) + text.length * SPEECH_MS_PER_CHARACTER;
+      await waitForAnnouncement(text, speechEndMs - nowMs);
     },
     focusView(view) {
       if (isScreenReaderEnabled) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');

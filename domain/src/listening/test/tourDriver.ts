@@ -72,6 +72,9 @@ export function createTourDriver({
       this.sendFix(eastM);
       return this.sendFix(eastM);
     },
+    dwellOnWeakGps(eastM: number, durationSec = 16) {
+      for (let second = 0; second < durationSec; second++) this.sendFix(eastM, 70);
+    },
     playToEnd(stopId: string) {
       this.send({ type: 'play', stopId });
       return this.send({ type: 'audio_finished', stopId });

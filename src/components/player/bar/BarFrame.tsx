@@ -12,7 +12,11 @@ type BarFrameProps = {
   photoUrl: string | null;
   title: string;
   subtitle: string;
+  /** Replaces `subtitle` for a screen reader. */
+  spokenSubtitle?: string;
   subtitleTone?: Tone;
+  /** Replaces the label that says that a press opens the Player. */
+  accessibilityLabel?: string;
   onPress: () => void;
   /** The bar's buttons. */
   children?: ReactNode;
@@ -22,7 +26,9 @@ export function BarFrame({
   photoUrl,
   title,
   subtitle,
+  spokenSubtitle = subtitle,
   subtitleTone = 'secondary',
+  accessibilityLabel,
   onPress,
   children,
 }: BarFrameProps): ReactElement {
@@ -33,7 +39,7 @@ export function BarFrame({
       style={{ height: NOW_PLAYING_BAR_HEIGHT }}
     >
       <Touchable
-        aria-label={`${t('openPlayer')}: ${title}, ${subtitle}`}
+        aria-label={accessibilityLabel ?? `${t('openPlayer')}: ${title}, ${spokenSubtitle}`}
         className="h-full flex-1 flex-row items-center gap-2.5 pl-2.5"
         onPress={onPress}
       >

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { ignoreSecondTap, RoundButton } from '@/design-system';
+import { RoundButton } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { openPlayer } from '@/hooks/useTourLauncher';
 import { getNextStop } from '@/listening/guidanceText';
@@ -13,31 +13,27 @@ import { useOfferPriority } from '../useOfferPriority';
 import { useStatusLine } from '../useStatusLine';
 import { useTour } from '../useTour';
 import { BarFrame } from './BarFrame';
+import { CloseTourButton } from './CloseTourButton';
 import { OfferBar } from './OfferBar';
 import { StoryBar } from './StoryBar';
 
 function BetweenStoriesBar(): ReactElement {
   const { t } = useTranslation('player');
-  const { listening } = useRuntime();
   const experience = useTour((tour) => tour.experience);
   const isMuseum = experience.type === 'museum_guide';
   const nextStop = useTour((tour) => (isMuseum ? undefined : getNextStop(tour)));
   const statusLine = useStatusLine(nextStop);
   const heardCountText = useHeardCountText();
 
-  function endTour(): void {
-    ignoreSecondTap();
-    listening.endTour();
-  }
-
   return (
     <BarFrame
       photoUrl={nextStop?.photoUrls[0] ?? experience.coverUrl}
       title={nextStop ? t('nextStopNamed', { title: nextStop.title }) : experience.title}
       subtitle={nextStop ? statusLine.text : heardCountText}
+      spokenSubtitle={nextStop && statusLine.spokenText}
       onPress={openPlayer}
     >
-      <RoundButton icon="x" variant="plain" label={t('endTour')} onPress={endTour} />
+      <CloseTourButton />
     </BarFrame>
   );
 }
@@ -45,8 +41,9 @@ function BetweenStoriesBar(): ReactElement {
 function TourBar(): ReactElement {
   const hasStory = useTour(({ state }) => state.playback.kind !== 'idle');
   const { shouldShowOffer } = useOfferPriority();
-  if (shouldShowOffer) return <OfferBar onPress={openPlayer} />;
-  return hasStory ? <StoryBar onPress={openPlayer} /> : <BetweenStoriesBar />;
+  if (shouldShowOffer) return <OfferBar onPress={openPlayer} closeButton={<CloseTourButton />} />;
+  if (hasStory) return <StoryBar onPress={openPlayer} closeButton={<CloseTourButton />} />;
+  return <BetweenStoriesBar />;
 }
 
 function RecapBar(): ReactElement | null {

@@ -23,16 +23,18 @@ export function NextStopCard({ onPress }: NextStopCardProps): ReactElement | nul
   const stop = waitingStop ?? nextStop;
   const statusLine = useStatusLine(stop);
   if (!stop) return null;
+  const caption = t(waitingStop ? 'afterThisStory' : 'nextStop');
 
   return (
     <Touchable
+      aria-label={`${caption}, ${stop.title}, ${statusLine.spokenText}`}
       className="flex-row items-center gap-3.5 rounded-card border border-line bg-raised p-2.5"
       onPress={onPress}
     >
       <StopThumbnail stop={stop} className={isCompact ? 'h-10 w-10' : 'h-16 w-20'} />
       <View className="flex-1">
         <Text variant="caption" tone={waitingStop ? 'success' : 'secondary'} numberOfLines={1}>
-          {t(waitingStop ? 'afterThisStory' : 'nextStop')}
+          {caption}
         </Text>
         <Text variant="label" numberOfLines={1}>
           {stop.title}

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, useIsCompact } from '@/design-system';
+import { getDirections } from '@/listening/guidanceText';
 
 import { useStatusLine } from '../useStatusLine';
 import { useTour } from '../useTour';
 import { SignalAdvice } from './SignalAdvice';
+import { usePanelFocus } from './usePanelFocus';
 
 type NextStopGuideProps = { stop: Stop };
 
@@ -15,7 +17,9 @@ export function NextStopGuide({ stop }: NextStopGuideProps): ReactElement {
   const { t } = useTranslation('player');
   const isCompact = useIsCompact();
   const creatorName = useTour(({ experience }) => experience.creatorName);
-  const { text, bearingDeg } = useStatusLine(stop);
+  const directions = useTour((tour) => getDirections(tour, stop));
+  const { text, spokenText, bearingDeg } = useStatusLine(stop);
+  const focusRef = usePanelFocus(stop.id);
   const distanceVariant = isCompact ? 'title' : 'page';
 
   return (
@@ -32,19 +36,24 @@ export function NextStopGuide({ stop }: NextStopGuideProps): ReactElement {
             </View>
           )}
         </View>
-        <View accessible className="flex-1">
-          <Text variant="label" tone="secondary" numberOfLines={2}>
-            {t('nextStopNamed', { title: stop.title })}
-          </Text>
-          <Text variant={bearingDeg === null ? 'section' : distanceVariant}>{text}</Text>
+        <View className="flex-1">
+          {/* The focused view leaves out the distance, which changes with every fix. */}
+          <View ref={focusRef} accessible accessibilityHint={directions}>
+            <Text variant="label" tone="secondary" numberOfLines={2}>
+              {t('nextStopNamed', { title: stop.title })}
+            </Text>
+          </View>
+          <View accessible role="group" aria-label={spokenText}>
+            <Text variant={bearingDeg === null ? 'section' : distanceVariant}>{text}</Text>
+          </View>
         </View>
       </View>
       <SignalAdvice />
-      {stop.directions ? (
+      {directions ? (
         <View className="flex-row gap-3.5">
           <Icon name="corner-up-right" size={22} tone="secondary" />
           <View className="flex-1 gap-0.5">
-            <Text variant={isCompact ? 'small' : 'body'}>{stop.directions}</Text>
+            <Text variant={isCompact ? 'small' : 'body'}>{directions}</Text>
             {!isCompact && (
               <Text variant="caption" tone="muted" numberOfLines={1}>
                 {t('directionsFrom', { name: creatorName })}

@@ -1,4 +1,4 @@
-import type { Signal } from '@cobbletale/domain';
+import { isSignalFault, type Signal } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,7 +15,7 @@ export function SignalAdvice(): ReactElement | null {
   const { t } = useTranslation(['player', 'common']);
   const { listening, services } = useRuntime();
   const signal = useTour((tour) => tour.signal);
-  if (signal === 'good' || signal === 'searching') return null;
+  if (!isSignalFault(signal)) return null;
 
   const settingsAction = { label: t('common:openSettings'), onPress: services.device.openSettings };
   const actions: Partial<Record<Signal, typeof settingsAction>> = {

@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text, useIsCompact } from '@/design-system';
+import { useIsCompact } from '@/design-system';
 import { useFormatters } from '@/hooks/useFormatters';
 
 import { useTour } from '../useTour';
+import { MapPill } from './MapPill';
 
 /** The GPS accuracy, where the map has room for it. The walking panel explains every problem. */
 export function SignalPill(): ReactElement | null {
@@ -19,14 +20,16 @@ export function SignalPill(): ReactElement | null {
   if (isCompact || hasOffer || accuracyM <= 0 || (signal !== 'good' && signal !== 'weak'))
     return null;
   return (
-    <View className="flex-row items-center gap-2 rounded-full border border-line bg-ground/90 px-3 py-1.5">
-      <View className={`h-2 w-2 rounded-full ${signal === 'good' ? 'bg-success' : 'bg-accent'}`} />
-      <Text variant="caption">
-        {t('signal.accuracy', {
-          title: t(`signal.${signal}.title`),
-          distance: formatDistance(accuracyM),
-        })}
-      </Text>
-    </View>
+    <MapPill
+      leading={
+        <View
+          className={`h-2 w-2 rounded-full ${signal === 'good' ? 'bg-success' : 'bg-accent'}`}
+        />
+      }
+      label={t('signal.accuracy', {
+        title: t(`signal.${signal}.title`),
+        distance: formatDistance(accuracyM),
+      })}
+    />
   );
 }

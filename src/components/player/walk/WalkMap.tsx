@@ -1,4 +1,10 @@
-import { computeDestination, computeDistanceM, type LatLng, type Stop } from '@cobbletale/domain';
+import {
+  computeDestination,
+  computeDistanceM,
+  isNearStop,
+  type LatLng,
+  type Stop,
+} from '@cobbletale/domain';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,11 +16,13 @@ import {
 } from '@/components/experience/routeOverlays';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { createUserMarker } from '@/components/map/mapMarkers';
-import { RoundButton, useIsCompact } from '@/design-system';
+import { Icon, RoundButton, useIsCompact } from '@/design-system';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { getListenerPosition } from '@/listening/guidanceText';
 import type { MapCamera } from '@/services/map';
 
 import { useTour } from '../useTour';
+import { MapPill } from './MapPill';
 import { SignalPill } from './SignalPill';
 import { createWalkLines } from './walkLines';
 
@@ -65,6 +73,7 @@ export function WalkMap({
   const heardStopIds = useTour(({ state }) => state.progress.completedStopIds);
   const position = useTour((tour) => (isCovered ? null : getListenerPosition(tour)));
   const isCompact = useIsCompact();
+  const isOnline = useIsOnline();
   const hasStarted = heardStopIds.length > 0;
   const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
 
@@ -85,15 +94,17 @@ export function WalkMap({
     return createRouteCamera(isCompact || hasStarted ? listCurrentLeg(points) : points);
   }, [frozenCamera, focus, nearbyPosition, points, isCompact, hasStarted]);
 
+  // Within two radii, the listener's marker can cover the title, which the panel also shows.
+  const isTitleHidden = focus && isNearStop(focus.stop, position, focus.stop.triggerRadiusM);
   const stopMarkers = useMemo(
     () =>
       points.map((point) =>
         createRouteMarker(point, {
-          title: point.state === 'next' ? point.stop.title : undefined,
+          title: point.state === 'next' && !isTitleHidden ? point.stop.title : undefined,
           onPress: () => onSelectStop(point.stop),
         }),
       ),
-    [points, onSelectStop],
+    [points, isTitleHidden, onSelectStop],
   );
 
   return (
@@ -111,7 +122,16 @@ export function WalkMap({
         }
         onUserPan={() => setFrozenCamera(camera)}
       />
-      <View className="absolute left-gutter" style={{ bottom: bottomInset + CONTROL_OFFSET }}>
+      <View
+        className="pointer-events-none absolute left-gutter items-start gap-1.5"
+        style={{ bottom: bottomInset + CONTROL_OFFSET }}
+      >
+        {!isOnline && (
+          <MapPill
+            leading={<Icon name="wifi-off" size={14} tone="info" />}
+            label={t('offlineMap')}
+          />
+        )}
         <SignalPill />
       </View>
       <View className="absolute right-gutter" style={{ bottom: bottomInset + CONTROL_OFFSET }}>

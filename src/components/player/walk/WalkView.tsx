@@ -1,9 +1,9 @@
-import { findStop, type Stop } from '@cobbletale/domain';
+import { findStop, getOfferKind, type Stop } from '@cobbletale/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Scrim } from '@/design-system';
+import { Scrim, useIsCompact } from '@/design-system';
 import { getNextStop } from '@/listening/guidanceText';
 
 import { DownloadOffer } from '../DownloadOffer';
@@ -30,6 +30,8 @@ export function WalkView({
   onShowStory,
 }: WalkViewProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
+  const offerKind = useTour(({ state }) => getOfferKind(state));
   const offeredStop = useTour(({ experience, state }) =>
     findStop(experience.stops, state.offer?.stopId),
   );
@@ -54,11 +56,11 @@ export function WalkView({
             <DownloadOffer />
           </View>
           <View
-            className="z-10 max-h-[58%] rounded-t-sheet border border-b-0 border-line bg-raised"
+            className={`z-10 rounded-t-sheet border border-b-0 border-line bg-raised ${isCompact ? 'max-h-[66%]' : 'max-h-[58%]'}`}
             onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height || panelHeight)}
           >
-            {offeredStop ? (
-              <OfferPanel stop={offeredStop} onShowStory={onShowStory} />
+            {offeredStop && offerKind ? (
+              <OfferPanel stop={offeredStop} kind={offerKind} onShowStory={onShowStory} />
             ) : (
               <WalkingPanel nextStop={nextStop} onShowStory={onShowStory} />
             )}

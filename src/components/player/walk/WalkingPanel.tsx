@@ -23,7 +23,10 @@ export function WalkingPanel({ nextStop, onShowStory }: WalkingPanelProps): Reac
 
   return (
     <>
-      <ScrollView tabIndex={0} contentContainerClassName="gap-3.5 px-gutter pt-5">
+      <ScrollView
+        tabIndex={0}
+        contentContainerClassName={`px-gutter ${isCompact ? 'gap-2.5 pt-4' : 'gap-3.5 pt-5'}`}
+      >
         <StopProgress nextStopId={nextStop?.id} />
         {nextStop ? (
           <NextStopGuide stop={nextStop} />

@@ -1,4 +1,4 @@
-import type { LatLng } from '@cobbletale/domain';
+import { isOnLeg, type LatLng } from '@cobbletale/domain';
 
 import type { RoutePoint } from '@/components/experience/routeOverlays';
 import { palette } from '@/design-system';
@@ -19,7 +19,10 @@ function createLine(
   return from ? [{ id, points: [from, to], ...STYLE_BY_STATE[state] }] : [];
 }
 
-/** One line a leg, and one from `listenerPosition` to the next stop, which a leg from a heard stop joins. */
+/**
+ * One line a leg, and one from `listenerPosition` to the next stop. The leg from a heard stop ends at
+ * the listener while they are on it.
+ */
 export function createWalkLines(points: RoutePoint[], listenerPosition: LatLng | null): MapLine[] {
   return points.flatMap(({ stop, position, state }, index) => {
     const previous = points[index - 1];
@@ -31,13 +34,12 @@ export function createWalkLines(points: RoutePoint[], listenerPosition: LatLng |
         position,
         state === 'heard' ? walkedState : state,
       );
+    const isWalkingLeg =
+      previous?.state === 'heard' && isOnLeg(listenerPosition, previous.position, position);
     return [
-      ...createLine(
-        'walked',
-        previous?.position,
-        walkedState === 'heard' ? listenerPosition : position,
-        walkedState,
-      ),
+      ...(isWalkingLeg
+        ? createLine('walked', previous.position, listenerPosition, 'heard')
+        : createLine('unwalked', previous?.position, position, 'later')),
       ...createLine(stop.id, listenerPosition, position, 'next'),
     ];
   });
