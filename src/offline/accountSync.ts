@@ -1,3 +1,5 @@
+import type { ExperienceSummary } from '@cobbletale/domain';
+
 import {
   createQueuedWriteStore,
   type QueuedWriteStore,
@@ -19,8 +21,11 @@ type AccountSync = {
   favourites: FavouriteSync;
   load: () => Promise<void>;
   flushQueue: () => void;
-  /** Merges what other devices have saved. Does nothing when the server does not answer. */
-  pullChanges: () => Promise<void>;
+  /**
+   * Merges what other devices have saved, and resolves to the summaries of the account's started
+   * experiences. There are none for a guest, or when the server does not answer.
+   */
+  pullChanges: () => Promise<ExperienceSummary[]>;
 };
 
 export function createAccountSync(
@@ -68,11 +73,12 @@ export function createAccountSync(
     },
     flushQueue: queue.flush,
     async pullChanges() {
-      if (session.getState().status !== 'signed_in') return;
-      await Promise.all([
-        favourites.pullChanges().catch(ignoreRequestFailure),
+      if (session.getState().status !== 'signed_in') return [];
+      const [startedSummaries] = await Promise.all([
         progress.pullChanges().catch(ignoreRequestFailure),
+        favourites.pullChanges().catch(ignoreRequestFailure),
       ]);
+      return startedSummaries ?? [];
     },
   };
 }

@@ -63,8 +63,11 @@ export function createOffline(dependencies: OfflineDependencies): Offline {
     accountSync.flushQueue();
     downloads.resume();
     streaming.retryPrefetch();
-    await Promise.all([downloads.checkVersions(), accountSync.pullChanges()]);
-    await streaming.refreshStartedExperiences().catch(ignoreRequestFailure);
+    const [startedSummaries] = await Promise.all([
+      accountSync.pullChanges(),
+      downloads.checkVersions(),
+    ]);
+    await streaming.refreshStartedExperiences(startedSummaries).catch(ignoreRequestFailure);
   }
 
   async function checkStoredFiles(): Promise<void> {

@@ -10,6 +10,8 @@ export type ManifestId = Pick<Experience, 'id' | 'version'>;
 export type Manifests = {
   read: (manifestId: ManifestId) => Promise<Experience | undefined>;
   write: (experience: Experience) => Promise<void>;
+  /** Those of `manifestIds` that are not stored. It reads no manifest. */
+  listMissing: (manifestIds: ManifestId[]) => Promise<ManifestId[]>;
   /** `listKept` is called last, so it sees a manifest that was added during this call. */
   removeAllExcept: (listKept: () => ManifestId[]) => Promise<void>;
 };
@@ -19,11 +21,16 @@ function getKey({ id, version }: ManifestId): string {
 }
 
 export function createManifests(fileStorage: RecordStorage): Manifests {
+  const listStoredKeys = (): Promise<string[]> => fileStorage.listKeys(`${FORMAT.name}/`);
   return {
     read: (manifestId) => fileStorage.read(getKey(manifestId), FORMAT),
     write: (experience) => fileStorage.write(getKey(experience), FORMAT, experience),
+    async listMissing(manifestIds) {
+      const storedKeys = new Set(await listStoredKeys());
+      return manifestIds.filter((manifestId) => !storedKeys.has(getKey(manifestId)));
+    },
     async removeAllExcept(listKept) {
-      const keys = await fileStorage.listKeys(`${FORMAT.name}/`);
+      const keys = await listStoredKeys();
       const keptKeys = new Set(listKept().map(getKey));
       await Promise.all(keys.filter((key) => !keptKeys.has(key)).map(fileStorage.remove));
     },

@@ -1,4 +1,10 @@
-import { endpoints, includesProgress, mergeProgress, type Progress } from '@cobbletale/domain';
+import {
+  endpoints,
+  includesProgress,
+  mergeProgress,
+  type ExperienceSummary,
+  type Progress,
+} from '@cobbletale/domain';
 
 import type { QueuedWriteStore, WriteOfKind } from '@/store/queuedWriteStore';
 
@@ -8,8 +14,11 @@ import { enqueueWrite, type WriteSender } from './writeQueue';
 type ProgressSync = {
   /** Queues a write for each later change that the player makes to `progress`. */
   start: () => void;
-  /** Merges the account's progress from the server, and queues whatever the server lacks. */
-  pullChanges: () => Promise<void>;
+  /**
+   * Merges the account's progress from the server, and queues whatever the server lacks. Resolves
+   * to the summaries of the published experiences that the account has started.
+   */
+  pullChanges: () => Promise<ExperienceSummary[]>;
   sendWrite: WriteSender<WriteOfKind<'progress'>>;
 };
 
@@ -25,12 +34,16 @@ export function createProgressSync(
     void enqueueWrite(queueStore, { kind: 'progress', experienceId });
   }
 
-  function mergeServerProgress(remote: Progress): void {
-    const local = progress.getState()[remote.experienceId];
-    if (local && includesProgress(local, remote)) return;
-    const merged = local ? mergeProgress(local, remote) : remote;
-    mergedRecords.add(merged);
-    void progress.set(remote.experienceId, merged);
+  function mergeServerProgress(remoteRecords: Progress[]): void {
+    const changedRecords: Record<string, Progress> = {};
+    for (const remote of remoteRecords) {
+      const local = progress.getState()[remote.experienceId];
+      if (local && includesProgress(local, remote)) continue;
+      const merged = local ? mergeProgress(local, remote) : remote;
+      mergedRecords.add(merged);
+      changedRecords[remote.experienceId] = merged;
+    }
+    progress.setMany(changedRecords);
   }
 
   return {
@@ -51,23 +64,24 @@ export function createProgressSync(
     async pullChanges() {
       const userId = getUserId();
       const { items } = await api.call(endpoints.listProgress, {});
-      if (getUserId() !== userId) return;
+      if (getUserId() !== userId) return [];
 
       const remoteById = new Map<string, Progress>(
         items.map(({ experience: _summary, ...remote }) => [remote.experienceId, remote]),
       );
-      remoteById.forEach(mergeServerProgress);
+      mergeServerProgress([...remoteById.values()]);
       for (const local of Object.values(progress.getState())) {
         const remote = remoteById.get(local.experienceId);
         if (!remote || !includesProgress(remote, local)) enqueueProgress(local);
       }
+      return items.flatMap(({ experience }) => experience ?? []);
     },
     async sendWrite(write) {
       const local = progress.getState()[write.experienceId];
       if (!local) return;
       const { experienceId, ...body } = local;
       const remote = await api.call(endpoints.saveProgress, { params: { experienceId }, body });
-      return () => mergeServerProgress(remote);
+      return () => mergeServerProgress([remote]);
     },
   };
 }

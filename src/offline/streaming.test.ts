@@ -1,5 +1,5 @@
 import { createEmptyProgress } from '@cobbletale/domain';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { NetworkError } from '@/api/apiError';
 
@@ -7,6 +7,7 @@ import { createExperience, createNextVersion } from '../../test/offline/experien
 import { advanceTime, installFakeTimers, launchPhone, type Phone } from '../../test/offline/phone';
 import { createScriptedServer, type ScriptedServer } from '../../test/offline/scriptedServer';
 import { FILE_CHECK_DELAY_MS } from './createOffline';
+import { PREFETCHED_MANIFEST_COUNT } from './streaming';
 
 installFakeTimers();
 
@@ -94,6 +95,46 @@ describe('an experience begun on another device', () => {
     await phone.signIn();
     await relaunchOffline();
     expect(await phone.offline.loadExperience(experience.id)).toEqual(experience);
+  });
+});
+
+describe('signing in with many tours in progress', () => {
+  /** The least recently played comes first. */
+  const experiences = Array.from({ length: 30 }, () => createExperience());
+
+  beforeEach(() => {
+    for (const [index, { id }] of experiences.map(server.publishExperience).entries()) {
+      server.progress.set(id, { ...progress, experienceId: id, stamp: index + 1 });
+    }
+  });
+
+  it('stores every summary', async () => {
+    await phone.signIn();
+    expect(phone.offline.streamingStore.getState().summaries).toHaveLength(experiences.length);
+  });
+
+  it('fetches a fixed number of manifests, once', async () => {
+    await phone.signIn();
+    await phone.offline.synchronise();
+    expect(server.countRequests('GET /experiences/:id')).toBe(PREFETCHED_MANIFEST_COUNT);
+  });
+
+  it('stores the most recently played for offline use', async () => {
+    await phone.signIn();
+    await relaunchOffline();
+    expect(await phone.offline.loadExperience(experiences.at(-1)!.id)).toEqual(experiences.at(-1));
+  });
+
+  it('loads the least recently played from the server', async () => {
+    await phone.signIn();
+    expect(await phone.offline.loadExperience(experiences[0]!.id)).toEqual(experiences[0]);
+  });
+
+  it('publishes the merged progress in one change', async () => {
+    const onRecords = vi.fn();
+    phone.progress.subscribe((records) => Object.keys(records).length > 0 && onRecords());
+    await phone.signIn();
+    expect(onRecords).toHaveBeenCalledOnce();
   });
 });
 

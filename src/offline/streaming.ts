@@ -15,6 +15,8 @@ import type { LocalContent } from './localContent';
 import { fetchPublishedVersions } from './publishedVersions';
 
 const MAX_STARTED_EXPERIENCE_COUNT = 100;
+/** How many of the most recently played experiences have their manifest fetched ahead. */
+export const PREFETCHED_MANIFEST_COUNT = 5;
 /** The audio and pictures of about three stops. */
 const MAX_PREFETCHED_FILE_COUNT = 24;
 
@@ -25,8 +27,11 @@ export type Streaming = {
   prefetchStop: (experience: Experience, stop: Stop) => void;
   /** Fetches what the latest `prefetchStop` of a running tour could not. */
   retryPrefetch: () => void;
-  /** Stores the current version of each unfinished experience, also one begun on another device. */
-  refreshStartedExperiences: () => Promise<void>;
+  /**
+   * Stores those of `accountSummaries` that were begun on another device, forgets withdrawn
+   * experiences, and fetches the outdated manifests and those of the most recently played.
+   */
+  refreshStartedExperiences: (accountSummaries: ExperienceSummary[]) => Promise<void>;
 };
 
 function findFiles(experience: Experience, urls: string[]): MediaFile[] {
@@ -93,6 +98,45 @@ export function createStreaming(
     void fetchAhead(findFiles(experience, [getThumbnailUrl(experience.coverUrl)]));
   }
 
+  function findSummary(experienceId: string): ExperienceSummary | undefined {
+    return streamingStore.getState().summaries.find(({ id }) => id === experienceId);
+  }
+
+  /** One write for all. Past the limit, experiences that are neither unfinished nor running go first. */
+  function addSummaries(accountSummaries: ExperienceSummary[], unfinishedIds: string[]): void {
+    const added = accountSummaries.filter(
+      ({ id }) => unfinishedIds.includes(id) && !findSummary(id),
+    );
+    if (added.length === 0) return;
+    const runningIds = retainedStore.getState().experiences.map(({ id }) => id);
+    const activeIds = new Set([...runningIds, ...unfinishedIds]);
+    const stored = streamingStore.getState().summaries;
+    const summaries = [
+      ...stored.filter(({ id }) => activeIds.has(id)),
+      ...added,
+      ...stored.filter(({ id }) => !activeIds.has(id)),
+    ];
+    void streamingStore.update({ summaries: summaries.slice(0, MAX_STARTED_EXPERIENCE_COUNT) });
+  }
+
+  async function fetchStartedExperience(id: string): Promise<void> {
+    saveStartedExperience(await api.call(endpoints.getExperience, { params: { id } }));
+  }
+
+  async function applyPublishedVersions(experienceIds: string[]): Promise<void> {
+    for (const { id, version } of await fetchPublishedVersions(api, experienceIds)) {
+      const summary = findSummary(id);
+      if (!summary) continue;
+      if (version === null) void streamingStore.update({ summaries: listOtherSummaries(id) });
+      else if (version > summary.version) await fetchStartedExperience(id);
+    }
+  }
+
+  async function fetchMissingManifests(experienceIds: string[]): Promise<void> {
+    const summaries = experienceIds.flatMap((id) => findSummary(id) ?? []);
+    for (const { id } of await manifests.listMissing(summaries)) await fetchStartedExperience(id);
+  }
+
   return {
     retainExperience(experience) {
       // A copy, so that releasing one tour never releases another of the same experience.
@@ -116,18 +160,13 @@ export function createStreaming(
       prefetchFiles(nextStopFiles);
     },
     retryPrefetch: () => void fetchAhead(nextStopFiles),
-    async refreshStartedExperiences() {
-      const experienceIds = listUnfinishedProgress(Object.values(progress.getState()))
+    async refreshStartedExperiences(accountSummaries) {
+      const unfinishedIds = listUnfinishedProgress(Object.values(progress.getState()))
         .slice(0, MAX_STARTED_EXPERIENCE_COUNT)
         .map(({ experienceId }) => experienceId);
-      for (const { id, version } of await fetchPublishedVersions(api, experienceIds)) {
-        const summary = streamingStore.getState().summaries.find((stored) => stored.id === id);
-        if (version === null) {
-          if (summary) void streamingStore.update({ summaries: listOtherSummaries(id) });
-        } else if (version > (summary?.version ?? 0)) {
-          saveStartedExperience(await api.call(endpoints.getExperience, { params: { id } }));
-        }
-      }
+      addSummaries(accountSummaries, unfinishedIds);
+      await applyPublishedVersions(unfinishedIds);
+      await fetchMissingManifests(unfinishedIds.slice(0, PREFETCHED_MANIFEST_COUNT));
     },
   };
 }

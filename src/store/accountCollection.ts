@@ -13,6 +13,8 @@ export type AccountCollection<Value> = ReadonlyStore<RecordsById<Value>> & {
   /** Call after the session has loaded. */
   load: () => Promise<void>;
   set: (id: string, value: Value) => Promise<void>;
+  /** Notifies subscribers once, however many records there are. */
+  setMany: (records: RecordsById<Value>) => void;
   remove: (id: string) => Promise<void>;
 };
 
@@ -104,6 +106,10 @@ export function createAccountCollection<Value>({
       const write = writeRecord(getOwnerId(), id, value);
       publishRecords();
       return write;
+    },
+    setMany(records) {
+      for (const [id, value] of Object.entries(records)) void writeRecord(getOwnerId(), id, value);
+      publishRecords();
     },
     remove(id) {
       const ownerId = getOwnerId();

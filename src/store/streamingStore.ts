@@ -6,7 +6,7 @@ import { createValueStore, type ValueStore } from './valueStore';
 
 /** What the phone keeps without a download. Both lists are newest first. */
 const streamingSchema = z.object({
-  /** Started experiences, each with a stored manifest, so that Continue works offline. */
+  /** Started experiences. One begun on another device may have no stored manifest yet. */
   summaries: z.array(experienceSummarySchema),
   prefetchedUrls: z.array(z.string()),
 });
