@@ -43,6 +43,18 @@ describe('a place search on a new server', () => {
     expect((await searchPlaces(query))[0]).toMatchObject({ kind: 'city', name, area });
   });
 
+  it('omits a city whose longer alternate name merely starts with the query', async () => {
+    expect((await searchPlaces('San Fran')).map(({ name }) => name)).not.toContain('Quito');
+  });
+
+  it('finds a city by a half-typed alternate name', async () => {
+    expect((await searchPlaces('Nueva Yo'))[0]).toMatchObject({ name: 'New York City' });
+  });
+
+  it('lists namesakes in one area once', async () => {
+    expect(await searchPlaces('Castro, Italy')).toHaveLength(1);
+  });
+
   it("gives the city's position", async () => {
     expect((await searchPlaces('Rome'))[0]).toMatchObject({
       lat: expect.closeTo(41.9, 1),

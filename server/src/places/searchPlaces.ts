@@ -9,6 +9,8 @@ import { ensureCitiesImported } from './importCities';
 import { cities, cityNames } from './tables';
 
 const MAX_PLACE_COUNT = 10;
+/** Leaves enough after dropping duplicates and barely typed alternate names. */
+const MAX_PREFIX_MATCH_COUNT = 30;
 const MAX_NAMESAKE_COUNT = 100;
 const MAX_AREA_WORD_COUNT = 3;
 const MAX_VENUE_ROWS = 200;
@@ -18,17 +20,25 @@ const COMPLETE_NAME_BOOST = 20;
 const VENUE_WEIGHT = 200_000;
 
 type RankedPlace = Place & { score: number };
+/** `isLastWordTyped` is true when the query reaches the last word of one of the city's names. */
+type RankedCity = RankedPlace & { isLastWordTyped: boolean };
 
 async function findCities(
   db: Database,
   foldedQuery: string,
   condition: SQL,
   limit: number,
-): Promise<RankedPlace[]> {
+): Promise<RankedCity[]> {
   const score = sql`max(${cityNames.weight}::float8 *
     case when ${cityNames.foldedName} = ${foldedQuery} then ${COMPLETE_NAME_BOOST} else 1 end)`;
+  const isLastWordTyped = sql<boolean>`bool_or(
+    substr(${cityNames.foldedName}, length(${foldedQuery}) + 1) not like '% %')`;
   const best = db
-    .select({ cityId: cityNames.cityId, score: score.mapWith(Number).as('score') })
+    .select({
+      cityId: cityNames.cityId,
+      score: score.mapWith(Number).as('score'),
+      isLastWordTyped: isLastWordTyped.as('is_last_word_typed'),
+    })
     .from(cityNames)
     .where(condition)
     .groupBy(cityNames.cityId)
@@ -42,15 +52,20 @@ async function findCities(
       lat: cities.lat,
       lng: cities.lng,
       score: best.score,
+      isLastWordTyped: best.isLastWordTyped,
     })
     .from(best)
     .innerJoin(cities, eq(cities.id, best.cityId));
   return rows.map((row) => ({ kind: 'city', ...row }));
 }
 
-function findCitiesByPrefix(db: Database, foldedQuery: string): Promise<RankedPlace[]> {
+/** An alternate name counts from its last word, so "san fran" omits San Francisco de Quito. */
+async function findCitiesByPrefix(db: Database, foldedQuery: string): Promise<RankedPlace[]> {
   const hasPrefix = between(cityNames.foldedName, foldedQuery, getPrefixUpperBound(foldedQuery));
-  return findCities(db, foldedQuery, hasPrefix, MAX_PLACE_COUNT);
+  const matches = await findCities(db, foldedQuery, hasPrefix, MAX_PREFIX_MATCH_COUNT);
+  return matches.filter(
+    ({ name, isLastWordTyped }) => isLastWordTyped || foldPlaceName(name).startsWith(foldedQuery),
+  );
 }
 
 /** Reads a query such as "cordoba spain" or "portland me" as a city's name, then part of its area. */
@@ -111,6 +126,14 @@ async function findVenues(db: Database, query: string): Promise<RankedPlace[]> {
   return [...venueByKey.values()];
 }
 
+/** Keeps the first of the places that have one name and area, which a user cannot tell apart. */
+function removeDuplicates(places: Place[]): Place[] {
+  return places.filter(
+    (place) =>
+      place === places.find(({ name, area }) => name === place.name && area === place.area),
+  );
+}
+
 /** Cities by the start of any of their names, and published venues by the start of any word. */
 export async function searchPlaces(db: Database, query: string): Promise<Place[]> {
   const foldedQuery = foldPlaceName(query);
@@ -120,8 +143,7 @@ export async function searchPlaces(db: Database, query: string): Promise<Place[]
     await Promise.all([findCitiesByPrefix(db, foldedQuery), findVenues(db, query)])
   ).flat();
   const places = byName.length > 0 ? byName : await findCitiesByNameAndArea(db, foldedQuery);
-  return places
-    .sort((first, second) => second.score - first.score)
+  return removeDuplicates(places.sort((first, second) => second.score - first.score))
     .slice(0, MAX_PLACE_COUNT)
     .map(({ kind, name, area, lat, lng }) => ({ kind, name, area, lat, lng }));
 }
