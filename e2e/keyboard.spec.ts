@@ -33,10 +33,10 @@ test('a walk can be completed by keyboard alone', async ({ page }) => {
     await expectAudioToAdvance(page, stop);
     await skipToStoryEnd(page);
   }
-  await expect(getText(page, 'You heard it all')).toBeVisible();
+  await expect(getText(page, 'You explored it all')).toBeVisible();
   await pressWithKeyboard(page, 'Not now');
   await pressWithKeyboard(page, 'Walk again');
-  await expect(getText(page, '0 of 2 stops heard')).toBeVisible();
+  await expect(getText(page, '0 of 2 stops done')).toBeVisible();
 });
 
 test('a museum visit can be completed by keyboard alone', async ({ page }) => {
@@ -49,5 +49,5 @@ test('a museum visit can be completed by keyboard alone', async ({ page }) => {
     await expectAudioToAdvance(page, stop);
     await skipToStoryEnd(page);
   }
-  await expect(getText(page, 'You heard it all')).toBeVisible();
+  await expect(getText(page, 'You explored it all')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { getButton, getText } from './support/app';
+import { disconnectApi, getButton, getText } from './support/app';
 import { expectAudioToAdvance, expectSilence, skipToStoryEnd } from './support/audio';
 import { expect, test } from './support/fixtures';
 import { publishLargestGuide } from './support/largestGuide';
@@ -33,7 +33,7 @@ test('a number does not start by itself over a playing story', async ({ page }) 
   await expect(getButton(page, 'Play stop 12')).toBeVisible();
 });
 
-test('with a screen reader, entries are announced and nothing starts by itself', async ({
+test('with a screen reader, entries are announced, and only Play starts a story and focuses Pause', async ({
   page,
 }) => {
   await startTour(page, await fetchMuseum(), { devSettings: { isScreenReaderEnabled: true } });
@@ -43,6 +43,9 @@ test('with a screen reader, entries are announced and nothing starts by itself',
   await pressKeys(page, '12');
   await page.waitForTimeout(AUTO_START_WAIT_MS);
   await expectSilence(page);
+
+  await getButton(page, 'Play stop 12').click();
+  await expect(getButton(page, 'Pause')).toBeFocused();
 });
 
 test('a hardware keyboard enters 012 as 12', async ({ page }) => {
@@ -58,7 +61,7 @@ test('family mode asks the quiz after a story, and the keypad then returns', asy
   await startTour(page, museum);
   await playFromStopList(page, museum.stops[0]!);
   await page.getByRole('switch', { name: 'Family mode' }).click();
-  await expect(getText(page, 'Disconnect headphones so everyone can hear.')).toBeVisible();
+  await expect(page.getByText(/quizzes are on\. Disconnect headphones/).first()).toBeVisible();
   await expectAudioToAdvance(page);
   await skipToStoryEnd(page);
 
@@ -88,10 +91,46 @@ test('a double tap on Play stop does not also leave the story', async ({ page })
   await expect(getButton(page, 'Enter another number')).toBeVisible();
 });
 
+test('a double tap on Keypad or Read does not press the next screen’s button', async ({ page }) => {
+  const museum = await fetchMuseum();
+  await startTour(page, museum);
+  await playFromStopList(page, museum.stops[1]!);
+  await getButton(page, 'Pause').click();
+  await getButton(page, 'Keypad').dblclick({ delay: 60 });
+  await pressKeys(page, '1');
+  await getButton(page, 'Read').dblclick({ delay: 60 });
+  await expect(getButton(page, `Play ${museum.stops[0]!.title}`)).toBeVisible();
+  await expectSilence(page);
+});
+
+test('with "Read instead of listening", a number opens the transcript in silence', async ({
+  page,
+}) => {
+  await startTour(page, await fetchMuseum());
+  await page.getByRole('switch', { name: 'Read instead of listening' }).click();
+  await pressKeys(page, '12');
+  await expect(getButton(page, 'Mark as read')).toBeVisible();
+  await expectSilence(page);
+});
+
+test('a story that fails offline names the cause, and Retry restores its picture', async ({
+  page,
+}) => {
+  const museum = await fetchMuseum();
+  const stop = museum.stops[4]!;
+  await startTour(page, museum);
+  const reconnect = await disconnectApi(page);
+  await playFromStopList(page, stop);
+  await expect(page.getByText(/^No connection, and it isn’t downloaded/)).toBeVisible();
+  await reconnect();
+  await getButton(page, 'Retry').click();
+  await expect(page.getByRole('img', { name: stop.photoCaptions[0] })).toBeVisible();
+});
+
 test('ending early asks for a review once', async ({ page }) => {
   async function endTour() {
     await getButton(page, 'Stops').click();
-    await getButton(page, 'End tour').click();
+    await getButton(page, 'End visit').click();
     await expect(getText(page, '1 of 8')).toBeVisible();
   }
   await startTour(page, await fetchMuseum());

@@ -61,6 +61,9 @@ test('a walk', async ({ page }) => {
   await getButton(page, 'Play').click();
   await getButton(page, 'Forward 15 seconds').click();
   await captureScreen(page, 'player-playing');
+  await getButton(page, /^More about this stop/).click();
+  await captureScreen(page, 'player-callout-sheet');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Transcript').click();
   await getButton(page, 'Pause').click();
   await captureScreen(page, 'player-transcript');
@@ -113,6 +116,8 @@ test('a walk on weak GPS', async ({ page }) => {
   await moveTo(page, getPointNear(firstStop, 10), 70);
   await getText(page, 'Weak GPS · within 70 m').waitFor();
   await captureScreen(page, 'player-weak-gps');
+  await getText(page, `Are you at ${firstStop.title}?`).waitFor({ timeout: 30_000 });
+  await captureScreen(page, 'player-nearby');
   await moveTo(page, getPointNear(firstStop, 130));
   await getText(page, 'Behind you').waitFor();
   await captureScreen(page, 'player-passed');
@@ -160,10 +165,33 @@ test('a museum guide', async ({ page }) => {
   await getButton(page, 'Play').click();
   await expectAudioToAdvance(page);
   await skipToStoryEnd(page);
-  await getText(page, 'Family quiz').waitFor();
+  await getButton(page, /^Family quiz/).waitFor();
+  await captureScreen(page, 'keypad-quiz-bar');
+  await getButton(page, /^Family quiz/).click();
   await captureScreen(page, 'keypad-quiz');
+  await getButton(page, 'Carry on').click();
+  await captureScreen(page, 'keypad-next-stop');
+  await getButton(page, 'Minimise player').click();
+  await captureScreen(page, 'detail-running');
+  await getButton(page, 'Return to guide').click();
   await getButton(page, 'Stops').click();
   await captureScreen(page, 'keypad-stop-list');
+  await getButton(page, 'End visit').click();
+  await captureScreen(page, 'player-finish-partial');
+});
+
+test('a museum guide read in the largest text', async ({ page }) => {
+  await startTour(page, await fetchMuseum(), {
+    settings: { prefersReading: true, transcriptFontSize: 30 },
+  });
+  await pressKeys(page, '1');
+  await captureScreen(page, 'keypad-reading');
+  await getButton(page, 'Read stop 1').click();
+  await captureScreen(page, 'transcript-largest-text');
+  await getText(page, 'Look for').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'transcript-largest-callout');
+  await page.getByRole('radio').first().click();
+  await captureScreen(page, 'transcript-largest-quiz');
 });
 
 test('the largest guide', async ({ page }) => {
@@ -206,5 +234,7 @@ for (const [language, { experience, player }] of [
     await getButton(page, experience.startGuide).click();
     await pressKeys(page, '99');
     await captureScreen(page, `keypad-${language}`);
+    await getButton(page, player.keypad.clear).click();
+    await captureScreen(page, `keypad-empty-${language}`);
   });
 }

@@ -15,6 +15,8 @@ const settingsSchema = z.object({
   autoPlay: z.boolean().nullable().default(null),
   playbackRate: z.number().min(0.75).max(2).default(1),
   familyMode: z.boolean().default(false),
+  /** A museum number opens the transcript instead of playing. */
+  prefersReading: z.boolean().default(false),
   transcriptFontSize: z.number().default(18),
   chimeOnArrival: z.boolean().default(true),
   notifyOnArrival: z.boolean().default(true),

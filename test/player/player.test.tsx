@@ -2,44 +2,30 @@ import '../screens/hermesGlobals';
 import '../screens/nativeMocks';
 
 import { afterEach, beforeEach, describe, expect, it, jest } from '@jest/globals';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
+import { en } from '@/i18n/locales/en';
+
 import { alamoToHaight as walk } from '../../dev/demo/experiences/alamoToHaight';
 import { navigationMuseum as museum } from '../../dev/demo/experiences/navigationMuseum';
-import { arriveAtWalkStop, playWalkStop, startTour, walkStop } from '../screens/listenerSteps';
-import { finishPlayback } from '../screens/mocks/expoAudio';
-import { pressButton, renderApp, settleScreen, startRuntime } from '../screens/phoneApp';
-import type { ScreenCase } from '../screens/screenCase';
+import { arriveAtWalkStop, downloadWalk, playWalkStop, walkStop } from '../screens/listenerSteps';
+import { pressButton, settleScreen } from '../screens/phoneApp';
+import { finishStory, openMuseum, openScreen } from './playerSteps';
 
 const DOWNLOAD_OFFER = /^Download for offline/;
 const PHOTO_URL = `/player/photo?stopId=${walkStop.id}&index=0`;
 const TRANSCRIPT_URL = `/player/transcript?stopId=${walkStop.id}`;
 
 const laterStop = walk.stops[3]!;
-
-async function openScreen(url: string, prepare: NonNullable<ScreenCase['prepare']>) {
-  const runtime = await startRuntime();
-  await prepare(runtime);
-  await renderApp(runtime, url);
-  return runtime;
-}
+const LATER_TRANSCRIPT_URL = `/player/transcript?stopId=${laterStop.id}`;
 
 async function openWithQueuedOffer(url: string) {
   const { listening } = await openScreen(url, arriveAtWalkStop);
   act(() => listening.send({ type: 'play', stopId: laterStop.id }));
   await settleScreen();
   return listening;
-}
-
-function openKeypad() {
-  return openScreen('/player', (runtime) => startTour(runtime, museum));
-}
-
-/** Presses the keys with no pause between them. */
-function pressKeys(digits: string) {
-  for (const name of digits) fireEvent.press(screen.getByRole('button', { name }));
 }
 
 beforeEach(() => void jest.useFakeTimers());
@@ -73,14 +59,13 @@ describe('the download offer', () => {
 
   it('is withdrawn when a story ends', async () => {
     await openScreen('/player', playWalkStop);
-    finishPlayback();
-    await settleScreen();
+    await finishStory();
     await pressButton('Ask me');
     expect(screen.queryByText(DOWNLOAD_OFFER)).toBeNull();
   });
 
   it('stays dismissed when the Player is reopened', async () => {
-    await openKeypad();
+    await openMuseum();
     await pressButton('Keep streaming');
     await pressButton('Minimise player');
     await pressButton(/^Open player/);
@@ -88,48 +73,74 @@ describe('the download offer', () => {
   });
 });
 
-describe('the keypad after a missing number', () => {
-  it.each([
-    ['99', '12', 'Play stop 12'],
-    ['9', '12', 'Play stop 12'],
-    ['9', '9', 'No stop 99'],
-  ])('turns %s, a pause and %s into "%s"', async (missingDigits, nextDigits, expectedText) => {
-    await openKeypad();
-    pressKeys(missingDigits);
-    await settleScreen();
-    pressKeys(nextDigits);
-    expect(screen.getByText(expectedText)).toBeDefined();
-  });
-
-  it('appends a digit that follows at once', async () => {
-    await openKeypad();
-    pressKeys('91');
-    expect(screen.getByText('No stop 91')).toBeDefined();
-  });
-});
-
 describe('the transcript', () => {
-  it('grows with the text size button', async () => {
+  it.each([
+    ['paragraph', walkStop.text.split('\n')[0]!, 20],
+    ['caption', walkStop.photos[0]!.caption, 16],
+    ['call-out label', en.player.callouts[walkStop.callouts![0]!.kind], 16],
+    ['quiz option', walkStop.quiz!.options[0]!, 16],
+  ])('enlarges a %s with the text size button', async (_kind, text, expectedFontSize) => {
     await openScreen(TRANSCRIPT_URL, playWalkStop);
     await pressButton('Larger text');
-    const { style } = screen.getByText(walkStop.text.split('\n')[0]!).props;
-    expect(StyleSheet.flatten(style)).toMatchObject({ fontSize: 20 });
+    const { style } = screen.getByText(text, { includeHiddenElements: true }).props;
+    expect(StyleSheet.flatten(style)).toMatchObject({ fontSize: expectedFontSize });
+  });
+
+  it('has one Play button while another story is paused', async () => {
+    await openScreen(LATER_TRANSCRIPT_URL, playWalkStop);
+    await pressButton('Pause');
+    expect(screen.getAllByRole('button', { name: /^Play/ })).toHaveLength(1);
+  });
+
+  it('shows an arrival at another stop', async () => {
+    await openScreen(LATER_TRANSCRIPT_URL, arriveAtWalkStop);
+    expect(screen.getByText('You’ve arrived')).toBeDefined();
   });
 
   it('replaces Mark as read with Done when its story ends', async () => {
     await openScreen(TRANSCRIPT_URL, playWalkStop);
-    finishPlayback();
-    await settleScreen();
+    await finishStory();
     expect(screen.getByRole('button', { name: 'Done' })).toBeDefined();
   });
 });
 
-it('turns family mode on from the stop list before any story', async () => {
-  const { settings } = await openKeypad();
-  await pressButton('Stops');
-  fireEvent.press(screen.getByRole('switch', { name: /^Family mode/ }));
-  await settleScreen();
-  expect(settings.getState().familyMode).toBe(true);
+describe('the story view', () => {
+  it('opens every call-out from the preview', async () => {
+    await openScreen('/player', playWalkStop);
+    await pressButton(/^More about this stop/);
+    expect(screen.getByText(walkStop.callouts![1]!.text)).toBeDefined();
+  });
+
+  it('labels the close button End rehearsal in a rehearsal', async () => {
+    await openScreen('/player', async ({ listening, offline }) =>
+      listening.startTour(await offline.loadExperience(museum.id), { mode: 'rehearsal' }),
+    );
+    expect(screen.getByRole('button', { name: 'End rehearsal' })).toBeDefined();
+  });
+});
+
+describe('Detail', () => {
+  it.each([
+    [/^Downloaded and ready/, downloadWalk],
+    [/^Not downloaded/, playWalkStop],
+  ])('shows %s while offline', async (expectedText, prepare) => {
+    const { offline } = await openScreen(`/experience/${walk.id}`, prepare);
+    act(() => offline.handleNetworkChange(false));
+    expect(screen.getByText(expectedText)).toBeDefined();
+  });
+
+  it('returns to the running tour from its primary button', async () => {
+    await openScreen(`/experience/${walk.id}`, playWalkStop);
+    await pressButton('Return to tour');
+    expect(screen.getByRole('heading', { name: walkStop.title })).toBeDefined();
+  });
+
+  it('gives the rating button a spoken label', async () => {
+    await openScreen(`/experience/${walk.id}`, downloadWalk);
+    expect(
+      screen.getByRole('button', { name: /^Rated \d\.\d out of 5, \d+ reviews$/ }),
+    ).toBeDefined();
+  });
 });
 
 it('says where a tour is saved when another one replaces it', async () => {

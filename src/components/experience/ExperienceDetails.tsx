@@ -1,13 +1,14 @@
 import type { Experience } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { GuardedButton } from '@/components/common/GuardedButton';
 import { MediaPicture } from '@/components/common/MediaPicture';
 import { EditAction } from '@/components/create/EditAction';
 import { DownloadAction } from '@/components/library/DownloadAction';
 import { FavouriteAction } from '@/components/library/FavouriteAction';
-import { OfflineBanner } from '@/components/library/OfflineBanner';
 import { ModeratorTools } from '@/components/moderation/ModeratorTools';
 import { ReportAction } from '@/components/moderation/ReportAction';
 import { NowPlayingBar } from '@/components/player/bar/NowPlayingBar';
@@ -16,7 +17,9 @@ import { ShareAction } from '@/components/share/ShareAction';
 import { PageFooter } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
+import { openPlayer } from '@/hooks/useTourLauncher';
 
+import { AvailabilityBanner } from './AvailabilityBanner';
 import { ExperienceHeading } from './ExperienceHeading';
 import { ExperienceStats } from './ExperienceStats';
 import { LocationSection } from './LocationSection';
@@ -26,6 +29,7 @@ import { StopsSection } from './StopsSection';
 type ExperienceFooterProps = { experience: Experience };
 
 function ExperienceFooter({ experience }: ExperienceFooterProps): ReactElement {
+  const { t } = useTranslation('experience');
   const isRunning = useStore(
     useRuntime().listening.store,
     ({ tour }) => tour?.experience.id === experience.id && !tour.isRehearsal,
@@ -33,7 +37,15 @@ function ExperienceFooter({ experience }: ExperienceFooterProps): ReactElement {
   return (
     <PageFooter>
       <NowPlayingBar />
-      {!isRunning && <StartControls experience={experience} />}
+      {isRunning ? (
+        <GuardedButton
+          label={t(experience.type === 'museum_guide' ? 'returnToGuide' : 'returnToTour')}
+          icon="headphones"
+          onPress={openPlayer}
+        />
+      ) : (
+        <StartControls experience={experience} />
+      )}
     </PageFooter>
   );
 }
@@ -65,7 +77,7 @@ export function ExperienceDetails({
           onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
         >
           <View className="-mt-7 gap-5 rounded-t-sheet bg-ground px-gutter py-5">
-            <OfflineBanner />
+            <AvailabilityBanner experienceId={experience.id} />
             <ExperienceHeading experience={experience} />
             <ExperienceStats experience={experience} />
             <View className="-mx-3 flex-row">

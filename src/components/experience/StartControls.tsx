@@ -79,19 +79,21 @@ type StartControlsProps = { experience: Experience };
 export function StartControls({ experience }: StartControlsProps): ReactElement {
   const { t } = useTranslation('experience');
   const launchTour = useTourLauncher();
-  const progress = useStore(useRuntime().progress, (records) => records[experience.id]);
+  const runtime = useRuntime();
+  const progress = useStore(runtime.progress, (records) => records[experience.id]);
+  const isSampleOnly = progress !== undefined && runtime.listening.isSampleOnly(progress);
   const isMuseum = experience.type === 'museum_guide';
 
   function startTour(mode: TourMode): void {
     launchTour(experience, { mode });
   }
 
-  if (!progress?.lastStopId)
+  if (!progress?.lastStopId || isSampleOnly)
     return (
       <GuardedButton
         label={t(isMuseum ? 'startGuide' : 'startTour')}
         icon="play"
-        onPress={() => startTour('continue')}
+        onPress={() => startTour(isSampleOnly ? 'restart' : 'continue')}
       />
     );
   if (listHeardStops(experience.stops, progress).length === experience.stops.length) {

@@ -1,4 +1,4 @@
-import { findStop, getCurrentStopId } from '@cobbletale/domain';
+import { findStop, getCurrentStopId, type Callout } from '@cobbletale/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,6 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { AutoPlayQuestion } from './AutoPlayQuestion';
 import { KeypadView } from './museum/KeypadView';
 import { FinishScreen } from './recap/FinishScreen';
+import { CalloutSheet } from './story/CalloutSheet';
 import { QuizView } from './story/QuizView';
 import { StoryView } from './story/StoryView';
 import { TourScope } from './TourScope';
@@ -17,32 +18,44 @@ import { useOfferPriority } from './useOfferPriority';
 import { useTour } from './useTour';
 import { WalkView } from './walk/WalkView';
 
-function TourPlayer(): ReactElement {
+type TourPlayerProps = { onOpenCallouts: (callouts: Callout[]) => void };
+
+function TourPlayer({ onOpenCallouts }: TourPlayerProps): ReactElement {
   const { t } = useTranslation('player');
   const { listening } = useRuntime();
   const isMuseum = useTour(({ experience }) => experience.type === 'museum_guide');
   const currentStop = useTour(({ experience, state }) =>
     findStop(experience.stops, getCurrentStopId(state)),
   );
-  const quizStop = useTour(({ experience, state }) => findStop(experience.stops, state.quizStopId));
+  const pendingQuizStop = useTour(({ experience, state }) =>
+    findStop(experience.stops, state.quizStopId),
+  );
   const { shouldShowOffer, deferOffer } = useOfferPriority();
   const [isStopListOpen, setIsStopListOpen] = useState(false);
   /** The stop whose story the listener has put aside to see the map or the keypad. */
   const [minimisedStopId, setMinimisedStopId] = useState<string | null>(null);
-  if (minimisedStopId !== null && minimisedStopId !== currentStop?.id) setMinimisedStopId(null);
+  // On the keypad, a minimised story's quiz stays minimised, so that it cannot interrupt an entry.
+  const minimisableStop = currentStop ?? (isMuseum ? pendingQuizStop : undefined);
+  if (minimisedStopId !== null && minimisedStopId !== minimisableStop?.id) setMinimisedStopId(null);
+
+  function minimiseStory(stopId: string): void {
+    ignoreSecondTap();
+    setMinimisedStopId(stopId);
+  }
 
   function showStory(): void {
+    ignoreSecondTap();
     setMinimisedStopId(null);
     deferOffer();
   }
 
   function playStop(stopId: string): void {
-    ignoreSecondTap();
     listening.send({ type: 'play', stopId });
     showStory();
   }
 
   const storyStop = minimisedStopId === null && !shouldShowOffer ? currentStop : undefined;
+  const quizStop = minimisedStopId === null ? pendingQuizStop : undefined;
   const isCovered = Boolean(storyStop ?? quizStop);
   const stopsButton = (
     <RoundButton icon="list" label={t('stops')} onPress={() => setIsStopListOpen(true)} />
@@ -67,7 +80,8 @@ function TourPlayer(): ReactElement {
           {storyStop && (
             <StoryView
               stop={storyStop}
-              onMinimise={() => setMinimisedStopId(storyStop.id)}
+              onMinimise={() => minimiseStory(storyStop.id)}
+              onOpenCallouts={() => onOpenCallouts(storyStop.callouts)}
               onOpenStops={() => setIsStopListOpen(true)}
             />
           )}
@@ -83,9 +97,16 @@ function TourPlayer(): ReactElement {
 }
 
 export function PlayerScreen(): ReactElement {
+  // Held outside the tour, so that the sheet stays open when its story or the tour ends.
+  const [openCallouts, setOpenCallouts] = useState<Callout[] | null>(null);
   return (
-    <TourScope fallback={<FinishScreen />}>
-      <TourPlayer />
-    </TourScope>
+    <>
+      <TourScope fallback={<FinishScreen />}>
+        <TourPlayer onOpenCallouts={setOpenCallouts} />
+      </TourScope>
+      {openCallouts && (
+        <CalloutSheet callouts={openCallouts} onClose={() => setOpenCallouts(null)} />
+      )}
+    </>
   );
 }

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/design-system';
+import { useFormatters } from '@/hooks/useFormatters';
 
+import { getRoomHint } from './stopLabels';
 import { StopThumbnail } from './StopThumbnail';
 
 export type StopRowState = 'heard' | 'current' | 'next';
@@ -19,15 +21,21 @@ type StopRowProps = {
 
 export function StopRow({ stop, state, onPlay, children }: StopRowProps): ReactElement {
   const { t } = useTranslation('player');
+  const { formatSpokenClock } = useFormatters();
   const title = `${getLabelNumber(stop)}. ${stop.title}`;
   const stateLabel = state && t(`stopState.${state}`);
-  const roomHint = stop.number === null ? '' : stop.directions;
-  const details = [formatClock(stop.audioSec), roomHint].filter(Boolean).join(' · ');
+  const roomHint = getRoomHint(stop);
+  const spokenParts = [
+    t('playNamed', { title }),
+    stateLabel,
+    formatSpokenClock(stop.audioSec),
+    roomHint,
+  ];
 
   return (
     <View className="flex-row items-center">
       <Touchable
-        aria-label={[t('playNamed', { title }), stateLabel, details].filter(Boolean).join(', ')}
+        aria-label={spokenParts.filter(Boolean).join(', ')}
         className="flex-1 flex-row items-center gap-3 py-2"
         onPress={onPlay}
       >
@@ -43,14 +51,14 @@ export function StopRow({ stop, state, onPlay, children }: StopRowProps): ReactE
           <Text variant="label" tone={state === 'current' ? 'accent' : 'primary'} numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="small" tone="secondary" numberOfLines={2}>
+          <Text variant="small" tone="secondary">
             {stateLabel ? (
               <Text
                 variant="smallStrong"
                 tone={state === 'heard' ? 'success' : 'accent'}
               >{`${stateLabel} · `}</Text>
             ) : null}
-            {details}
+            {[formatClock(stop.audioSec), roomHint].filter(Boolean).join(' · ')}
           </Text>
         </View>
         {!children && (

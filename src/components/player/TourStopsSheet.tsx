@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { GuardedButton } from '@/components/common/GuardedButton';
-import { PageFooter, RoundButton, SwitchRow } from '@/design-system';
+import { PageFooter, RoundButton, SwitchRow, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useSetting';
 
 import { AutoPlaySwitch } from './AutoPlaySwitch';
 import { openTranscript } from './playerNavigation';
+import { ReadingSwitch } from './reading/ReadingSwitch';
 import { StopListSheet } from './StopListSheet';
 import { StopRow, type StopRowState } from './StopRow';
 import { useFamilyMode } from './useFamilyMode';
@@ -23,7 +24,7 @@ function TourSettings({ isWalk }: TourSettingsProps): ReactElement {
   const [familyMode, setFamilyMode] = useFamilyMode();
   return (
     <View className="mt-2 border-t border-line py-2">
-      {isWalk && (
+      {isWalk ? (
         <>
           <AutoPlaySwitch />
           <SwitchRow
@@ -33,6 +34,8 @@ function TourSettings({ isWalk }: TourSettingsProps): ReactElement {
             onChange={setChimeOnArrival}
           />
         </>
+      ) : (
+        <ReadingSwitch icon="file-text" description={t('reading.preferenceHint')} />
       )}
       <SwitchRow
         icon="users"
@@ -52,6 +55,7 @@ export function TourStopsSheet({ onPlay, onClose }: TourStopsSheetProps): ReactE
   const { listening } = useRuntime();
   const { stops, type } = useTour((tour) => tour.experience);
   const isWalk = type !== 'museum_guide';
+  const isRehearsal = useTour((tour) => tour.isRehearsal);
   const heardStopIds = useTour(({ state }) => state.progress.completedStopIds);
   const currentStopId = useTour(({ state }) => getCurrentStopId(state));
   const nextStopId = useTour(({ state }) => (isWalk ? getNextStopId(state) : null));
@@ -106,8 +110,13 @@ export function TourStopsSheet({ onPlay, onClose }: TourStopsSheetProps): ReactE
       onClose={onClose}
     >
       <PageFooter className="border-t border-line">
+        {!isRehearsal && (
+          <Text variant="caption" tone="secondary" className="-my-0.5 text-center">
+            {t('endHint')}
+          </Text>
+        )}
         <GuardedButton
-          label={t('endTour')}
+          label={t(isWalk ? 'endTour' : 'endVisit')}
           icon="flag"
           variant="secondary"
           onPress={listening.endTour}

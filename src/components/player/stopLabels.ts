@@ -13,3 +13,8 @@ export function describeStopNumber(stop: Stop, { stops }: Experience): string {
 export function describePhoto({ title, photoCaptions }: Stop, index: number): string {
   return photoCaptions[index] || t('player:photos.fallbackAlt', { number: index + 1, title });
 }
+
+/** Where a museum exhibit is. It is empty on a route, where `directions` leads to the stop. */
+export function getRoomHint({ number, directions }: Stop): string {
+  return number === null ? '' : directions;
+}

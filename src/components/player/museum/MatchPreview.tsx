@@ -1,71 +1,79 @@
-import { formatClock, type KeypadMatch, type Stop } from '@cobbletale/domain';
+import type { KeypadMatch, Stop } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
-import { MediaPicture } from '@/components/common/MediaPicture';
-import { Icon, Text, useIsCompact } from '@/design-system';
+import { Text, useIsCompact } from '@/design-system';
+import { getNextStop } from '@/listening/guidanceText';
 
+import { ReadingSwitch } from '../reading/ReadingSwitch';
 import { useTour } from '../useTour';
+import { PreviewLayout } from './PreviewLayout';
+import { StopPreview } from './StopPreview';
 
 const MESSAGE_KEYS = { empty: 'idle', incomplete: 'incomplete', missing: 'missing' } as const;
 
-type MatchPreviewProps = { match: KeypadMatch<Stop>; entry: string };
+type EntryMessageProps = { kind: keyof typeof MESSAGE_KEYS; entry: string };
 
-/** The stop that the entry names, or why there is none. Its size is the same in every state. */
-export function MatchPreview({ match, entry }: MatchPreviewProps): ReactElement {
+function EntryMessage({ kind, entry }: EntryMessageProps): ReactElement {
   const { t } = useTranslation('player');
   const isCompact = useIsCompact();
-  const coverUrl = useTour(({ experience }) => experience.coverUrl);
+  return (
+    <>
+      <PreviewLayout isDimmed={kind !== 'empty'}>
+        <View accessible>
+          <Text variant="heading" tone={kind === 'missing' ? 'danger' : 'primary'}>
+            {t(`keypad.${MESSAGE_KEYS[kind]}Title`, { number: entry })}
+          </Text>
+          <Text variant={isCompact ? 'caption' : 'small'} tone="secondary">
+            {t(`keypad.${MESSAGE_KEYS[kind]}Advice`, { number: entry })}
+          </Text>
+        </View>
+      </PreviewLayout>
+      {kind === 'empty' && (
+        <View className={`border-t border-line ${isCompact ? 'px-3' : 'px-4'}`}>
+          <ReadingSwitch />
+        </View>
+      )}
+    </>
+  );
+}
 
-  const { title, detail, photoUrl } =
-    match.kind === 'found'
-      ? {
-          title: match.stop.title,
-          detail: [t('stopNumber', { number: entry }), formatClock(match.stop.audioSec)].join(
-            ' · ',
-          ),
-          photoUrl: match.stop.photoUrls[0] ?? coverUrl,
-        }
-      : {
-          title: t(`keypad.${MESSAGE_KEYS[match.kind]}Title`, { number: entry }),
-          detail: t(`keypad.${MESSAGE_KEYS[match.kind]}Advice`, { number: entry }),
-          photoUrl: coverUrl,
-        };
-  const isDimmed = match.kind === 'missing' || match.kind === 'incomplete';
+type MatchPreviewProps = {
+  match: KeypadMatch<Stop>;
+  entry: string;
+  onOpen: (stopId: string) => void;
+};
+
+/**
+ * The stop that the entry names, or why there is none. Once a visit is under way, an empty entry
+ * suggests the next unheard stop. Long content scrolls within the card, so that the keys never move.
+ */
+export function MatchPreview({ match, entry, onOpen }: MatchPreviewProps): ReactElement {
+  const nextStop = useTour((tour) =>
+    tour.state.progress.lastStopId === null ? undefined : getNextStop(tour),
+  );
+
+  function renderContent(): ReactElement {
+    if (match.kind === 'found') return <StopPreview stop={match.stop} isMatch onOpen={onOpen} />;
+    if (match.kind === 'empty' && nextStop)
+      return <StopPreview stop={nextStop} isMatch={false} onOpen={onOpen} />;
+    return <EntryMessage kind={match.kind} entry={entry} />;
+  }
 
   return (
     <View
-      className={`grow overflow-hidden rounded-card border bg-raised ${match.kind === 'missing' ? 'border-danger' : 'border-line'} ${isCompact ? 'flex-row' : ''}`}
+      className={`min-h-16 grow overflow-hidden rounded-card border bg-raised ${match.kind === 'missing' ? 'border-danger' : 'border-line'}`}
     >
-      <MediaPicture
-        url={photoUrl}
-        size="small"
-        placeholderIcon="headphones"
-        className={`${isCompact ? 'w-24' : 'flex-1'} ${isDimmed ? 'opacity-25' : ''}`}
-      />
-      <View
-        className={`min-h-16 flex-row items-center gap-1.5 px-4 py-1.5 ${isCompact ? 'flex-1' : ''}`}
+      <ScrollView
+        nestedScrollEnabled
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        className="absolute inset-0"
+        contentContainerClassName="grow"
       >
-        <View accessible className="flex-1">
-          <Text
-            variant="heading"
-            tone={match.kind === 'missing' ? 'danger' : 'primary'}
-            numberOfLines={isCompact ? 2 : 1}
-          >
-            {title}
-          </Text>
-          <Text variant="small" tone="secondary" numberOfLines={2}>
-            {detail}
-          </Text>
-        </View>
-        {match.kind === 'found' && <Icon name="check" size={18} tone="success" />}
-        {match.kind === 'found' && !isCompact && (
-          <Text variant="smallStrong" tone="success">
-            {t('keypad.match')}
-          </Text>
-        )}
-      </View>
+        {renderContent()}
+      </ScrollView>
     </View>
   );
 }

@@ -9,7 +9,9 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSetting } from '@/hooks/useSetting';
 
+import { openTranscript } from '../playerNavigation';
 import { useTour } from '../useTour';
 
 const AUTO_START_DELAY_MS = 1000;
@@ -21,6 +23,9 @@ type KeypadEntry = {
   match: KeypadMatch<Stop>;
   changeEntry: (text: string) => void;
   submitEntry: () => void;
+  readStop: (stopId: string) => void;
+  /** Reads or plays the stop, by the `prefersReading` setting. */
+  openStop: (stopId: string) => void;
 };
 
 export function useKeypadEntry(onPlay: (stopId: string) => void): KeypadEntry {
@@ -28,8 +33,9 @@ export function useKeypadEntry(onPlay: (stopId: string) => void): KeypadEntry {
   const { device } = useRuntime().services;
   const isFocused = useIsFocused();
   const stops = useTour(({ experience }) => experience.stops);
-  const isSoundExpected = useTour(
-    ({ state }) => state.playback.kind !== 'playing' && !state.isReading,
+  const [prefersReading] = useSetting('prefersReading');
+  const canOpenAutomatically = useTour(
+    ({ state }) => state.playback.kind !== 'playing' && (prefersReading || !state.isReading),
   );
   const [{ entry, match }, setResult] = useState<Pick<KeypadEntry, 'entry' | 'match'>>({
     entry: '',
@@ -60,13 +66,20 @@ export function useKeypadEntry(onPlay: (stopId: string) => void): KeypadEntry {
     showResult(nextEntry, matchKeypadEntry(stops, nextEntry));
   }
 
+  function readStop(stopId: string): void {
+    changeEntry('');
+    openTranscript(stopId);
+  }
+
+  const openStop = prefersReading ? readStop : onPlay;
+
   function submitEntry(): void {
-    if (match.kind === 'found') onPlay(match.stop.id);
+    if (match.kind === 'found') openStop(match.stop.id);
     else if (entry) showResult(entry, { kind: 'missing' });
   }
 
   const startAutomatically = useEffectEvent(() => {
-    if (isFocused && isSoundExpected && !device.isScreenReaderEnabled()) submitEntry();
+    if (isFocused && canOpenAutomatically && !device.isScreenReaderEnabled()) submitEntry();
   });
 
   useEffect(() => {
@@ -75,5 +88,5 @@ export function useKeypadEntry(onPlay: (stopId: string) => void): KeypadEntry {
     return (): void => clearTimeout(timer);
   }, [match]);
 
-  return { entry, match, changeEntry, submitEntry };
+  return { entry, match, changeEntry, submitEntry, readStop, openStop };
 }

@@ -1,5 +1,5 @@
 import type { Stop } from '@cobbletale/domain';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
@@ -7,16 +7,26 @@ import { MediaPicture } from '@/components/common/MediaPicture';
 import { Text, useIsCompact } from '@/design-system';
 
 import { openPhoto } from '../playerNavigation';
+import { ReadingText } from '../reading/ReadingText';
 import { describePhoto } from '../stopLabels';
 
 type PhotoPagerProps = {
   stop: Stop;
   /** Shown when the stop has no photo. */
   fallbackUrl: string;
+  /** Gives the picture a fixed aspect ratio, and shows captions whole at the reading size. */
+  isInArticle?: boolean;
+  /** Drawn over the picture. */
+  children?: ReactNode;
 };
 
-/** Takes the height that is left over. */
-export function PhotoPager({ stop, fallbackUrl }: PhotoPagerProps): ReactElement {
+/** Takes the height that is left over, unless `isInArticle`. */
+export function PhotoPager({
+  stop,
+  fallbackUrl,
+  isInArticle = false,
+  children,
+}: PhotoPagerProps): ReactElement {
   const { t } = useTranslation('player');
   const isCompact = useIsCompact();
   const [{ width, height }, setSize] = useState({ width: 1, height: 0 });
@@ -31,12 +41,14 @@ export function PhotoPager({ stop, fallbackUrl }: PhotoPagerProps): ReactElement
         size="full"
         placeholderIcon="headphones"
         className="min-h-28 flex-1 rounded-card"
-      />
+      >
+        {children}
+      </MediaPicture>
     );
   return (
-    <View className="grow gap-1.5">
+    <View className={`gap-1.5 ${isInArticle ? '' : 'grow'}`}>
       <View
-        className="min-h-28 flex-1 overflow-hidden rounded-card bg-chip"
+        className={`overflow-hidden rounded-card bg-chip ${isInArticle ? 'aspect-[4/3]' : 'min-h-28 flex-1'}`}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
       >
         <ScrollView
@@ -74,20 +86,27 @@ export function PhotoPager({ stop, fallbackUrl }: PhotoPagerProps): ReactElement
             </Text>
           </View>
         )}
+        {children}
       </View>
       {(hasSeveral || Boolean(photoCaptions[0])) && (
         <View
           aria-hidden
           className={`flex-row items-center gap-1 ${isCompact ? 'min-h-5' : 'min-h-10'}`}
         >
-          <Text
-            variant="small"
-            tone="secondary"
-            numberOfLines={isCompact ? 1 : 2}
-            className="mr-2 flex-1"
-          >
-            {photoCaptions[index]}
-          </Text>
+          {isInArticle ? (
+            <ReadingText variant="small" tone="secondary" className="mr-2 flex-1">
+              {photoCaptions[index]}
+            </ReadingText>
+          ) : (
+            <Text
+              variant="small"
+              tone="secondary"
+              numberOfLines={isCompact ? 1 : 2}
+              className="mr-2 flex-1"
+            >
+              {photoCaptions[index]}
+            </Text>
+          )}
           {hasSeveral &&
             photoUrls.map((_url, dotIndex) => (
               <View

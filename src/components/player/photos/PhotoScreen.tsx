@@ -8,18 +8,17 @@ import { BackRedirect } from '@/components/navigation/BackRedirect';
 import { Page, PageFooter, RoundButton, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
-import { PlayerHeader } from '../PlayerHeader';
+import { HeaderFrame } from '../HeaderFrame';
 import { describePhoto } from '../stopLabels';
-import { TourScope } from '../TourScope';
-import { useTour } from '../useTour';
+import { usePlayerExperience } from '../usePlayerExperience';
 import { ZoomableView, ZOOMED_SCALE } from './ZoomableView';
 
 type PhotoScreenProps = { stopId: string; initialIndex: number };
 
-function PhotoViewer({ stopId, initialIndex }: PhotoScreenProps): ReactElement {
+export function PhotoScreen({ stopId, initialIndex }: PhotoScreenProps): ReactElement {
   const { t } = useTranslation(['player', 'common']);
   const { device } = useRuntime().services;
-  const stop = useTour(({ experience }) => findStop(experience.stops, stopId));
+  const stop = findStop(usePlayerExperience()?.stops ?? [], stopId);
   const [index, setIndex] = useState(initialIndex);
   const [scale, setScale] = useState(1);
   const url = stop?.photoUrls[index];
@@ -37,7 +36,7 @@ function PhotoViewer({ stopId, initialIndex }: PhotoScreenProps): ReactElement {
 
   return (
     <Page>
-      <PlayerHeader
+      <HeaderFrame
         title={stop.title}
         subtitle={t('photos.position', { number: index + 1, total: photoCount })}
         closeLabel={t('common:close')}
@@ -80,13 +79,5 @@ function PhotoViewer({ stopId, initialIndex }: PhotoScreenProps): ReactElement {
         </View>
       </PageFooter>
     </Page>
-  );
-}
-
-export function PhotoScreen(props: PhotoScreenProps): ReactElement {
-  return (
-    <TourScope fallback={<BackRedirect />}>
-      <PhotoViewer {...props} />
-    </TourScope>
   );
 }

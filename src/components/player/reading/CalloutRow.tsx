@@ -1,26 +1,23 @@
-import { CALLOUT_ICONS, type Callout } from '@cobbletale/domain';
+import type { Callout } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextStyle } from 'react-native';
+import { View } from 'react-native';
 
-import { Icon, Text } from '@/design-system';
+import { CalloutIcon } from './CalloutIcon';
+import { ReadingText } from './ReadingText';
 
-type CalloutRowProps = { callout: Callout; textStyle: TextStyle };
+type CalloutRowProps = { callout: Callout };
 
-export function CalloutRow({ callout: { kind, text }, textStyle }: CalloutRowProps): ReactElement {
+export function CalloutRow({ callout: { kind, text } }: CalloutRowProps): ReactElement {
   const { t } = useTranslation('player');
   return (
     <View accessible className="flex-row gap-3">
-      <View className="h-9 w-9 items-center justify-center rounded-full bg-chip">
-        <Icon name={CALLOUT_ICONS[kind]} size={18} tone="accent" />
-      </View>
+      <CalloutIcon kind={kind} />
       <View className="flex-1">
-        <Text variant="smallStrong" tone="accent">
+        <ReadingText variant="smallStrong" tone="accent">
           {t(`callouts.${kind}`)}
-        </Text>
-        <Text tone="secondary" style={textStyle}>
-          {text}
-        </Text>
+        </ReadingText>
+        <ReadingText tone="secondary">{text}</ReadingText>
       </View>
     </View>
   );

@@ -3,10 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, SectionHeading, Text, Touchable } from '@/design-system';
+import { Icon, Touchable } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSetting } from '@/hooks/useSetting';
+
+import { ReadingText } from './ReadingText';
 
 const MAX_GRID_OPTION_LENGTH = 24;
+const MAX_GRID_FONT_SIZE = 20;
 
 const OPTION_STYLES = {
   unchosen: { surface: 'bg-chip', tone: 'primary', icon: null },
@@ -20,7 +24,9 @@ export function QuizQuestion({ quiz }: QuizQuestionProps): ReactElement {
   const { t } = useTranslation('player');
   const { device } = useRuntime().services;
   const [chosenIndex, setChosenIndex] = useState<number | null>(null);
+  const [fontSize] = useSetting('transcriptFontSize');
   const isGrid =
+    fontSize <= MAX_GRID_FONT_SIZE &&
     quiz.options.length % 2 === 0 &&
     quiz.options.every((option) => option.length <= MAX_GRID_OPTION_LENGTH);
   const verdict = chosenIndex === quiz.answerIndex ? 'right' : 'wrong';
@@ -34,8 +40,10 @@ export function QuizQuestion({ quiz }: QuizQuestionProps): ReactElement {
 
   return (
     <View className="gap-1">
-      <SectionHeading title={t('quiz.title')} />
-      <Text variant="heading">{quiz.question}</Text>
+      <ReadingText role="heading" variant="section" tone="accent">
+        {t('quiz.title')}
+      </ReadingText>
+      <ReadingText variant="heading">{quiz.question}</ReadingText>
       <View role="radiogroup" aria-label={quiz.question} className="my-2 flex-row flex-wrap gap-2">
         {quiz.options.map((option, index) => {
           const { surface, tone, icon } =
@@ -49,21 +57,21 @@ export function QuizQuestion({ quiz }: QuizQuestionProps): ReactElement {
               onPress={() => chooseOption(index)}
             >
               {icon && <Icon name={icon} size={16} tone={tone} />}
-              <Text variant="smallStrong" tone={tone} className="shrink text-center">
+              <ReadingText variant="smallStrong" tone={tone} className="shrink text-center">
                 {option}
-              </Text>
+              </ReadingText>
             </Touchable>
           );
         })}
       </View>
       <View className="min-h-10">
         {chosenIndex !== null && (
-          <Text variant="small" tone="secondary">
-            <Text variant="smallStrong" tone={verdict === 'right' ? 'success' : 'danger'}>
+          <ReadingText variant="small" tone="secondary">
+            <ReadingText variant="smallStrong" tone={verdict === 'right' ? 'success' : 'danger'}>
               {t(`quiz.${verdict}`)}
-            </Text>
+            </ReadingText>
             {verdict === 'right' && ` ${quiz.explanation}`}
-          </Text>
+          </ReadingText>
         )}
       </View>
     </View>

@@ -1,34 +1,26 @@
-import type { Stop } from '@cobbletale/domain';
+import type { Experience, Stop } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type TextStyle } from 'react-native';
+import { View } from 'react-native';
 
-import { Text } from '@/design-system';
-import { useSetting } from '@/hooks/useSetting';
+import { Icon, Text } from '@/design-system';
 
 import { PhotoPager } from '../photos/PhotoPager';
-import { describeStopNumber } from '../stopLabels';
+import { describeStopNumber, getRoomHint } from '../stopLabels';
 import { StopThumbnail } from '../StopThumbnail';
-import { useTour } from '../useTour';
 import { CalloutRow } from './CalloutRow';
 import { QuizQuestion } from './QuizQuestion';
+import { ReadingText } from './ReadingText';
 
-const LINE_HEIGHT_RATIO = 1.5;
-const CALLOUT_FONT_REDUCTION = 2;
 const LONG_TITLE_LENGTH = 40;
 
-function createTextStyle(fontSize: number): TextStyle {
-  return { fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO };
-}
-
-type StopArticleProps = { stop: Stop };
+type StopArticleProps = { experience: Experience; stop: Stop };
 
 /** All that a stop has to read and look at. */
-export function StopArticle({ stop }: StopArticleProps): ReactElement {
+export function StopArticle({ experience, stop }: StopArticleProps): ReactElement {
   const { t } = useTranslation('player');
-  const experience = useTour((tour) => tour.experience);
-  const [fontSize] = useSetting('transcriptFontSize');
   const paragraphs = stop.text.split(/\n\s*\n/).filter(Boolean);
+  const roomHint = getRoomHint(stop);
 
   return (
     <>
@@ -46,23 +38,23 @@ export function StopArticle({ stop }: StopArticleProps): ReactElement {
           </Text>
         </View>
       </View>
-      {paragraphs.map((paragraph, index) => (
-        <Text key={index} style={createTextStyle(fontSize)}>
-          {paragraph}
-        </Text>
-      ))}
-      {paragraphs.length === 0 && <Text tone="secondary">{t('reading.noText')}</Text>}
-      {stop.photoUrls.length > 0 && (
-        <View className="aspect-[7/6]">
-          <PhotoPager stop={stop} fallbackUrl={experience.coverUrl} />
+      {roomHint ? (
+        <View className="flex-row items-center gap-2.5">
+          <Icon name="map-pin" size={18} tone="accent" />
+          <ReadingText variant="small" tone="secondary" className="flex-1">
+            {roomHint}
+          </ReadingText>
         </View>
+      ) : null}
+      {paragraphs.map((paragraph, index) => (
+        <ReadingText key={index}>{paragraph}</ReadingText>
+      ))}
+      {paragraphs.length === 0 && <ReadingText tone="secondary">{t('reading.noText')}</ReadingText>}
+      {stop.photoUrls.length > 0 && (
+        <PhotoPager stop={stop} fallbackUrl={experience.coverUrl} isInArticle />
       )}
       {stop.callouts.map((callout, index) => (
-        <CalloutRow
-          key={index}
-          callout={callout}
-          textStyle={createTextStyle(fontSize - CALLOUT_FONT_REDUCTION)}
-        />
+        <CalloutRow key={index} callout={callout} />
       ))}
       {stop.quiz && <QuizQuestion quiz={stop.quiz} />}
     </>

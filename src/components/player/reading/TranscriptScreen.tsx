@@ -1,49 +1,50 @@
 import { findStop, getCurrentStopId } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { GuardedButton } from '@/components/common/GuardedButton';
 import { BackRedirect } from '@/components/navigation/BackRedirect';
 import { navigateBack } from '@/components/navigation/navigateBack';
-import { Page, PageBody, PageFooter, RoundButton, sizes } from '@/design-system';
+import { Page, PageBody, PageFooter, sizes } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
-import { StoryBar } from '../bar/StoryBar';
-import { PlayerHeader } from '../PlayerHeader';
+import { HeaderFrame } from '../HeaderFrame';
 import { TourScope } from '../TourScope';
-import { useTour } from '../useTour';
+import { usePlayerExperience } from '../usePlayerExperience';
 import { StopArticle } from './StopArticle';
 import { TextSizeButtons } from './TextSizeButtons';
-import { TranscriptDock } from './TranscriptDock';
+import { TranscriptControls } from './TranscriptControls';
 
 type TranscriptScreenProps = { stopId: string };
 
-function Transcript({ stopId }: TranscriptScreenProps): ReactElement {
+/** Stays open when the tour ends, so that the last stop can be read to its end. */
+export function TranscriptScreen({ stopId }: TranscriptScreenProps): ReactElement {
   const { t } = useTranslation(['player', 'common']);
   const { listening } = useRuntime();
-  const experience = useTour((tour) => tour.experience);
-  const isInPlayer = useTour(({ state }) => getCurrentStopId(state) === stopId);
-  const isHeard = useTour(({ state }) => state.progress.completedStopIds.includes(stopId));
-  const stop = findStop(experience.stops, stopId);
+  const experience = usePlayerExperience();
+  const isInPlayer = useStore(
+    listening.store,
+    ({ tour }) => tour !== null && getCurrentStopId(tour.state) === stopId,
+  );
+  const stop = experience && findStop(experience.stops, stopId);
   if (!stop) return <BackRedirect />;
 
   function markAsRead(): void {
     listening.send({ type: 'mark_read', stopId });
-    // Reading the last stop ends the tour, and the fallback then leaves this screen.
-    if (listening.store.getState().tour) navigateBack();
+    navigateBack();
   }
 
   return (
     <Page>
-      <PlayerHeader
+      <HeaderFrame
         title={t('transcript')}
         subtitle={experience.title}
         closeLabel={t('common:close')}
         trailing={<TextSizeButtons />}
       />
-      <PageBody className="gap-4" bottomClearance={sizes.gutter}>
-        <StopArticle stop={stop} />
+      <PageBody key={stopId} className="gap-4" bottomClearance={sizes.gutter}>
+        <StopArticle experience={experience} stop={stop} />
         {isInPlayer && (
           <GuardedButton
             label={t('reading.markRead')}
@@ -54,36 +55,19 @@ function Transcript({ stopId }: TranscriptScreenProps): ReactElement {
         )}
       </PageBody>
       <PageFooter className="rounded-t-sheet border border-b-0 border-line bg-raised">
-        {isInPlayer ? (
-          <TranscriptDock stop={stop} />
-        ) : (
-          <>
-            <StoryBar onPress={navigateBack} />
-            <View className="mt-1 flex-row gap-2.5">
-              <RoundButton
-                icon="play"
-                label={t('playNamed', { title: stop.title })}
-                size={sizes.button}
-                onPress={() => listening.send({ type: 'play', stopId })}
-              />
-              <GuardedButton
-                label={t(isHeard ? 'common:done' : 'reading.markRead')}
-                icon="check"
-                className="flex-1"
-                onPress={isHeard ? navigateBack : markAsRead}
-              />
-            </View>
-          </>
-        )}
+        <TourScope
+          fallback={
+            <GuardedButton
+              label={t('common:done')}
+              icon="check"
+              className="mt-1"
+              onPress={navigateBack}
+            />
+          }
+        >
+          <TranscriptControls stop={stop} onMarkRead={markAsRead} />
+        </TourScope>
       </PageFooter>
     </Page>
-  );
-}
-
-export function TranscriptScreen({ stopId }: TranscriptScreenProps): ReactElement {
-  return (
-    <TourScope fallback={<BackRedirect />}>
-      <Transcript key={stopId} stopId={stopId} />
-    </TourScope>
   );
 }

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,6 +11,8 @@ import { navigateBack } from '@/components/navigation/navigateBack';
 import { useOwnReview } from '@/components/reviews/useOwnReview';
 import { useShareExperience } from '@/components/share/useShareExperience';
 import {
+  Button,
+  ListRow,
   Page,
   PageBody,
   PageFooter,
@@ -22,20 +24,27 @@ import {
 } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
+import { useTourLauncher } from '@/hooks/useTourLauncher';
 import type { Recap } from '@/listening/listeningTypes';
 
 import { RecapSummary } from './RecapSummary';
 
-/** A listener is asked once per experience, and never about their own or one that they reviewed. */
-function useShouldAskForReview({ experience, isRehearsal }: Recap): boolean {
+/**
+ * A listener is asked on an experience's first recap and on its first complete one, and never about
+ * their own or one that they reviewed.
+ */
+function useShouldAskForReview({ experience, progress, isRehearsal }: Recap): boolean {
   const { listening } = useRuntime();
   const { user } = useSession();
   const { content: review } = useOwnReview(experience.id);
-  const [isFirstRequest] = useState(!isRehearsal && !listening.wasReviewRequested(experience.id));
+  const isComplete = progress.finishedAt !== null;
+  const [isFirstRequest] = useState(
+    !isRehearsal && !listening.wasReviewRequested(experience.id, isComplete),
+  );
 
   useEffect(() => {
-    if (isFirstRequest) listening.recordReviewRequest(experience.id);
-  }, [listening, experience.id, isFirstRequest]);
+    if (isFirstRequest) listening.recordReviewRequest(experience.id, isComplete);
+  }, [listening, experience.id, isComplete, isFirstRequest]);
 
   return isFirstRequest && !review && user?.id !== experience.ownerId;
 }
@@ -48,6 +57,7 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
   const isCompact = useIsCompact();
   const shouldAskForReview = useShouldAskForReview(recap);
   const shareExperience = useShareExperience();
+  const launchTour = useTourLauncher();
   const [stars, setStars] = useState(0);
   const { experience, progress, isRehearsal } = recap;
   const canContinue = !progress.finishedAt && !isRehearsal;
@@ -78,16 +88,27 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
         <MediaPicture
           url={experience.coverUrl}
           size="full"
-          className="-mx-gutter -mb-16 min-h-36 flex-1"
+          className="-mx-gutter -mb-16 min-h-28 flex-1"
         >
           <Scrim edge="top" height={insets.top + 60} opacity={0.5} />
           <Scrim edge="bottom" height="35%" opacity={1} />
         </MediaPicture>
         <RecapSummary recap={recap} />
-        {canContinue && !(isCompact && shouldAskForReview) && (
-          <Text tone="secondary" className="text-center">
-            {t('recap.saved')}
-          </Text>
+        {canContinue && (
+          <View className={`border-t border-line ${isCompact ? '-mb-3' : '-mb-3 pt-2'}`}>
+            <ListRow
+              icon="bookmark"
+              label={t('recap.saved')}
+              trailing={
+                <Button
+                  label={t('recap.resume')}
+                  variant="outline"
+                  size="small"
+                  onPress={() => launchTour(experience)}
+                />
+              }
+            />
+          </View>
         )}
         {shouldAskForReview && (
           <View className={`border-t border-line ${isCompact ? 'pt-3' : 'gap-1 pt-5'}`}>
@@ -117,14 +138,21 @@ function RecapView({ recap }: RecapViewProps): ReactElement {
   );
 }
 
-/** Shows the recap of the tour that has just ended. It is taken from the store, so it shows once. */
-export function FinishScreen(): ReactElement {
+/**
+ * Shows the recap of the tour that has just ended, once no transcript or photo covers the Player.
+ * It is then taken from the store, so it shows once.
+ */
+export function FinishScreen(): ReactElement | null {
   const { listening } = useRuntime();
+  const isFocused = useIsFocused();
   const [recap] = useState(listening.store.getState().recap);
+  const [isShown, setIsShown] = useState(isFocused);
+  if (isFocused && !isShown) setIsShown(true);
 
   useEffect(() => {
-    listening.dismissRecap();
-  }, [listening]);
+    if (isShown) listening.dismissRecap();
+  }, [listening, isShown]);
 
+  if (!isShown) return null;
   return recap ? <RecapView recap={recap} /> : <BackRedirect />;
 }

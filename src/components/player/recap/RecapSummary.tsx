@@ -20,20 +20,34 @@ type RecapSummaryProps = { recap: Recap };
 
 export function RecapSummary({ recap: { experience, progress } }: RecapSummaryProps): ReactElement {
   const { t } = useTranslation('player');
-  const { formatDistance, formatDuration } = useFormatters();
+  const { formatDistance, formatDuration, formatSpokenDistance, formatSpokenDuration } =
+    useFormatters();
   const isCompact = useIsCompact();
   const heardStops = listHeardStops(experience.stops, progress);
   const isComplete = heardStops.length === experience.stops.length;
   const distanceM = computeRouteDistanceM(heardStops.flatMap((stop) => toLatLng(stop) ?? []));
   const heardSec = heardStops.reduce((total, stop) => total + stop.audioSec, 0);
+  const heardMin = computeDurationMin(0, heardSec);
 
   const stats: Stat[] = [
     {
       value: t('recap.fraction', { heard: heardStops.length, total: experience.stops.length }),
       label: t('recap.stops'),
     },
-    ...(distanceM > 0 ? [{ value: formatDistance(distanceM), label: t('recap.route') }] : []),
-    { value: formatDuration(computeDurationMin(0, heardSec)), label: t('recap.stories') },
+    ...(distanceM > 0
+      ? [
+          {
+            value: formatDistance(distanceM),
+            label: t('recap.route'),
+            accessibilityLabel: `${formatSpokenDistance(distanceM)} ${t('recap.route')}`,
+          },
+        ]
+      : []),
+    {
+      value: formatDuration(heardMin),
+      label: t('recap.stories'),
+      accessibilityLabel: `${formatSpokenDuration(heardMin)} ${t('recap.stories')}`,
+    },
   ];
 
   return (

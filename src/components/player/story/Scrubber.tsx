@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 
 import { getAdjustableProps, Text } from '@/design-system';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { useTour } from '../useTour';
@@ -22,6 +23,7 @@ type ScrubberProps = {
 export function Scrubber({ durationSec, isInline = false }: ScrubberProps): ReactElement {
   const { t } = useTranslation('player');
   const { listening } = useRuntime();
+  const { formatSpokenClock } = useFormatters();
   const playedSec = useTour(({ state }) => Math.floor(state.positionSec));
   const isLoading = useTour(
     ({ isAudioLoading, state }) => isAudioLoading && state.playback.kind === 'playing',
@@ -70,8 +72,8 @@ export function Scrubber({ durationSec, isInline = false }: ScrubberProps): Reac
           max: durationSec,
           value: Math.min(positionSec, durationSec),
           valueText: t('positionValue', {
-            position: formatClock(positionSec),
-            duration: formatClock(durationSec),
+            position: formatSpokenClock(positionSec),
+            duration: formatSpokenClock(durationSec),
           }),
           onStep: (direction) => listening.send({ type: 'skip', offsetSec: direction * SKIP_SEC }),
         })}

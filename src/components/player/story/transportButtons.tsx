@@ -1,39 +1,30 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
-import { Icon, RoundButton, sizes, Text, Touchable } from '@/design-system';
+import { Icon, RoundButton, sizes, Text, Touchable, type IconName } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { useTour } from '../useTour';
+import { useStoryRetry } from './useStoryRetry';
 
 export const SKIP_SEC = 15;
 
-type PlayPauseButtonProps = { stopId: string; size?: number };
+type PlayPauseButtonProps = { stopId: string; size?: number; ref?: Ref<View> };
 
-export function PlayPauseButton({ stopId, size }: PlayPauseButtonProps): ReactElement {
+export function PlayPauseButton({ stopId, ...props }: PlayPauseButtonProps): ReactElement {
   const { t } = useTranslation(['player', 'common']);
   const { listening } = useRuntime();
   const kind = useTour(({ state }) => state.playback.kind);
+  const retryStory = useStoryRetry(stopId);
 
-  if (kind === 'playing')
-    return (
-      <RoundButton
-        icon="pause"
-        label={t('pause')}
-        variant="primary"
-        size={size}
-        onPress={listening.pause}
-      />
-    );
-  return (
-    <RoundButton
-      icon={kind === 'failed' ? 'refresh-cw' : 'play'}
-      label={t(kind === 'failed' ? 'common:retry' : 'play')}
-      variant="primary"
-      size={size}
-      onPress={() => listening.send({ type: 'play', stopId })}
-    />
-  );
+  function renderButton(icon: IconName, label: string, onPress: () => void): ReactElement {
+    return <RoundButton icon={icon} label={label} variant="primary" onPress={onPress} {...props} />;
+  }
+
+  if (kind === 'playing') return renderButton('pause', t('pause'), listening.pause);
+  if (kind === 'failed') return renderButton('refresh-cw', t('common:retry'), retryStory);
+  return renderButton('play', t('play'), () => listening.send({ type: 'play', stopId }));
 }
 
 type SkipButtonProps = { direction: 1 | -1; size?: number };

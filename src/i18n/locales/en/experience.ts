@@ -4,6 +4,8 @@ export const experience = {
   continue: 'Continue',
   continueAt: 'Stop {{number}} at {{position}} · {{title}}',
   continueWith: 'Stop {{number}} · {{title}}',
+  returnToTour: 'Return to tour',
+  returnToGuide: 'Return to guide',
   walkAgain: 'Walk again',
   visitAgain: 'Visit again',
   startOver: 'Start over',
@@ -20,6 +22,8 @@ export const experience = {
   showAllStops: 'Show all {{total}} stops',
   readMore: 'Read more',
   readLess: 'Show less',
+  offlineReady: 'Downloaded and ready to play.',
+  offlineMissing: 'Not downloaded. You can read it now; listening needs a connection.',
   unavailableTitle: 'This experience isn’t available',
   unavailableBody: 'It may have been taken down, or the link may be incomplete.',
 };
