@@ -57,7 +57,10 @@ test('each state of an institution request', async ({ page }) => {
   const [account, moderator] = await Promise.all([createAccount(), signInModerator()]);
   const body = { name: 'Museo Lucerna', kind: 'museum', city: 'Rome' } as const;
   const declined = await account.api.call(endpoints.requestInstitution, { body });
-  await moderator.api.call(endpoints.declineInstitution, { params: { id: declined.id } });
+  await moderator.api.call(endpoints.declineInstitution, {
+    params: { id: declined.id },
+    body: { note: 'We found no website for it. Please add one.' },
+  });
   await openApp(page, '/settings/institution', { account });
   await expect(getText(page, 'Request declined')).toBeVisible();
   await captureScreen(page, 'account-institution-declined');
@@ -71,6 +74,12 @@ test('each state of an institution request', async ({ page }) => {
   await page.reload();
   await expect(getText(page, 'Verified')).toBeVisible();
   await captureScreen(page, 'account-institution-verified');
+});
+
+test('correcting an address', async ({ page }) => {
+  await openApp(page, '/settings/email', { account: await createAccount({ isVerified: false }) });
+  await expect(getButton(page, 'Save and send link')).toBeVisible();
+  await captureScreen(page, 'account-email');
 });
 
 test('a crash', async ({ context }) => {

@@ -9,7 +9,7 @@ import {
   signInModerator,
 } from './community/steps';
 import { disconnectApi, getButton, getText, openApp } from './support/app';
-import { getApiUrl } from './support/backend';
+import { createAccount, getApiUrl } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { captureScreen } from './support/screenAudit';
 
@@ -30,7 +30,12 @@ for (const language of ['en', 'es', 'fr'] as const) {
     });
     await moderator.api.call(endpoints.createReport, { body: { ...target, reason: 'wrong' } });
     await owner.api.call(endpoints.requestInstitution, {
-      body: { name: 'Musée des Lanternes et de l’Éclairage Public', kind: 'museum', city: 'Lyon' },
+      body: {
+        name: 'Musée des Lanternes et de l’Éclairage Public',
+        kind: 'museum',
+        city: 'Lyon',
+        evidence: 'lanternes.example/equipe',
+      },
     });
     await hideTarget({ targetType: 'experience', targetId: walk.id });
 
@@ -42,9 +47,42 @@ for (const language of ['en', 'es', 'fr'] as const) {
       ).toBeVisible();
       await captureScreen(page, `moderation-${queue}-${language}`);
     }
+    await getEntry(page, owner.displayName).getByRole('button').first().click();
+    await expect(page.getByRole('textbox')).toBeVisible();
+    await captureScreen(page, `moderation-decline-${language}`);
+
     await openApp(page, `/experience/${walk.id}/report?reviewId=${review.id}`);
     await page.getByRole('radio').last().click();
     await captureScreen(page, `moderation-report-${language}`);
+  });
+
+  test(`an appeal in ${language}`, async ({ page, browser }) => {
+    const [{ owner, walk }, moderator] = await Promise.all([
+      publishWalk(createAccount()),
+      signInModerator(),
+    ]);
+    const { id } = await moderator.api.call(endpoints.createReport, {
+      body: { targetType: 'experience', targetId: walk.id, reason: 'copyright' },
+    });
+    await moderator.api.call(endpoints.hideReported, {
+      params: { id },
+      body: { note: 'The photo at stop 2 belongs to an agency.' },
+    });
+    await openApp(page, '/library?tab=creations', { account: owner, settings: { language } });
+    await expect(getText(page, /belongs to an agency/)).toBeVisible();
+    await captureScreen(page, `moderation-hidden-notice-${language}`);
+
+    await openApp(page, `/experience/${walk.id}/appeal`);
+    await page.getByRole('textbox').fill('I replaced the photo with my own.');
+    await captureScreen(page, `moderation-appeal-${language}`);
+    await page.getByRole('button').last().click();
+    await page.waitForURL((url) => url.pathname === '/');
+
+    const moderatorPage = await browser.newPage();
+    await openApp(moderatorPage, '/moderation', { account: moderator, settings: { language } });
+    await expect(getEntry(moderatorPage, walk.title)).toBeVisible();
+    await captureScreen(moderatorPage, `moderation-appeal-case-${language}`);
+    await moderatorPage.close();
   });
 }
 
@@ -70,7 +108,7 @@ test('hiding from Detail', async ({ page }) => {
   await openApp(page, `/experience/${walk.id}`, { account: moderator });
   await getButton(page, 'Hide this experience').click();
   await page.getByRole('radio', { name: 'Copyright' }).click();
-  await captureScreen(page, 'moderation-hide-sheet');
+  await captureScreen(page, 'moderation-hide');
 });
 
 test('a listener who opens Moderation', async ({ page }) => {

@@ -11,7 +11,7 @@ import {
   submitSignIn,
 } from './community/steps';
 import { getButton, getField, getText, openApp } from './support/app';
-import { fetchExperience } from './support/backend';
+import { createAccount, fetchExperience } from './support/backend';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 11: a hidden review leaves the list, and the rating count decreases', async ({
@@ -106,13 +106,47 @@ test('a moderator hides an experience from Detail, and restores it from the queu
   await openApp(page, `/experience/${walk.id}`, { account: moderator });
   await getButton(page, 'Hide this experience').click();
   await page.getByRole('radio', { name: 'Copyright' }).click();
-  await getButton(page.getByRole('dialog'), 'Hide').click();
+  await getButton(page, 'Hide').click();
   await getButton(page, /Restore it from Hidden content/).click();
   await expect(fetchExperience(walk.id)).rejects.toMatchObject({ code: 'not_found' });
 
   await getButton(getEntry(page, walk.title), 'Restore').click();
   await expect(getEntry(page, walk.title)).toBeHidden();
   expect(await fetchExperience(walk.id)).toMatchObject({ status: 'published' });
+});
+
+test('an owner reads the note, corrects a hidden experience and has it restored', async ({
+  page,
+  browser,
+}) => {
+  const [{ owner, walk }, moderator] = await Promise.all([
+    publishWalk(createAccount()),
+    signInModerator(),
+  ]);
+  await moderator.api.call(endpoints.createReport, {
+    body: { targetType: 'experience', targetId: walk.id, reason: 'wrong' },
+  });
+  const moderatorPage = await browser.newPage();
+  await openApp(moderatorPage, '/moderation', { account: moderator });
+  await getButton(getEntry(moderatorPage, walk.title), 'Hide').click();
+  await getField(moderatorPage, 'Note to the owner (optional)').fill(MARKUP);
+  await getButton(moderatorPage, 'Hide').click();
+  await expect(getText(moderatorPage, 'Hidden from listeners')).toBeVisible();
+
+  await openApp(page, `/create/${walk.id}`, { account: owner });
+  await getField(page, 'Description').fill('Corrected.');
+  await getButton(page, 'Next: stops').click();
+  await getButton(page, 'Next: preview').click();
+  await expect(page.getByText(`Moderator: “${MARKUP}”`)).toBeVisible();
+  await getButton(page, 'Ask for another look').click();
+  await getButton(page, 'Send to a moderator').click();
+  await expect(getText(page, 'Waiting for another look')).toBeVisible();
+
+  await moderatorPage.reload();
+  await getButton(getEntry(moderatorPage, walk.title), 'Restore').click();
+  await expect(getEntry(moderatorPage, walk.title)).toBeHidden();
+  await moderatorPage.close();
+  expect(await fetchExperience(walk.id)).toMatchObject({ description: 'Corrected.' });
 });
 
 test('a moderator marks an experience Exclusive from Detail', async ({ page }) => {

@@ -28,11 +28,22 @@ for (const language of ['en', 'es', 'fr'] as const) {
       }
     });
 
+    test('listening counts', async ({ page }) => {
+      const { account, guide } = await publishGuide(3);
+      for (const number of [1, 4, 4]) await fetch(`${getApiUrl()}/e/${guide.id}/${number}`);
+      await openApp(page, `/create/${guide.id}/counts`, { account, settings: { language } });
+      await expect(getText(page, guide.stops[0]!.title)).toBeVisible();
+      await captureScreen(page, `share-counts-${language}`);
+    });
+
     test('print kit', async ({ page }) => {
       const { account, guide } = await publishGuide(5);
       await openApp(page, `/experience/${guide.id}/print`, { account, settings: { language } });
       await expect(page.getByRole('radio')).toHaveCount(3);
       await captureScreen(page, `share-print-${language}`);
+      await page.getByRole('tab').last().click();
+      await page.getByRole('checkbox').nth(1).click();
+      await captureScreen(page, `share-print-choose-${language}`);
     });
   });
 }
@@ -68,4 +79,22 @@ test('stale labels', async ({ page }) => {
   await requestPublication(page, account);
   await expect(getButton(page, 'Publish anyway')).toBeVisible();
   await captureScreen(page, 'share-stale-labels');
+  await getButton(page, 'Publish anyway').click();
+  await expect(getText(page, '7 labels on 2 sheets')).toBeVisible();
+  await captureScreen(page, 'share-print-changed');
+});
+
+test('print kit with missing transcripts and unpublished changes', async ({ page }) => {
+  const { account, guide } = await publishGuide(3);
+  await editStops(account, guide.id, (stops) => stops.map((stop) => ({ ...stop, text: '' })));
+  await account.api.call(endpoints.publishExperience, {
+    params: { id: guide.id },
+    body: { revision: 2 },
+  });
+  await editStops(account, guide.id, (stops) => stops.slice(1));
+  await openApp(page, `/experience/${guide.id}/print`, { account });
+  await page.getByRole('radio', { name: 'Large-print booklet' }).click();
+  await expect(getText(page, '3 of 3 stops have no transcript')).toBeVisible();
+  await expect(getText(page, 'You have unpublished changes')).toBeVisible();
+  await captureScreen(page, 'share-print-warnings');
 });

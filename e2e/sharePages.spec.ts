@@ -14,7 +14,7 @@ test.describe('without JavaScript', () => {
   test('the number box reports a missing stop, then opens a real one', async ({ page }) => {
     await page.goto(getGuideUrl());
     await page.getByLabel('Enter the number on the label').fill('99');
-    await getButton(page, 'Listen').click();
+    await getButton(page, 'Open').click();
     await expect(page.getByRole('alert')).toHaveText('No stop 99');
 
     await page.getByLabel('Enter the number on the label').fill(' 012 ');

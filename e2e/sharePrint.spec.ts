@@ -58,7 +58,17 @@ test('a failed download can be tried again', async ({ page }) => {
   expect((await downloadPdf(page)).fileName).toBe('Harbour-instruments-labels-a4.pdf');
 });
 
-test('publishing first says which printed labels will be wrong', async ({ page }) => {
+test('one small label can be printed alone', async ({ page }) => {
+  const { account, guide } = await publishGuide(3);
+  await openApp(page, `/experience/${guide.id}/print`, { account });
+  await page.getByRole('tab', { name: '60×50 mm' }).click();
+  await page.getByRole('tab', { name: 'Choose' }).click();
+  await page.getByRole('checkbox', { name: 'Traverse board' }).click();
+  const { pdf } = await downloadPdf(page);
+  expect(await decodeLabel(pdf, 0, 'small')).toContain(`/e/${guide.id}/7`);
+});
+
+test('publishing says which labels will be wrong, then offers only those', async ({ page }) => {
   const { account, guide } = await publishGuide(3);
   await editStops(account, guide.id, ([first, second]) => [first!, { ...second!, number: 40 }]);
   await requestPublication(page, account);
@@ -69,5 +79,8 @@ test('publishing first says which printed labels will be wrong', async ({ page }
   expect((await fetchExperience(guide.id)).version).toBe(1);
 
   await getButton(page, 'Publish anyway').click();
-  await expect.poll(async () => (await fetchExperience(guide.id)).version).toBe(2);
+  await expect(getText(page, 'Replaces label 4')).toBeVisible();
+  await expect(getText(page, '1 label on 1 sheet')).toBeVisible();
+  const { pdf } = await downloadPdf(page);
+  expect(await decodeLabel(pdf, 0)).toContain(`/e/${guide.id}/40`);
 });

@@ -1,6 +1,7 @@
 import type {
   Draft,
   Institution,
+  LabelChange,
   ModerationCase,
   Progress,
   PublishedContent,
@@ -31,6 +32,7 @@ type PublishedVersion = {
   content: PublishedContent;
   institutionId: string | null;
   version: number;
+  labelChanges: LabelChange[];
   updatedAt: string;
 };
 
@@ -41,6 +43,7 @@ export type ExperienceRecord = Visibility & {
   writeId: string;
   published: PublishedVersion | null;
   exclusive: boolean;
+  hiddenNote: string;
   /** Keyed by `started`, `finished` or a stop id. */
   listeningCounts: Record<string, number>;
 };
@@ -56,7 +59,10 @@ export type ReportRecord = Report &
     authorId: string | null;
   };
 
-export type InstitutionRecord = Omit<Institution, 'verified' | 'requesterName'>;
+export type InstitutionRecord = Omit<
+  Institution,
+  'verified' | 'requesterName' | 'requesterEmailDomain'
+>;
 
 /** The fake's tables, each oldest first. Plain data, so that a browser can persist it. */
 export type FakeState = {

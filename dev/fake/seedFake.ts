@@ -38,7 +38,8 @@ function seedExperience(context: FakeContext, demo: DemoExperience, media: DemoM
   const { displayName, institution } = demo.creator;
   const owner = ensureAccount(context, displayName);
   if (institution) {
-    decideInstitution(state, requestInstitution(context, owner, institution).id, 'verified');
+    const request = requestInstitution(context, owner, { ...institution, evidence: '' });
+    decideInstitution(state, request.id, 'verified');
   }
 
   const durations = media.readDurations(demo.slug);

@@ -1,6 +1,7 @@
 import type { Logger } from 'pino';
 
 import type { Database } from './database/connection';
+import type { PageOpeningCounter } from './diagnostics/pageOpenings';
 import type { JobQueue } from './jobs/jobQueue';
 import type { RateLimiter } from './rateLimits/rateLimiter';
 import type { Settings } from './settings';
@@ -14,4 +15,5 @@ export type ServerContext = {
   logger: Logger;
   jobs: JobQueue;
   rateLimiter: RateLimiter;
+  pageOpenings: PageOpeningCounter;
 };

@@ -7,6 +7,7 @@ import { createCatalogueJobs } from './catalogue';
 import type { ServerContext } from './context';
 import { connectDatabase, type Database } from './database/connection';
 import { migrateDatabase } from './database/migrate';
+import { createPageOpeningCounter } from './diagnostics/pageOpenings';
 import { openListener } from './http/listener';
 import { createExpiryJob } from './jobs/expiryJob';
 import { createJobQueue } from './jobs/jobQueue';
@@ -44,10 +45,12 @@ export async function startServer(
     logger,
     jobs: createJobQueue(db, logger),
     rateLimiter: createRateLimiter(db),
+    pageOpenings: createPageOpeningCounter(db, logger),
   };
 
   async function closeServer(): Promise<void> {
     await Promise.all([listener.close(), context.jobs.stop()]);
+    await context.pageOpenings.flush();
     await db.$client.end();
   }
 

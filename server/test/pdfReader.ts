@@ -1,5 +1,6 @@
 import { inflateSync } from 'node:zlib';
 
+import { LABEL_GRIDS, type LabelSize } from '@cobbletale/domain';
 import { PDFiumLibrary, type PDFiumDocument } from '@hyzyla/pdfium';
 import jsQR from 'jsqr';
 import sharp from 'sharp';
@@ -9,6 +10,7 @@ type Region = { left: number; top: number; width: number; height: number };
 
 const WHOLE_PAGE: Region = { left: 0, top: 0, width: 1, height: 1 };
 const RENDER_SCALE = 2.5;
+const POINTS_PER_MM = 72 / 25.4;
 
 let library: Promise<PDFiumLibrary> | undefined;
 
@@ -57,15 +59,16 @@ export async function decodeQrCode(pdf: Uint8Array, pageIndex: number, region = 
   return jsQR(new Uint8ClampedArray(pixels), crop.width, crop.height)?.data;
 }
 
-/** Reads the QR code of one label from sheets of two by two. */
-export function decodeLabel(pdf: Uint8Array, labelIndex: number) {
-  const cell = {
-    left: (labelIndex % 2) / 2,
-    top: Math.floor((labelIndex % 4) / 2) / 2,
-    width: 0.5,
-    height: 0.5,
-  };
-  return decodeQrCode(pdf, Math.floor(labelIndex / 4), cell);
+/** Reads the QR code of one label, as cut from a grid that is centred on its sheet. */
+export async function decodeLabel(pdf: Uint8Array, labelIndex: number, size: LabelSize = 'large') {
+  const { widthMm, heightMm, columnCount, rowCount } = LABEL_GRIDS[size];
+  const pageIndex = Math.floor(labelIndex / (columnCount * rowCount));
+  const page = (await readPdfPages(pdf))[pageIndex]!;
+  const width = (widthMm * POINTS_PER_MM) / page.width;
+  const height = (heightMm * POINTS_PER_MM) / page.height;
+  const left = 0.5 + ((labelIndex % columnCount) - columnCount / 2) * width;
+  const top = 0.5 + ((Math.floor(labelIndex / columnCount) % rowCount) - rowCount / 2) * height;
+  return decodeQrCode(pdf, pageIndex, { left, top, width, height });
 }
 
 /** Counts the uses of glyph 0, the empty box that a font draws for a character it lacks. */

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createEmptyProgress, type Draft, type EndpointName } from '@cobbletale/domain';
 
 import { issueCode } from '../src/accounts/mailedCodes';
+import { hideExperience } from '../src/experiences/lifecycle';
 import type { RawInput } from './apiClient';
 import { createDraftEdit, createUploadBody, publishTestDraft, saveTestDraft } from './catalogue';
 import { createMp3 } from './mediaFixtures';
@@ -18,7 +19,12 @@ type Scenario = {
   createInput: (name: EndpointName) => Promise<RawInput>;
 };
 
-const INSTITUTION = { name: 'Tile Museum', kind: 'museum', city: 'Lisbon' };
+const INSTITUTION = {
+  name: 'Tile Museum',
+  kind: 'museum',
+  city: 'Lisbon',
+  evidence: 'tiles.example',
+};
 const FILTERS = {
   query: 'test wal',
   type: 'route',
@@ -87,6 +93,7 @@ export async function createScenario(server: TestServer, reviewedId: string): Pr
     }),
     getAccount: {},
     updateAccount: { body: { displayName: 'Ana', avatarUrl: null, language: 'fr' } },
+    changeEmail: async () => ({ body: { email: generateEmail(), password } }),
     deleteAccount: { body: { password, experiences: 'delete' } },
     searchExperiences: { query: { ...FILTERS, near: '38.71391,-9.13942', cursor: undefined } },
     listPins: { query: { ...FILTERS, bbox: '-9.23942,38.61391,-9.03942,38.81391', zoom: 12 } },
@@ -99,6 +106,10 @@ export async function createScenario(server: TestServer, reviewedId: string): Pr
     saveDraft: async () =>
       createDraftEdit(addRichContent(draft), { revision: await getRevision() }),
     publishExperience: async () => ({ params, body: { revision: await getRevision() } }),
+    async appealExperience() {
+      await server.db.transaction((tx) => hideExperience(tx, id, 'wrong'));
+      return { params, body: { revision: await getRevision(), message: 'Corrected' } };
+    },
     unpublishExperience: { params },
     deleteExperience: { params },
     uploadMedia: { body: createUploadBody(createMp3(6)) },
@@ -115,14 +126,14 @@ export async function createScenario(server: TestServer, reviewedId: string): Pr
     },
     createReport: { body: reportBody },
     listModerationCases: { query: { state: 'open', cursor: undefined } },
-    hideReported: { params: { id: report.id } },
+    hideReported: { params: { id: report.id }, body: { note: 'An advert' } },
     dismissReports: { params: { id: report.id } },
     restoreReported: { params: { id: report.id } },
     setExclusive: { params, body: { exclusive: true } },
     listInstitutions: { query: { scope: 'own' } },
     requestInstitution: { body: INSTITUTION },
     verifyInstitution: { params: { id: institution.id } },
-    declineInstitution: { params: { id: institution.id } },
+    declineInstitution: { params: { id: institution.id }, body: { note: 'No such museum' } },
     sendDiagnostics: { body: { events: [{ kind: 'stop_heard', experienceId, stopId }, CRASH] } },
     getListeningCounts: { params },
     getHealth: {},

@@ -18,7 +18,7 @@ export function getListeningCountsOptions(
   id: string,
 ): UseQueryOptions<ListeningCounts> {
   return {
-    queryKey: ['creations', 'counts', id],
+    queryKey: ['creations', 'listeningCounts', id],
     queryFn: ({ signal }) => api.call(endpoints.getListeningCounts, { params: { id }, signal }),
     staleTime: 0,
   };

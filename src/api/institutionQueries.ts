@@ -1,27 +1,40 @@
-import { endpoints, type Institution } from '@cobbletale/domain';
-import type { QueryKey, UseQueryOptions } from '@tanstack/react-query';
+import {
+  endpoints,
+  type EndpointOutput,
+  type Endpoints,
+  type Institution,
+} from '@cobbletale/domain';
+import type { UseQueryOptions } from '@tanstack/react-query';
 
 import type { ApiClient } from './client';
-
-/** `own` is the caller's requests, newest first. `waiting` is the moderators' queue. */
-type Scope = 'own' | 'waiting';
+import { CURSOR_PAGING, type CursorQueryOptions } from './cursorPaging';
 
 export const institutionKeys = {
   all: ['institutions'],
-  getList: (scope: Scope): QueryKey => ['institutions', scope],
+  own: ['institutions', 'own'],
+  waiting: ['institutions', 'waiting'],
 };
 
-export function getInstitutionsOptions(
-  api: ApiClient,
-  scope: Scope,
-): UseQueryOptions<Institution[]> {
+/** The caller's requests, newest first. */
+export function getOwnInstitutionsOptions(api: ApiClient): UseQueryOptions<Institution[]> {
   return {
-    queryKey: institutionKeys.getList(scope),
-    async queryFn({ signal }) {
-      const { items } = await api.call(endpoints.listInstitutions, { query: { scope }, signal });
-      return items;
-    },
+    queryKey: institutionKeys.own,
+    queryFn: async ({ signal }) =>
+      (await api.call(endpoints.listInstitutions, { query: { scope: 'own' }, signal })).items,
     staleTime: 0,
-    meta: { isPersisted: scope === 'own' },
+  };
+}
+
+/** The moderators' queue, which the server sends as one page. */
+export function getWaitingInstitutionsOptions(
+  api: ApiClient,
+): CursorQueryOptions<EndpointOutput<Endpoints['listInstitutions']>> {
+  return {
+    ...CURSOR_PAGING,
+    queryKey: institutionKeys.waiting,
+    queryFn: ({ signal }) =>
+      api.call(endpoints.listInstitutions, { query: { scope: 'waiting' }, signal }),
+    staleTime: 0,
+    meta: { isPersisted: false },
   };
 }

@@ -1,9 +1,12 @@
 import { endpoints, type EndpointOutput, type Endpoints } from '@cobbletale/domain';
+import type { QueryClient } from '@tanstack/react-query';
 
 import type { ApiClient } from './client';
 import { CURSOR_PAGING, type CursorQueryOptions } from './cursorPaging';
+import { institutionKeys } from './institutionQueries';
+import { invalidatePublicContent } from './reviewQueries';
 
-export const moderationKeys = { all: ['moderation'] };
+const moderationKeys = { all: ['moderation'] };
 
 export function getModerationCasesOptions(
   api: ApiClient,
@@ -20,4 +23,13 @@ export function getModerationCasesOptions(
     staleTime: 0,
     meta: { isPersisted: false },
   };
+}
+
+/** Refetches the queues, and everything that a moderator's decision can change. */
+export async function invalidateModeratedContent(queryClient: QueryClient): Promise<void> {
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey: moderationKeys.all }),
+    queryClient.invalidateQueries({ queryKey: institutionKeys.all }),
+    invalidatePublicContent(queryClient),
+  ]);
 }

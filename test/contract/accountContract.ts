@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect } from 'vitest';
 
 import { expectRefusal, it, PASSWORD } from './contractContext';
@@ -39,6 +41,48 @@ export function describeAccounts() {
 
       await expectRefusal(secondDevice.call('getAccount', {}), 'unauthenticated');
       expect((await listener.call('getAccount', {})).id).toBe(listener.id);
+    });
+  });
+
+  describe('changing an unverified address', () => {
+    const createChange = () => ({ email: `${randomUUID()}@example.com`, password: PASSWORD });
+
+    it('mails a code that verifies the new address', async ({
+      guest,
+      createUnverifiedUser,
+      readMailedCode,
+    }) => {
+      const user = await createUnverifiedUser();
+      const body = createChange();
+      await user.call('changeEmail', { body });
+      await guest.call('verifyEmail', {
+        body: { code: await readMailedCode(body.email, 'verify') },
+      });
+      expect(await user.call('getAccount', {})).toMatchObject({
+        email: body.email,
+        emailVerified: true,
+      });
+    });
+
+    it("voids the old address's code", async ({ guest, createUnverifiedUser, readMailedCode }) => {
+      const user = await createUnverifiedUser();
+      const code = await readMailedCode(user.email, 'verify');
+      await user.call('changeEmail', { body: createChange() });
+      await expectRefusal(guest.call('verifyEmail', { body: { code } }), 'invalid_code');
+    });
+
+    it('needs the password', async ({ listener }) => {
+      const body = { ...createChange(), password: 'incorrect' };
+      await expectRefusal(listener.call('changeEmail', { body }), 'wrong_password');
+    });
+
+    it("refuses another account's address", async ({ listener, owner }) => {
+      const body = { email: owner.email, password: PASSWORD };
+      await expectRefusal(listener.call('changeEmail', { body }), 'email_taken');
+    });
+
+    it('is refused once the address is verified', async ({ owner }) => {
+      await expectRefusal(owner.call('changeEmail', { body: createChange() }), 'forbidden');
     });
   });
 

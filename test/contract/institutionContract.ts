@@ -3,7 +3,12 @@ import { describe, expect } from 'vitest';
 import { expectRefusal, it } from './contractContext';
 import { publishSample } from './sampleContent';
 
-const body = { name: 'Tide Museum', kind: 'museum', city: 'Hobart' } as const;
+const body = {
+  name: 'Tide Museum',
+  kind: 'museum',
+  city: 'Hobart',
+  evidence: 'tides.example',
+} as const;
 
 export function describeInstitutions() {
   describe('institutions', () => {
@@ -40,6 +45,25 @@ export function describeInstitutions() {
         institutionId: id,
         creatorName: body.name,
       });
+    });
+
+    it('gives the evidence and only the domain of the address', async ({ owner }) => {
+      const request = await owner.call('requestInstitution', { body });
+      expect(request).toMatchObject({
+        evidence: body.evidence,
+        requesterEmailDomain: 'example.com',
+      });
+    });
+
+    it('shows the requester why a request was declined', async ({
+      moderator,
+      createVerifiedUser,
+    }) => {
+      const staff = await createVerifiedUser();
+      const { id } = await staff.call('requestInstitution', { body });
+      await moderator.call('declineInstitution', { params: { id }, body: { note: 'Not listed.' } });
+      const { items } = await staff.call('listInstitutions', { query: {} });
+      expect(items).toMatchObject([{ state: 'declined', declineNote: 'Not listed.' }]);
     });
 
     it('refuses to verify a declined request', async ({ moderator }) => {

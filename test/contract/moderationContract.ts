@@ -16,7 +16,7 @@ function reportTarget(reporter: ContractClient, targetType: TargetType, targetId
 /** Returns the report's id. */
 async function hideTarget(moderator: ContractClient, targetType: TargetType, targetId: string) {
   const { id } = await reportTarget(moderator, targetType, targetId);
-  await moderator.call('hideReported', { params: { id } });
+  await moderator.call('hideReported', { params: { id }, body: { note: 'See stop 2.' } });
   return id;
 }
 
@@ -25,7 +25,104 @@ async function listCases(moderator: ContractClient, state: 'open' | 'actioned', 
   return items.filter((item) => item.targetId === targetId);
 }
 
+async function createHiddenExperience(owner: ContractClient, moderator: ContractClient) {
+  const params = { id: (await publishSample(owner)).id };
+  const reportId = await hideTarget(moderator, 'experience', params.id);
+  return {
+    params,
+    restore: () => moderator.call('restoreReported', { params: { id: reportId } }),
+    async saveTitle(title: string) {
+      const draft = await owner.call('getDraft', { params });
+      await owner.call('saveDraft', { params, body: { ...draft, title, writeId: randomUUID() } });
+    },
+    async appeal() {
+      const { revision } = await owner.call('getDraft', { params });
+      await owner.call('appealExperience', { params, body: { revision, message: 'Corrected.' } });
+    },
+    async getCreation() {
+      return (await owner.call('listCreations', {})).items.find(({ id }) => id === params.id);
+    },
+  };
+}
+
 export function describeModeration() {
+  describe('appeals', () => {
+    it('leave the experience hidden', async ({ owner, guest, moderator }) => {
+      const { params, appeal } = await createHiddenExperience(owner, moderator);
+      await appeal();
+      await expectRefusal(guest.call('getExperience', { params }), 'not_found');
+    });
+
+    it('reach the open queue once, however often they are sent', async ({ owner, moderator }) => {
+      const { params, appeal } = await createHiddenExperience(owner, moderator);
+      await appeal();
+      await appeal();
+      expect(await listCases(moderator, 'open', params.id)).toMatchObject([
+        {
+          hiddenNote: 'See stop 2.',
+          reports: [{ isAppeal: true, reason: 'offensive', note: 'Corrected.' }],
+        },
+      ]);
+    });
+
+    it('make a restore publish the appealed draft and no later edit', async ({
+      owner,
+      guest,
+      moderator,
+    }) => {
+      const { params, appeal, saveTitle, restore } = await createHiddenExperience(owner, moderator);
+      await saveTitle('Corrected');
+      await appeal();
+      await saveTitle('Unfinished');
+      await restore();
+      expect((await guest.call('getExperience', { params })).title).toBe('Corrected');
+    });
+
+    it('do not make a restore publish what the owner withdrew', async ({ owner, moderator }) => {
+      const { params, appeal, restore, getCreation } = await createHiddenExperience(
+        owner,
+        moderator,
+      );
+      await owner.call('unpublishExperience', { params });
+      await appeal();
+      await restore();
+      expect((await getCreation())?.status).toBe('unpublished');
+    });
+
+    it('are settled by a restore', async ({ owner, moderator }) => {
+      const { appeal, restore, getCreation } = await createHiddenExperience(owner, moderator);
+      await appeal();
+      await restore();
+      expect(await getCreation()).toMatchObject({ hiddenNote: '', hasOpenAppeal: false });
+    });
+
+    for (const [note, expectedNote] of [
+      ['Stop 1 too.', 'Stop 1 too.'],
+      ['', 'See stop 2.'],
+    ]) {
+      it(`refused with the note "${note}" show the owner "${expectedNote}"`, async ({
+        owner,
+        moderator,
+      }) => {
+        const { params, appeal, getCreation } = await createHiddenExperience(owner, moderator);
+        await appeal();
+        const [appealCase] = await listCases(moderator, 'open', params.id);
+        await moderator.call('hideReported', { params: { id: appealCase!.id }, body: { note } });
+        expect(await getCreation()).toMatchObject({
+          status: 'hidden',
+          hiddenNote: expectedNote,
+          hasOpenAppeal: false,
+        });
+      });
+    }
+
+    it('are refused for an experience that is not hidden', async ({ owner, moderator }) => {
+      const { appeal, restore } = await createHiddenExperience(owner, moderator);
+      await restore();
+      await expectRefusal(appeal(), 'invalid_status_change');
+    });
+  });
+
   describe('moderation', () => {
     it('groups one report per reporter into a case', async ({ owner, listener, moderator }) => {
       const { id, title, coverUrl } = await publishSample(owner);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { getThumbnailUrl } from '@cobbletale/domain';
 import { describe, expect } from 'vitest';
 
@@ -113,6 +115,20 @@ export function describePublishing() {
     it('refuses a draft', async ({ owner }) => {
       const params = { id: (await saveSampleDraft(owner)).id };
       await expectRefusal(owner.call('unpublishExperience', { params }), 'invalid_status_change');
+    });
+
+    it('lists the labels of the latest version that changed any', async ({ owner }) => {
+      const params = { id: (await publishDraft(owner, await saveSampleDraft(owner))).id };
+      for (const description of ['Renames a stop.', 'Changes no label.']) {
+        const draft = await owner.call('getDraft', { params });
+        const stops = [draft.stops[0]!, { ...draft.stops[1]!, title: 'Renamed' }];
+        const body = { ...draft, description, stops, writeId: randomUUID() };
+        await publishDraft(owner, await owner.call('saveDraft', { params, body }));
+      }
+      const { items } = await owner.call('listCreations', {});
+      expect(items.find(({ id }) => id === params.id)?.labelChanges).toEqual([
+        { oldNumber: 2, newNumber: 2 },
+      ]);
     });
   });
 }

@@ -11,6 +11,12 @@ export const ACCOUNT_CASES: ScreenCase[] = [
     login: 'unverified',
     expectedTexts: [TEST_LOGINS.unverified.displayName, 'Verify your e-mail'],
   },
+  {
+    route: '(tabs)/account',
+    state: 'a new curator',
+    buttons: [/^Request an institution profile/],
+    expectedTexts: ['Join Cobbletale'],
+  },
   { route: 'sign-in', expectedTexts: ['Welcome back'] },
   {
     route: 'sign-in',
@@ -23,6 +29,7 @@ export const ACCOUNT_CASES: ScreenCase[] = [
   { route: 'verify', params: { code: 'unknown' }, expectedTexts: ['This link no longer works'] },
   { route: 'settings/profile', login: 'listener', expectedTexts: ['Display name'] },
   { route: 'settings/institution', login: 'listener', expectedTexts: ['Institution name'] },
+  { route: 'settings/email', login: 'unverified', expectedTexts: ['Save and send link'] },
   { route: 'settings/notifications', expectedTexts: ['Arriving at a stop'] },
   { route: 'settings/permissions', expectedTexts: ['Microphone', 'Allowed'] },
   {
@@ -41,5 +48,30 @@ export const ACCOUNT_CASES: ScreenCase[] = [
         body: { targetType: 'experience', targetId: castro.id, reason: 'wrong' },
       }),
     expectedTexts: [castro.title, 'Hide', 'Dismiss'],
+  },
+  {
+    route: 'settings/institution',
+    state: 'creating a guide',
+    login: 'institution',
+    buttons: ['Create a guide'],
+    expectedTexts: ['Add a cover', 'Venue'],
+  },
+  {
+    route: 'experience/[id]/hide',
+    login: 'moderator',
+    params: { id: castro.id },
+    expectedTexts: [castro.title, 'Copyright', 'Note to the owner (optional)'],
+  },
+  {
+    route: 'experience/[id]/appeal',
+    login: 'creator',
+    params: { id: castro.id },
+    expectedTexts: [castro.title, 'Send to a moderator'],
+  },
+  {
+    route: 'institution/[id]/decline',
+    login: 'moderator',
+    params: { id: 'unknown' },
+    expectedTexts: ['Reason', 'Decline request'],
   },
 ];

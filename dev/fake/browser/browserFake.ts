@@ -11,7 +11,7 @@ import { browserMediaStore, deleteUploads, startMediaWorker } from './browserMed
 import { demoAssets } from './demoAssets';
 
 /** Change the version when `FakeState` changes shape: a browser then seeds afresh. */
-const STATE_KEY = 'fake-state-v1';
+const STATE_KEY = 'fake-state-v2';
 const database = createDatabase('cobbletale-fake', 'state');
 
 export const fakeInbox = createStore<{ mails: FakeMail[] }>(() => ({ mails: [] }));

@@ -62,6 +62,12 @@ function spendCode(state: FakeState, purpose: FakeMail['purpose'], code: string)
   return owner;
 }
 
+function assertPassword(caller: Account, password: string): void {
+  if (password !== caller.password) {
+    throw new RefusalError('wrong_password', "password is not the caller's password");
+  }
+}
+
 export const accountHandlers: FakeHandlers<typeof accountEndpoints> = {
   signUp({ body, ...context }) {
     if (findByEmail(context.state, body.email)) {
@@ -113,10 +119,21 @@ export const accountHandlers: FakeHandlers<typeof accountEndpoints> = {
     return Object.assign(caller, body);
   },
 
-  deleteAccount({ state, caller, body }) {
-    if (body.password !== caller.password) {
-      throw new RefusalError('wrong_password', "password is not the caller's password");
+  changeEmail({ caller, body, ...context }) {
+    const { state } = context;
+    assertPassword(caller, body.password);
+    if (caller.emailVerified) throw new RefusalError('forbidden', `${caller.email} is verified`);
+    if (body.email !== caller.email && findByEmail(state, body.email)) {
+      throw new RefusalError('email_taken', `${body.email} already has an account`);
     }
+    state.mails = state.mails.filter(({ email }) => email !== caller.email);
+    caller.email = body.email;
+    sendMail(context, 'verify', caller.email);
+    return caller;
+  },
+
+  deleteAccount({ state, caller, body }) {
+    assertPassword(caller, body.password);
     eraseAccount(state, caller, body.experiences);
   },
 };

@@ -1,4 +1,4 @@
-import type { diagnosticEndpoints } from '@cobbletale/domain';
+import { getLabelNumber, sortByLabelNumber, type diagnosticEndpoints } from '@cobbletale/domain';
 
 import type { FakeHandlers } from '../fakeContext';
 import { findById } from '../fakeState';
@@ -21,10 +21,13 @@ export const diagnosticHandlers: FakeHandlers<typeof diagnosticEndpoints> = {
     return {
       startedCount: listeningCounts.started ?? 0,
       finishedCount: listeningCounts.finished ?? 0,
-      stops: (published?.content.stops ?? []).map(({ id, title }) => ({
-        stopId: id,
-        title,
-        heardCount: listeningCounts[id] ?? 0,
+      stops: sortByLabelNumber(published?.content.stops ?? []).map((stop) => ({
+        stopId: stop.id,
+        labelNumber: getLabelNumber(stop),
+        title: stop.title,
+        heardCount: listeningCounts[stop.id] ?? 0,
+        // The fake serves no public pages.
+        openedCount: 0,
       })),
     };
   },

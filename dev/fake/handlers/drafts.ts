@@ -6,12 +6,15 @@ import {
   getExperienceStatus,
   getRoleAfterPublishing,
   isOwner,
+  listLabelChanges,
   RefusalError,
   toPublishedContent,
   type Creation,
   type Draft,
   type DraftContent,
   type draftEndpoints,
+  type LabelChange,
+  type StatusMove,
 } from '@cobbletale/domain';
 
 import { addFiles, computeRatingSummary, getViewableExperience } from '../experienceViews';
@@ -26,6 +29,7 @@ import {
 import { toList } from '../lists';
 import { eraseExperience } from './erasure';
 import { assertOwnMedia, type MediaField } from './media';
+import { fileReport, listOpenAppeals } from './reports';
 
 type DraftWrite = DraftContent & { revision: number; writeId: string };
 
@@ -96,6 +100,7 @@ export function saveDraft(
     writeId,
     ownerStatus: 'draft',
     hiddenReason: null,
+    hiddenNote: '',
     published: null,
     exclusive: false,
     listeningCounts: {},
@@ -103,21 +108,32 @@ export function saveDraft(
   return draft;
 }
 
-export function publishDraft(owner: Account, record: ExperienceRecord): void {
+function getLabelChanges({ draft, published }: ExperienceRecord): LabelChange[] {
+  if (!published) return [];
+  const changes = listLabelChanges(published.content, draft);
+  return changes.length > 0 ? changes : published.labelChanges;
+}
+
+function submitDraft(owner: Account, record: ExperienceRecord, move: StatusMove): void {
   const { draft, published } = record;
   assertPublishable(draft);
   if (draft.official && !canMarkOfficial(owner)) {
     throw new RefusalError('institution_unverified', 'The caller has no verified institution');
   }
-  Object.assign(record, applyStatusMove(record, { kind: 'publish' }));
-  owner.role = getRoleAfterPublishing(owner.role);
+  Object.assign(record, applyStatusMove(record, move));
   if (!hasUnpublishedChanges(record)) return;
   record.published = {
     content: toPublishedContent(draft),
     institutionId: draft.official ? owner.institutionId : null,
     version: (published?.version ?? 0) + 1,
+    labelChanges: getLabelChanges(record),
     updatedAt: createTimestamp(),
   };
+}
+
+export function publishDraft(owner: Account, record: ExperienceRecord): void {
+  submitDraft(owner, record, { kind: 'publish' });
+  owner.role = getRoleAfterPublishing(owner.role);
 }
 
 function toCreation(state: FakeState, record: ExperienceRecord): Creation {
@@ -128,6 +144,9 @@ function toCreation(state: FakeState, record: ExperienceRecord): Creation {
     stopCount: draft.stops.length,
     status: getExperienceStatus(record),
     hiddenReason: record.hiddenReason,
+    hiddenNote: record.hiddenNote,
+    hasOpenAppeal: listOpenAppeals(state, record.id).length > 0,
+    labelChanges: published?.labelChanges ?? [],
     official: Boolean(published?.institutionId),
     version: published?.version ?? 0,
     hasUnpublishedChanges: hasUnpublishedChanges(record),
@@ -153,6 +172,20 @@ export const draftHandlers: FakeHandlers<typeof draftEndpoints> = {
     assertRevision(record, body.revision);
     publishDraft(caller, record);
     return addFiles(mediaStore, getViewableExperience(state, caller, record.id));
+  },
+
+  appealExperience({ caller, params, body, ...context }) {
+    const record = getOwnRecord(context.state, caller, params.id);
+    assertEmailVerified(caller);
+    assertRevision(record, body.revision);
+    submitDraft(caller, record, { kind: 'appeal' });
+    fileReport(context, caller, {
+      targetType: 'experience',
+      targetId: record.id,
+      reason: record.hiddenReason ?? 'other',
+      note: body.message,
+      isAppeal: true,
+    });
   },
 
   unpublishExperience({ state, caller, params }) {

@@ -17,14 +17,16 @@ import {
 } from '../fakeState';
 import { toList } from '../lists';
 
-const PROFILE_FIELDS = ['name', 'kind', 'city'] as const;
+const PROFILE_FIELDS = ['name', 'kind', 'city', 'evidence'] as const;
 type InstitutionProfile = Pick<Institution, (typeof PROFILE_FIELDS)[number]>;
 
 function toInstitution(state: FakeState, record: InstitutionRecord): Institution {
+  const requester = findById(state.accounts, record.requestedBy);
   return {
     ...record,
     verified: record.state === 'verified',
-    requesterName: findById(state.accounts, record.requestedBy)?.displayName ?? '',
+    requesterName: requester?.displayName ?? '',
+    requesterEmailDomain: requester?.email.split('@')[1] ?? '',
   };
 }
 
@@ -46,6 +48,7 @@ export function requestInstitution(
     ...profile,
     id: createId(),
     state: 'waiting',
+    declineNote: '',
     requestedBy: requester.id,
     createdAt: createTimestamp(),
   };
@@ -57,6 +60,7 @@ export function decideInstitution(
   state: FakeState,
   id: string,
   decision: 'verified' | 'declined',
+  declineNote = '',
 ): Institution {
   const record = findById(state.institutions, id);
   const requester = findById(state.accounts, record?.requestedBy);
@@ -64,7 +68,7 @@ export function decideInstitution(
   if (record.state !== 'waiting' && record.state !== decision) {
     throw new RefusalError('invalid_status_change', `Request ${id} is ${record.state}`);
   }
-  record.state = decision;
+  if (record.state === 'waiting') Object.assign(record, { state: decision, declineNote });
   if (decision === 'verified') {
     requester.institutionId = id;
     requester.role = getRoleAfterInstitutionApproval(requester.role);
@@ -85,5 +89,6 @@ export const institutionHandlers: FakeHandlers<typeof institutionEndpoints> = {
 
   verifyInstitution: ({ state, params }) => decideInstitution(state, params.id, 'verified'),
 
-  declineInstitution: ({ state, params }) => decideInstitution(state, params.id, 'declined'),
+  declineInstitution: ({ state, params, body }) =>
+    decideInstitution(state, params.id, 'declined', body.note),
 };

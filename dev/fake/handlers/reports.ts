@@ -4,12 +4,11 @@ import {
   type ModerationCase,
   type Report,
   type reportEndpoints,
-  type ReportReason,
   type ReportTarget,
 } from '@cobbletale/domain';
 
 import { getViewableExperience } from '../experienceViews';
-import type { FakeHandlers } from '../fakeContext';
+import type { FakeContext, FakeHandlers } from '../fakeContext';
 import {
   createTimestamp,
   findById,
@@ -69,6 +68,7 @@ function toModerationCase(state: FakeState, newest: ReportRecord): ModerationCas
     authorName: findById(state.accounts, newest.authorId)?.displayName ?? '',
     reportCount: reports.length,
     reports,
+    hiddenNote: findById(state.experiences, newest.targetId)?.hiddenNote ?? '',
     actorName: findById(state.accounts, lastAction?.actorId)?.displayName ?? null,
     actedAt: lastAction?.createdAt ?? null,
   };
@@ -87,29 +87,51 @@ function moveReports(
   }
 }
 
-function setHiddenReason(state: FakeState, targetId: string, reason: ReportReason | null): void {
-  const target = findById(state.reviews, targetId) ?? findById(state.experiences, targetId);
-  if (target) target.hiddenReason = reason;
+function hideTarget(state: FakeState, { targetId, reason }: ReportRecord, note: string): void {
+  const review = findById(state.reviews, targetId);
+  const experience = findById(state.experiences, targetId);
+  if (review) review.hiddenReason = reason;
+  if (experience)
+    Object.assign(experience, { hiddenReason: reason, hiddenNote: note || experience.hiddenNote });
+}
+
+function restoreTarget(state: FakeState, { targetId }: ReportRecord): void {
+  const review = findById(state.reviews, targetId);
+  const experience = findById(state.experiences, targetId);
+  if (review) review.hiddenReason = null;
+  if (experience) Object.assign(experience, { hiddenReason: null, hiddenNote: '' });
+}
+
+export function listOpenAppeals(state: FakeState, targetId: string): ReportRecord[] {
+  const openReports = listGroup(state, { targetType: 'experience', targetId }, 'open');
+  return openReports.filter(({ isAppeal }) => isAppeal);
+}
+
+export function fileReport(
+  { state, createId }: FakeContext,
+  caller: Account,
+  request: Omit<Report, 'id' | 'state' | 'createdAt'>,
+): ReportRecord {
+  const fields = { ...request, ...snapshotTarget(state, caller, request) };
+  const openReport = listGroup(state, request, 'open').find(
+    ({ reporterId }) => reporterId === caller.id,
+  );
+  if (openReport) return Object.assign(openReport, fields);
+
+  const report: ReportRecord = {
+    ...fields,
+    id: createId(),
+    reporterId: caller.id,
+    state: 'open',
+    createdAt: createTimestamp(),
+  };
+  state.reports.push(report);
+  return report;
 }
 
 export const reportHandlers: FakeHandlers<typeof reportEndpoints> = {
-  createReport({ state, createId, caller, body }) {
-    const fields = { ...body, ...snapshotTarget(state, caller, body) };
-    const openReport = listGroup(state, body, 'open').find(
-      ({ reporterId }) => reporterId === caller.id,
-    );
-    if (openReport) return Object.assign(openReport, fields);
-
-    const report: ReportRecord = {
-      ...fields,
-      id: createId(),
-      reporterId: caller.id,
-      state: 'open',
-      createdAt: createTimestamp(),
-    };
-    state.reports.push(report);
-    return report;
-  },
+  createReport: ({ caller, body, ...context }) =>
+    fileReport(context, caller, { ...body, isAppeal: false }),
 
   listModerationCases({ state, query }) {
     const cases = state.reports
@@ -119,12 +141,14 @@ export const reportHandlers: FakeHandlers<typeof reportEndpoints> = {
     return toPage(cases, query);
   },
 
-  hideReported({ state, caller, params }) {
+  hideReported({ state, caller, params, body }) {
     const report = getReport(state, params.id);
+    const appeals = listOpenAppeals(state, report.targetId);
+    moveReports(state, caller, appeals, 'dismissed');
     const reports = listGroup(state, report, 'open');
-    if (report.state === 'dismissed') reports.push(report);
+    if (report.state === 'dismissed' && !report.isAppeal) reports.push(report);
     moveReports(state, caller, reports, 'actioned');
-    if (reports.length > 0) setHiddenReason(state, report.targetId, report.reason);
+    if (reports.length + appeals.length > 0) hideTarget(state, report, body.note);
   },
 
   dismissReports({ state, caller, params }) {
@@ -134,7 +158,8 @@ export const reportHandlers: FakeHandlers<typeof reportEndpoints> = {
   restoreReported({ state, caller, params }) {
     const report = getReport(state, params.id);
     moveReports(state, caller, listGroup(state, report, 'actioned'), 'dismissed');
-    setHiddenReason(state, report.targetId, null);
+    moveReports(state, caller, listOpenAppeals(state, report.targetId), 'dismissed');
+    restoreTarget(state, report);
   },
 
   setExclusive({ state, params, body }) {

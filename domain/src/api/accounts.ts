@@ -122,6 +122,15 @@ export const accountEndpoints = {
     }),
     response: userSchema,
   },
+  changeEmail: {
+    method: 'PUT',
+    path: '/account/email',
+    access: 'user',
+    status: 200,
+    summary: 'Replace an unverified e-mail address, void its mailed codes and mail a new one',
+    body: z.object({ email: emailSchema, password: enteredPasswordSchema }),
+    response: userSchema,
+  },
   deleteAccount: {
     method: 'DELETE',
     path: '/account',

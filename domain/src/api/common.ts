@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { LIMITS } from '../limits';
+import { createTextSchema } from '../text';
+
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const dateTimeSchema = z.iso.datetime();
@@ -16,6 +19,11 @@ export const languageCodeSchema = z
   .trim()
   .toLowerCase()
   .regex(/^[a-z]{2}$/, 'Must be a two-letter ISO 639-1 code');
+
+/** A moderator's explanation of a decision, for the user whom it affects. */
+export const moderatorNoteSchema = z.object({
+  note: createTextSchema(LIMITS.moderatorNote).default(''),
+});
 
 export const cursorSchema = z.string().regex(/^[\w-]{1,400}$/, 'Must be a nextCursor value');
 export const pageQuerySchema = z.object({ cursor: cursorSchema.optional() });

@@ -27,7 +27,18 @@ export type DiagnosticEvent = z.infer<typeof diagnosticEventSchema>;
 const listeningCountsSchema = z.object({
   startedCount: countSchema,
   finishedCount: countSchema,
-  stops: z.array(z.object({ stopId: idSchema, title: z.string(), heardCount: countSchema })),
+  /** In the order of `labelNumber`. */
+  stops: z.array(
+    z.object({
+      stopId: idSchema,
+      labelNumber: countSchema,
+      title: z.string(),
+      /** Times heard in the app. */
+      heardCount: countSchema,
+      /** Times that its public page was opened, from a label or a link. */
+      openedCount: countSchema,
+    }),
+  ),
 });
 export type ListeningCounts = z.infer<typeof listeningCountsSchema>;
 

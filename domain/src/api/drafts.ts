@@ -98,6 +98,13 @@ const draftSchema = draftContentSchema.extend({
 });
 export type Draft = z.output<typeof draftSchema>;
 
+/** A label to swap. `oldNumber` is null for an added stop, and `newNumber` for a removed one. */
+const labelChangeSchema = z.object({
+  oldNumber: countSchema.nullable(),
+  newNumber: countSchema.nullable(),
+});
+export type LabelChange = z.infer<typeof labelChangeSchema>;
+
 /** A row of My creations. `title`, `coverUrl` and `stopCount` are the draft's. */
 const creationSchema = z.object({
   id: idSchema,
@@ -107,6 +114,9 @@ const creationSchema = z.object({
   stopCount: countSchema,
   status: experienceStatusSchema,
   hiddenReason: reportReasonSchema.nullable(),
+  /** The moderator's note. Empty unless the experience is hidden. */
+  hiddenNote: z.string(),
+  hasOpenAppeal: z.boolean(),
   official: z.boolean(),
   ratingAvg: z.number(),
   ratingCount: countSchema,
@@ -114,6 +124,8 @@ const creationSchema = z.object({
   version: countSchema,
   revision: revisionSchema,
   hasUnpublishedChanges: z.boolean(),
+  /** From the latest version that changed any label. */
+  labelChanges: z.array(labelChangeSchema),
   updatedAt: dateTimeSchema,
 });
 export type Creation = z.infer<typeof creationSchema>;
@@ -155,6 +167,19 @@ export const draftEndpoints = {
     params: idParamsSchema,
     body: z.object({ revision: revisionSchema }),
     response: experienceSchema,
+  },
+  appealExperience: {
+    method: 'POST',
+    path: '/experiences/:id/appeal',
+    access: 'user',
+    status: 204,
+    summary:
+      'Replace a hidden version with the draft at `revision`, still hidden, and ask moderators to restore it',
+    params: idParamsSchema,
+    body: z.object({
+      revision: revisionSchema,
+      message: createTextSchema(LIMITS.reportNote).default(''),
+    }),
   },
   unpublishExperience: {
     method: 'POST',

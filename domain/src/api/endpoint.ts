@@ -26,10 +26,15 @@ export type Endpoint = {
 
 type InputPart = 'params' | 'query' | 'body';
 
+/** The parts whose schema accepts their absence. */
+type OptionalPart<E extends Endpoint> = {
+  [Part in InputPart & keyof E]: undefined extends z.input<E[Part]> ? Part : never;
+}[InputPart & keyof E];
+
 /** What a caller passes to an endpoint, before parsing. */
 export type EndpointInput<E extends Endpoint> = {
-  [Part in InputPart & keyof E]: z.input<E[Part]>;
-};
+  [Part in Exclude<InputPart & keyof E, OptionalPart<E>>]: z.input<E[Part]>;
+} & { [Part in OptionalPart<E>]?: z.input<E[Part]> };
 
 /** What a handler receives, after parsing. */
 export type ParsedEndpointInput<E extends Endpoint> = {

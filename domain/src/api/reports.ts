@@ -8,6 +8,7 @@ import {
   dateTimeSchema,
   idParamsSchema,
   idSchema,
+  moderatorNoteSchema,
   pageQuerySchema,
 } from './common';
 import type { Endpoint } from './endpoint';
@@ -26,6 +27,8 @@ const reportSchema = reportTargetSchema.extend({
   id: idSchema,
   reason: reportReasonSchema,
   note: z.string(),
+  /** An appeal is the owner's request to restore a hidden experience; `reason` is why it is hidden. */
+  isAppeal: z.boolean(),
   state: z.enum(['open', 'actioned', 'dismissed']),
   createdAt: dateTimeSchema,
 });
@@ -47,6 +50,8 @@ const moderationCaseSchema = reportTargetSchema.extend({
   reportCount: countSchema,
   /** The newest reports of the group. */
   reports: z.array(reportSchema),
+  /** What a moderator told the owner. Empty unless the target is a hidden experience. */
+  hiddenNote: z.string(),
   /** The moderator who last acted, and when. */
   actorName: z.string().nullable(),
   actedAt: dateTimeSchema.nullable(),
@@ -85,7 +90,9 @@ export const reportEndpoints = {
   hideReported: {
     ...moderationAction,
     path: '/moderation/:id/hide',
-    summary: "Hide the report's target",
+    summary:
+      "Hide the report's target, or refuse its appeal; an experience's owner is mailed `note`",
+    body: moderatorNoteSchema.prefault({}),
   },
   dismissReports: {
     ...moderationAction,
@@ -95,7 +102,7 @@ export const reportEndpoints = {
   restoreReported: {
     ...moderationAction,
     path: '/moderation/:id/restore',
-    summary: "Restore the report's hidden target",
+    summary: "Restore the report's hidden target; an experience's owner is mailed",
   },
   setExclusive: {
     method: 'PUT',

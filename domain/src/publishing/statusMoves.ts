@@ -16,6 +16,7 @@ export type StatusMove =
   | { kind: 'publish' }
   | { kind: 'unpublish' }
   | { kind: 'hide'; reason: ReportReason }
+  | { kind: 'appeal' }
   | { kind: 'restore' };
 
 export function getExperienceStatus({ ownerStatus, hiddenReason }: Visibility): ExperienceStatus {
@@ -40,6 +41,11 @@ export function applyStatusMove(
       return { ownerStatus: 'unpublished', hiddenReason };
     case 'hide':
       return { ownerStatus, hiddenReason: move.reason };
+    case 'appeal':
+      if (hiddenReason === null) {
+        throw new RefusalError('invalid_status_change', 'Only a hidden experience can be appealed');
+      }
+      return { ownerStatus, hiddenReason };
     case 'restore':
       return { ownerStatus, hiddenReason: null };
   }

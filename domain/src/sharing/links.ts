@@ -7,6 +7,12 @@ export function getLabelNumber(stop: Pick<Stop, 'order' | 'number'>): number {
   return stop.number ?? stop.order + 1;
 }
 
+export function sortByLabelNumber<S extends Pick<Stop, 'order' | 'number'>>(
+  stops: readonly S[],
+): S[] {
+  return [...stops].sort((first, second) => getLabelNumber(first) - getLabelNumber(second));
+}
+
 export function getExperiencePath(experienceId: string): string {
   return `/e/${experienceId}`;
 }

@@ -8,8 +8,25 @@ export type PrintItem = (typeof PRINT_ITEMS)[number];
 export const PAPER_SIZES = ['a4', 'letter'] as const;
 export type PaperSize = (typeof PAPER_SIZES)[number];
 
-export const LABEL_GRID = { columnCount: 2, rowCount: 2 } as const;
-export const LABELS_PER_SHEET = LABEL_GRID.columnCount * LABEL_GRID.rowCount;
+export const LABEL_SIZES = ['large', 'small'] as const;
+export type LabelSize = (typeof LABEL_SIZES)[number];
+
+export type LabelGrid = {
+  widthMm: number;
+  heightMm: number;
+  columnCount: number;
+  rowCount: number;
+};
+
+/** The same on both papers, and at least 14 mm from each edge, where office printers put no ink. */
+export const LABEL_GRIDS: Record<LabelSize, LabelGrid> = {
+  large: { widthMm: 90, heightMm: 125, columnCount: 2, rowCount: 2 },
+  small: { widthMm: 60, heightMm: 50, columnCount: 3, rowCount: 5 },
+};
+
+export function countLabelsPerSheet(size: LabelSize): number {
+  return LABEL_GRIDS[size].columnCount * LABEL_GRIDS[size].rowCount;
+}
 
 /** It replies with a PDF, so it is not among the JSON `endpoints`. */
 export const PRINT_ROUTE = '/experiences/:id/print/:item';
@@ -21,12 +38,23 @@ export const printRequestSchema = z.object({
   id: idSchema,
   item: z.enum(PRINT_ITEMS),
   paper: z.string().trim().toLowerCase().pipe(z.enum(PAPER_SIZES)).default('a4'),
+  /** For labels. Large when absent. */
+  size: z.enum(LABEL_SIZES).optional(),
+  /** For labels: the label numbers to print, such as `4,12`. Every stop when absent. */
+  stops: z
+    .string()
+    .regex(/^\d{1,3}(,\d{1,3})*$/, 'Must be label numbers separated by commas')
+    .transform((list) => list.split(',').map(Number))
+    .optional(),
 });
 export type PrintRequest = z.output<typeof printRequestSchema>;
 export type PrintChoice = Omit<PrintRequest, 'id'>;
 
-export function getPrintPath({ id, item, paper }: PrintRequest): string {
-  return `${PRINT_ROUTE.replace(':id', id).replace(':item', item)}?paper=${paper}`;
+export function getPrintPath({ id, item, paper, size, stops }: PrintRequest): string {
+  const parameters = [`paper=${paper}`];
+  if (size) parameters.push(`size=${size}`);
+  if (stops) parameters.push(`stops=${stops.join(',')}`);
+  return `${PRINT_ROUTE.replace(':id', id).replace(':item', item)}?${parameters.join('&')}`;
 }
 
 /** The regions whose paper size is US Letter in Unicode CLDR. */

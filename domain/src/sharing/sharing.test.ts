@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { findLinkedStop, getStopPath, parseLabelNumber } from './links';
 import { createPrintFileName, getRegionPaperSize } from './printKit';
-import { findStaleLabels } from './staleLabels';
+import { findStaleLabels, listLabelChanges } from './staleLabels';
 
 function createStops(numbers: (number | null)[]) {
   return numbers.map((number, order) => ({
@@ -54,6 +54,17 @@ describe('findStaleLabels', () => {
     ]);
   });
 
+  it.each([
+    ['Loom', [{ printedNumber: 12, newNumber: 12 }]],
+    [' Title 0 ', []],
+  ])('compares the title "%s" as it will be published', (title, expected) => {
+    const stops = createStops([12]);
+    const draftStops = [{ ...stops[0]!, title }];
+    expect(findStaleLabels({ stops }, { type: 'museum_guide', stops: draftStops })).toMatchObject(
+      expected,
+    );
+  });
+
   it('ignores reordered and added stops in a museum', () => {
     const draftStops = createStops([12, 4, 7]).reverse();
     expect(
@@ -88,6 +99,24 @@ describe('findStaleLabels', () => {
         expect(new Set(labels.map(({ stopId }) => stopId))).toEqual(
           new Set(misdirected.map(({ id }) => id)),
         );
+      }),
+    );
+  });
+});
+
+describe('listLabelChanges', () => {
+  it('turns the old set of labels into the new one', () => {
+    fc.assert(
+      fc.property(stopNumbers, stopNumbers, (oldNumbers, newNumbers) => {
+        const changes = listLabelChanges(
+          { stops: createStops(oldNumbers) },
+          { type: 'museum_guide', stops: createStops(newNumbers) },
+        );
+        const kept = oldNumbers.filter(
+          (number) => !changes.some(({ oldNumber }) => oldNumber === number),
+        );
+        const printed = changes.flatMap(({ newNumber }) => newNumber ?? []);
+        expect([...kept, ...printed].sort()).toEqual([...newNumbers].sort());
       }),
     );
   });

@@ -1,4 +1,4 @@
-import { RefusalError, type Endpoints, type ParsedEndpointInput } from '@cobbletale/domain';
+import type { Endpoints, ParsedEndpointInput } from '@cobbletale/domain';
 import { eq, inArray } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
@@ -6,27 +6,14 @@ import type { Transaction } from '../database/connection';
 import { removeOwnerContent } from '../experiences/lifecycle';
 import { experiences } from '../experiences/tables';
 import { deleteOrphanedMedia } from '../media/sweepMedia';
-import { RATE_LIMITS } from '../rateLimits/limits';
 import { eraseUserFromReports } from '../reports/erasure';
 import { eraseUserReviews } from '../reviews/reviewWrites';
 import { reviews } from '../reviews/tables';
-import { verifyPassword } from './passwords';
-import { users } from './tables';
+import { assertPassword } from './passwordCheck';
+import { institutions, users } from './tables';
 import { lockUser } from './userLocks';
 
 type DeletionRequest = ParsedEndpointInput<Endpoints['deleteAccount']>['body'];
-
-async function assertPassword(
-  { db, rateLimiter }: ServerContext,
-  userId: string,
-  password: string,
-): Promise<void> {
-  await rateLimiter.consume(RATE_LIMITS.passwordChecksPerUser, userId);
-  const [user] = await db.select().from(users).where(eq(users.id, userId));
-  if (!(await verifyPassword(user?.passwordHash, password))) {
-    throw new RefusalError('wrong_password', 'The password is incorrect');
-  }
-}
 
 /** Locks in id order, so that two users who reviewed each other's work can leave concurrently. */
 async function lockAffectedExperiences(tx: Transaction, userId: string): Promise<void> {
@@ -65,6 +52,10 @@ export async function deleteAccount(
     const user = await lockUser(tx, userId, 'update');
     await lockAffectedExperiences(tx, userId);
     await eraseUserFromReports(tx, userId);
+    await tx
+      .update(institutions)
+      .set({ declineNote: '' })
+      .where(eq(institutions.decidedBy, userId));
     await eraseUserReviews(tx, userId);
     await removeOwnerContent(tx, userId, request.experiences);
     await context.jobs.deleteUserJobs(tx, userId);

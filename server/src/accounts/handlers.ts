@@ -9,6 +9,7 @@ import type { Handlers } from '../http/handlers';
 import { MAIL_JOB_NAMES } from '../mail/mailJobs';
 import { getClientNetwork } from '../rateLimits/clientNetwork';
 import { RATE_LIMITS } from '../rateLimits/limits';
+import { changeEmail } from './changeEmail';
 import { redeemResetCode, redeemVerificationCode } from './codeRedemption';
 import { deleteAccount } from './deleteAccount';
 import { toUser, updateProfile } from './profile';
@@ -64,6 +65,10 @@ export function createAccountHandlers(context: ServerContext): Handlers<typeof a
 
     async updateAccount({ body, caller }) {
       return toUser(publicUrl, await updateProfile(db, caller.id, body));
+    },
+
+    async changeEmail({ body, caller }) {
+      return toUser(publicUrl, await changeEmail(context, caller.id, body));
     },
 
     deleteAccount: ({ body, caller }) => deleteAccount(context, caller.id, body),

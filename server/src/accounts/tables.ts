@@ -46,7 +46,10 @@ export const institutions = pgTable(
     name: text().notNull(),
     kind: text().$type<Institution['kind']>().notNull(),
     city: text().notNull(),
+    evidence: text().notNull().default(''),
     state: text().$type<Institution['state']>().notNull().default('waiting'),
+    declineNote: text().notNull().default(''),
+    decidedBy: uuid().references(() => users.id, { onDelete: 'set null' }),
     requestedBy: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
@@ -54,6 +57,7 @@ export const institutions = pgTable(
   },
   (table) => [
     index().on(table.requestedBy),
+    index().on(table.decidedBy),
     index()
       .on(table.createdAt)
       .where(sql`state = 'waiting'`),

@@ -2,6 +2,7 @@ import { DrizzleQueryError } from 'drizzle-orm';
 import { DatabaseError } from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
 /** Connection exception, transaction rollback, insufficient resources, operator intervention. */
 const TRANSIENT_SQLSTATE_CLASS = /^(08|40|53|57)/;
 const NETWORK_ERROR_CODES = new Set(['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT']);
@@ -28,7 +29,15 @@ export function isTransientDatabaseError(error: unknown): boolean {
   );
 }
 
-export function isForeignKeyViolation(error: unknown): boolean {
+function hasSqlState(error: unknown, sqlState: string): boolean {
   const cause = unwrapQueryError(error);
-  return cause instanceof DatabaseError && cause.code === FOREIGN_KEY_VIOLATION;
+  return cause instanceof DatabaseError && cause.code === sqlState;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return hasSqlState(error, FOREIGN_KEY_VIOLATION);
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return hasSqlState(error, UNIQUE_VIOLATION);
 }

@@ -1,4 +1,9 @@
-import { RefusalError, type diagnosticEndpoints } from '@cobbletale/domain';
+import {
+  getLabelNumber,
+  RefusalError,
+  sortByLabelNumber,
+  type diagnosticEndpoints,
+} from '@cobbletale/domain';
 import { and, eq, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
@@ -7,11 +12,13 @@ import { experiences } from '../experiences/tables';
 import type { Handlers } from '../http/handlers';
 import { getClientNetwork } from '../rateLimits/clientNetwork';
 import { RATE_LIMITS } from '../rateLimits/limits';
+import { getOpeningCounterName } from './pageOpenings';
 import { recordEvents } from './recordEvents';
 import { listeningCounts } from './tables';
 
 export function createDiagnosticHandlers({
   db,
+  pageOpenings,
   rateLimiter,
 }: ServerContext): Handlers<typeof diagnosticEndpoints> {
   return {
@@ -25,6 +32,7 @@ export function createDiagnosticHandlers({
       if ((await db.$count(experiences, isOwn)) === 0) {
         throw new RefusalError('not_found', `The caller owns no experience ${id}`);
       }
+      await pageOpenings.flush();
       const rows = await db
         .select()
         .from(listeningCounts)
@@ -34,10 +42,12 @@ export function createDiagnosticHandlers({
       return {
         startedCount: counts.get('started') ?? 0,
         finishedCount: counts.get('finished') ?? 0,
-        stops: publishedStops.map((stop) => ({
+        stops: sortByLabelNumber(publishedStops).map((stop) => ({
           stopId: stop.id,
+          labelNumber: getLabelNumber(stop),
           title: stop.title,
           heardCount: counts.get(stop.id) ?? 0,
+          openedCount: counts.get(getOpeningCounterName(stop.id)) ?? 0,
         })),
       };
     },

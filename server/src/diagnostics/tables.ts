@@ -10,7 +10,7 @@ export const listeningCounts = pgTable(
     experienceId: uuid()
       .notNull()
       .references(() => experiences.id, { onDelete: 'cascade' }),
-    /** `started`, `finished`, or the id of a stop that was heard. */
+    /** `started`, `finished`, the id of a stop that was heard, or `opened:STOP_ID` for its page. */
     counter: text().notNull(),
     count: bigint({ mode: 'number' }).notNull(),
   },

@@ -9,12 +9,13 @@ import {
 } from '../experiences/lifecycle';
 import { getViewableExperience } from '../experiences/publishedVersions';
 import type { Handlers } from '../http/handlers';
+import { RATE_LIMITS } from '../rateLimits/limits';
 import { assertOwner, getOwnDraft, listCreations, toDraft } from './ownDrafts';
-import { publishDraft } from './publishDraft';
+import { appealDraft, publishDraft } from './publishDraft';
 import { saveDraft } from './saveDraft';
 
 export function createDraftHandlers(context: ServerContext): Handlers<typeof draftEndpoints> {
-  const { db, publicUrl } = context;
+  const { db, publicUrl, rateLimiter } = context;
   return {
     async listCreations({ caller }) {
       return { items: await listCreations(context, caller), nextCursor: null };
@@ -32,8 +33,13 @@ export function createDraftHandlers(context: ServerContext): Handlers<typeof dra
     },
 
     async publishExperience({ params, body, caller }) {
-      await db.transaction((tx) => publishDraft(tx, caller, params.id, body.revision));
+      await db.transaction((tx) => publishDraft(tx, caller, { ...params, ...body }));
       return getViewableExperience(context, caller, params.id);
+    },
+
+    async appealExperience({ params, body, caller }) {
+      await rateLimiter.consume(RATE_LIMITS.reportsPerUser, caller.id);
+      await db.transaction((tx) => appealDraft(tx, caller, { ...params, ...body }));
     },
 
     unpublishExperience: ({ params, caller }) =>

@@ -6,7 +6,10 @@ import type { Queryable } from '../database/connection';
 import { experiences, type ExperienceRow } from '../experiences/tables';
 import type { Caller } from '../http/handlers';
 import { toMediaUrl } from '../media/mediaKeys';
+import { getHiddenState, type HiddenState } from '../reports/hiddenState';
 import { drafts, type DraftRow } from './tables';
+
+const NOT_HIDDEN: HiddenState = { hiddenNote: '', hasOpenAppeal: false };
 
 /** The same for an unknown id and for another user's, so that it does not reveal which ids exist. */
 function createNotOwnedRefusal(): RefusalError {
@@ -72,17 +75,20 @@ export async function listCreations(
       version: experiences.version,
       revision: drafts.revision,
       hasUnpublishedChanges: sql<boolean>`${drafts.contentHash} is distinct from ${experiences.contentHash}`,
+      labelChanges: experiences.labelChanges,
       updatedAt: drafts.updatedAt,
     })
     .from(experiences)
     .innerJoin(drafts, eq(drafts.experienceId, experiences.id))
     .where(eq(experiences.ownerId, caller.id))
     .orderBy(desc(drafts.updatedAt), experiences.id);
-  return rows.map(({ fields, updatedAt, ...row }) => ({
+  const creations = rows.map(async ({ fields, updatedAt, ...row }) => ({
     ...row,
+    ...(row.status === 'hidden' ? await getHiddenState(db, row.id) : NOT_HIDDEN),
     type: fields.type,
     title: fields.title,
     coverUrl: fields.coverUrl && toMediaUrl(publicUrl, fields.coverUrl),
     updatedAt: updatedAt.toISOString(),
   }));
+  return Promise.all(creations);
 }

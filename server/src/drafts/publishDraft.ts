@@ -1,25 +1,35 @@
+import assert from 'node:assert';
+
 import {
   assertEmailVerified,
   assertPublishable,
   canMarkOfficial,
   getRoleAfterPublishing,
   joinSearchableText,
+  listLabelChanges,
   RefusalError,
   toPublishedContent,
+  type LabelChange,
+  type StatusMove,
 } from '@cobbletale/domain';
 import { eq } from 'drizzle-orm';
 
 import { users } from '../accounts/tables';
+import { lockUser } from '../accounts/userLocks';
 import type { Transaction } from '../database/connection';
 import { lockExperience, moveExperience } from '../experiences/lifecycle';
+import { listPublishedStops } from '../experiences/publishedVersions';
 import { publishedVersions, type ExperienceRow } from '../experiences/tables';
 import type { Caller } from '../http/handlers';
+import { createReport } from '../reports/createReport';
 import { toTsvector } from '../search/lexemes';
 import { attachPublishedMedia } from './draftMedia';
 import { assertOwner, assertRevision, getOwnDraft } from './ownDrafts';
 import type { StoredDraft } from './tables';
 
 const MIN_COORDINATE_DEG = 1e-9;
+
+type DraftRevision = { id: string; revision: number };
 
 /** Reads the role under a lock, so that a concurrent promotion to moderator is not overwritten. */
 async function grantCreatorRole(tx: Transaction, userId: string): Promise<void> {
@@ -69,15 +79,27 @@ async function writePublishedVersion(
   };
 }
 
-/** Makes the draft at `revision` public. `version` rises only if listeners get something new. */
-export async function publishDraft(
+/** A version that changes no label keeps the previous changes, which may not be printed yet. */
+async function getLabelChanges(
+  tx: Transaction,
+  { id, version, labelChanges }: ExperienceRow,
+  draft: StoredDraft,
+): Promise<LabelChange[]> {
+  if (version === 0) return [];
+  const changes = listLabelChanges({ stops: await listPublishedStops(tx, id) }, draft);
+  return changes.length > 0 ? changes : labelChanges;
+}
+
+/**
+ * Applies `move` and makes the draft at `revision` the experience's version, whose number rises
+ * only if the content differs. Returns the experience as it was before.
+ */
+async function submitDraft(
   tx: Transaction,
   caller: Caller,
-  id: string,
-  revision: number,
-): Promise<void> {
-  // First, because account deletion also locks the user before the experiences. A refusal rolls it back.
-  await grantCreatorRole(tx, caller.id);
+  { id, revision }: DraftRevision,
+  move: StatusMove,
+): Promise<ExperienceRow> {
   const experience = await lockExperience(tx, id);
   assertOwner(caller, experience);
   assertEmailVerified(caller);
@@ -86,22 +108,48 @@ export async function publishDraft(
   assertRevision(draftRow, revision);
   const { fields, stops, contentHash } = draftRow;
   if (contentHash === experience.contentHash) {
-    await moveExperience(tx, experience, { kind: 'publish' });
-    return;
+    await moveExperience(tx, experience, move);
+    return experience;
   }
 
   const draft = { ...fields, stops };
   assertPublishable(draft);
-  await moveExperience(
-    tx,
-    experience,
-    { kind: 'publish' },
-    {
-      institutionId: getPublishingInstitutionId(caller, draft),
-      ...(await writePublishedVersion(tx, id, draft)),
-      contentHash,
-      version: experience.version + 1,
-      updatedAt: new Date(),
-    },
-  );
+  const labelChanges = await getLabelChanges(tx, experience, draft);
+  await moveExperience(tx, experience, move, {
+    institutionId: getPublishingInstitutionId(caller, draft),
+    ...(await writePublishedVersion(tx, id, draft)),
+    contentHash,
+    labelChanges,
+    version: experience.version + 1,
+    updatedAt: new Date(),
+  });
+  return experience;
+}
+
+export async function publishDraft(
+  tx: Transaction,
+  caller: Caller,
+  draft: DraftRevision,
+): Promise<void> {
+  // First, because account deletion also locks the user before the experiences. A refusal rolls it back.
+  await grantCreatorRole(tx, caller.id);
+  await submitDraft(tx, caller, draft, { kind: 'publish' });
+}
+
+/** The draft becomes the hidden version, so a restore publishes what the owner submitted and no later edit. */
+export async function appealDraft(
+  tx: Transaction,
+  caller: Caller,
+  { message, ...draft }: DraftRevision & { message: string },
+): Promise<void> {
+  await lockUser(tx, caller.id, 'key share');
+  const { id, hiddenReason } = await submitDraft(tx, caller, draft, { kind: 'appeal' });
+  assert(hiddenReason, 'The appeal move must refuse an experience that is not hidden');
+  await createReport(tx, caller, {
+    targetType: 'experience',
+    targetId: id,
+    reason: hiddenReason,
+    note: message,
+    isAppeal: true,
+  });
 }

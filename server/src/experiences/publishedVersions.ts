@@ -59,13 +59,11 @@ export async function getViewableExperience(
   throw new RefusalError('not_found', 'No published experience has this id');
 }
 
-export async function listPublishedStops(
-  db: Queryable,
-  id: string,
-): Promise<Pick<Stop, 'id' | 'title'>[]> {
+/** The stops as stored: their URL fields hold media keys. */
+export async function listPublishedStops(db: Queryable, id: string): Promise<Stop[]> {
   const [row] = await db
     .select({ stops: publishedVersions.stops })
     .from(publishedVersions)
     .where(eq(publishedVersions.experienceId, id));
-  return row?.stops.map((stop) => ({ id: stop.id, title: stop.title })) ?? [];
+  return row?.stops ?? [];
 }

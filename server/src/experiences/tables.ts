@@ -3,6 +3,7 @@ import {
   RATING_PRIOR,
   REPORT_REASONS,
   type ExperienceStatus,
+  type LabelChange,
   type MediaFile,
   type Stop,
   type Visibility,
@@ -46,7 +47,7 @@ export const experiences = pgTable(
   'experiences',
   {
     id: uuid().primaryKey(),
-    /** An internal key that `map_cells` can sum. */
+    /** A short key that `map_cells` can sum. Posters print it in an address, so it must never change. */
     serialNumber: integer().generatedAlwaysAsIdentity().unique(),
     ownerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** The verified institution that the experience is published through. */
@@ -73,6 +74,8 @@ export const experiences = pgTable(
     version: integer().notNull().default(0),
     /** The draft's `contentHash` when it was last published. */
     contentHash: text(),
+    /** From the latest version that changed any label. */
+    labelChanges: jsonb().$type<LabelChange[]>().notNull().default([]),
     updatedAt: createTimestampColumn().notNull().defaultNow(),
 
     /** Written only within `withSearchCounts`, as are the start and `words`. */

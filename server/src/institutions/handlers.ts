@@ -6,7 +6,7 @@ import {
   type Institution,
   type institutionEndpoints,
 } from '@cobbletale/domain';
-import { and, desc, eq, getTableColumns, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 
 import { institutions, users } from '../accounts/tables';
 import { lockUser } from '../accounts/userLocks';
@@ -14,20 +14,27 @@ import type { ServerContext } from '../context';
 import type { Queryable, Transaction } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
 import type { Handlers } from '../http/handlers';
+import type { JobQueue } from '../jobs/jobQueue';
+import { enqueueDecisionMail } from '../mail/mailJobs';
 
-type InstitutionProfile = Pick<Institution, 'name' | 'kind' | 'city'>;
+type InstitutionProfile = Pick<Institution, 'name' | 'kind' | 'city' | 'evidence'>;
+type Verdict = { state: 'verified' | 'declined'; decidedBy: string; declineNote?: string };
 
 async function selectInstitutions(
   db: Queryable,
   condition: SQL | undefined,
 ): Promise<Institution[]> {
   const rows = await db
-    .select({ ...getTableColumns(institutions), requesterName: users.displayName })
+    .select({
+      ...getTableColumns(institutions),
+      requesterName: users.displayName,
+      requesterEmailDomain: sql<string>`split_part(${users.email}, '@', 2)`,
+    })
     .from(institutions)
     .innerJoin(users, eq(users.id, institutions.requestedBy))
     .where(condition)
     .orderBy(desc(institutions.createdAt));
-  return rows.map((row) => ({
+  return rows.map(({ decidedBy: _decidedBy, ...row }) => ({
     ...row,
     verified: row.state === 'verified',
     createdAt: row.createdAt.toISOString(),
@@ -50,7 +57,8 @@ async function createRequest(
   if (
     active.name !== profile.name ||
     active.kind !== profile.kind ||
-    active.city !== profile.city
+    active.city !== profile.city ||
+    active.evidence !== profile.evidence
   ) {
     throw new RefusalError(
       'institution_already_requested',
@@ -60,19 +68,22 @@ async function createRequest(
   return active;
 }
 
+/** Repeating a decision changes and mails nothing. */
 async function decideRequest(
+  jobs: JobQueue,
   tx: Transaction,
   id: string,
-  state: 'verified' | 'declined',
+  verdict: Verdict,
 ): Promise<Institution> {
+  const { state } = verdict;
   const isRequest = eq(institutions.id, id);
   const [request] = await selectInstitutions(tx, isRequest);
   if (!request) throw new RefusalError('not_found', `No institution has the id ${id}`);
   const requester = await lockUser(tx, request.requestedBy, 'no key update');
 
-  await tx
+  const { rowCount } = await tx
     .update(institutions)
-    .set({ state })
+    .set(verdict)
     .where(and(isRequest, eq(institutions.state, 'waiting')));
   const decided = getOnlyRow(await selectInstitutions(tx, isRequest));
   if (decided.state !== state) {
@@ -82,11 +93,14 @@ async function decideRequest(
     const role = getRoleAfterInstitutionApproval(requester.role);
     await tx.update(users).set({ institutionId: id, role }).where(eq(users.id, requester.id));
   }
+  if (rowCount === 1)
+    await enqueueDecisionMail(jobs, tx, requester.id, { decision: state, subjectId: id });
   return decided;
 }
 
 export function createInstitutionHandlers({
   db,
+  jobs,
 }: ServerContext): Handlers<typeof institutionEndpoints> {
   return {
     async listInstitutions({ query: { scope }, caller }) {
@@ -103,10 +117,18 @@ export function createInstitutionHandlers({
       return db.transaction((tx) => createRequest(tx, caller.id, body));
     },
 
-    verifyInstitution: ({ params }) =>
-      db.transaction((tx) => decideRequest(tx, params.id, 'verified')),
+    verifyInstitution: ({ params, caller }) =>
+      db.transaction((tx) =>
+        decideRequest(jobs, tx, params.id, { state: 'verified', decidedBy: caller.id }),
+      ),
 
-    declineInstitution: ({ params }) =>
-      db.transaction((tx) => decideRequest(tx, params.id, 'declined')),
+    declineInstitution: ({ params, body, caller }) =>
+      db.transaction((tx) =>
+        decideRequest(jobs, tx, params.id, {
+          state: 'declined',
+          decidedBy: caller.id,
+          declineNote: body.note,
+        }),
+      ),
   };
 }

@@ -12,8 +12,15 @@ const MAX_PERIODIC_POLL_INTERVAL_MS = 60_000;
 /** Exponential backoff from 1 s; the last attempt is about a day after the first. */
 const USER_JOB_OPTIONS = { retryLimit: 16, retryDelay: 1, retryBackoff: true, expireInSeconds: 90 };
 
-/** Runs once per `enqueue`, with retries. The payload is a user id alone, so it holds no secret. */
-type UserJob = { name: string; runForUser: (userId: string) => Promise<void> };
+/** Ids and fixed names only: the queue must store no secret and no text that a user wrote. */
+type JobDetails = Record<string, string>;
+type JobPayload = { userId: string; details?: JobDetails };
+
+/** Runs once per `enqueue`, with retries. */
+type UserJob = {
+  name: string;
+  runForUser: (userId: string, details?: JobDetails) => Promise<void>;
+};
 /** Runs once per `intervalSec`, which is at most 12 hours, on one of the server's copies. */
 export type PeriodicJob = { name: string; intervalSec: number; run: () => Promise<void> };
 export type Job = UserJob | PeriodicJob;
@@ -22,7 +29,7 @@ export type JobQueue = {
   /** Creates or migrates pg-boss's schema and the queues of `jobs`. */
   install: (jobs: Job[]) => Promise<void>;
   /** Queues a user job as part of `tx`. */
-  enqueue: (tx: Queryable, name: string, userId: string) => Promise<void>;
+  enqueue: (tx: Queryable, name: string, userId: string, details?: JobDetails) => Promise<void>;
   /** Deletes a user's jobs in every state, archived ones included. */
   deleteUserJobs: (tx: Queryable, userId: string) => Promise<void>;
   startWorkers: (jobs: Job[]) => void;
@@ -44,9 +51,9 @@ export function createJobQueue(db: Database, logger: Logger): JobQueue {
   const stopController = new AbortController();
   let workers: Promise<void>[] = [];
 
-  async function runAttempt(job: Job, { id, data }: PgBoss.Job<{ userId: string }>): Promise<void> {
+  async function runAttempt(job: Job, { id, data }: PgBoss.Job<JobPayload>): Promise<void> {
     try {
-      await ('run' in job ? job.run() : job.runForUser(data.userId));
+      await ('run' in job ? job.run() : job.runForUser(data.userId, data.details));
     } catch (error) {
       logger.warn({ error, job: job.name }, 'Job failed');
       return boss.fail(job.name, id);
@@ -56,7 +63,7 @@ export function createJobQueue(db: Database, logger: Logger): JobQueue {
 
   async function runBatch(job: Job): Promise<number> {
     if ('run' in job) await boss.sendThrottled(job.name, {}, {}, job.intervalSec);
-    const attempts = await boss.fetch<{ userId: string }>(job.name, { batchSize: BATCH_SIZE });
+    const attempts = await boss.fetch<JobPayload>(job.name, { batchSize: BATCH_SIZE });
     await Promise.all(attempts.map((attempt) => runAttempt(job, attempt)));
     return attempts.length;
   }
@@ -84,8 +91,8 @@ export function createJobQueue(db: Database, logger: Logger): JobQueue {
       await boss.start();
       for (const { name } of jobs) await boss.createQueue(name);
     },
-    async enqueue(tx, name, userId) {
-      await boss.send(name, { userId }, { ...USER_JOB_OPTIONS, db: toBossDatabase(tx) });
+    async enqueue(tx, name, userId, details) {
+      await boss.send(name, { userId, details }, { ...USER_JOB_OPTIONS, db: toBossDatabase(tx) });
     },
     async deleteUserJobs(tx, userId) {
       await tx.execute(sql`DELETE FROM pgboss.job WHERE data->>'userId' = ${userId}`);

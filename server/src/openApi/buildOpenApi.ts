@@ -89,7 +89,7 @@ function describeRequestBody(endpoint: Endpoint): object | undefined {
   if (endpoint === endpoints.uploadMedia) return { required: true, content: UPLOAD_CONTENT };
   if (!endpoint.body) return undefined;
   return {
-    required: true,
+    required: !endpoint.body.safeParse(undefined).success,
     content: { 'application/json': { schema: toJsonSchema(endpoint.body, 'input') } },
   };
 }

@@ -17,7 +17,10 @@ const SAME_ORIGIN = '';
 
 /** Media URLs are paths on this server, which is all that the content security policy allows. */
 export type PublicExperience = ExperienceSummary &
-  Pick<Experience, 'ownerId' | 'description' | 'stops'> & { coverKey: string };
+  Pick<Experience, 'ownerId' | 'description' | 'stops'> & {
+    coverKey: string;
+    serialNumber: number;
+  };
 
 /** Throws a `not_found` refusal unless the experience is published. */
 export type PublicExperienceReader = (id: string) => Promise<PublicExperience>;
@@ -41,6 +44,7 @@ export function createPublicExperienceReader(db: Database): PublicExperienceRead
       ...summaryColumns,
       ownerId: experiences.ownerId,
       description: experiences.description,
+      serialNumber: experiences.serialNumber,
     })
     .from(experiences)
     .where(and(isPublished, eq(experiences.id, sql.placeholder('id'))))
@@ -64,7 +68,7 @@ export function createPublicExperienceReader(db: Database): PublicExperienceRead
     const [row] = await selectExperience.execute({ id });
     const stops = row && (await stopsByVersion.fetch(`${id}/${row.version}`, { context: { id } }));
     if (!row || !stops) throw createNotPublishedRefusal();
-    const { ownerId, description, coverKey } = row;
-    return { ...toSummary(SAME_ORIGIN, row), ownerId, description, coverKey, stops };
+    const { ownerId, description, coverKey, serialNumber } = row;
+    return { ...toSummary(SAME_ORIGIN, row), ownerId, description, coverKey, serialNumber, stops };
   };
 }

@@ -20,7 +20,9 @@ import { sendExperiencePage } from './experiencePage';
 import type { PublicExperienceReader } from './publicExperiences';
 import type { PageRequest } from './publicPage';
 import { PUBLIC_TEXT } from './publicText';
+import { createShortLinkHandler } from './shortLinks';
 import { sendStopPage } from './stopPage';
+import { isVisitorRequest } from './visitorRequests';
 
 const experienceQuerySchema = z.object({
   number: z.string().optional().catch(''),
@@ -44,7 +46,7 @@ function sendFailure(refusal: RefusalError, request: Request, response: Response
 
 /** The pages that share links and printed codes open. */
 export function createPublicPageRouter(
-  { publicUrl, logger }: ServerContext,
+  { db, publicUrl, logger, pageOpenings }: ServerContext,
   readExperience: PublicExperienceReader,
 ): Router {
   async function loadPageRequest(request: Request): Promise<PageRequest> {
@@ -73,8 +75,12 @@ export function createPublicPageRouter(
     const pageRequest = await loadPageRequest(request);
     const { stopKey } = request.params;
     const stop = findLinkedStop(pageRequest.experience.stops, stopKey);
-    if (stop) sendStopPage(response, pageRequest, stop);
-    else sendExperiencePage(response.status(404), pageRequest, { missingStopKey: stopKey });
+    if (!stop) {
+      sendExperiencePage(response.status(404), pageRequest, { missingStopKey: stopKey });
+      return;
+    }
+    sendStopPage(response, pageRequest, stop);
+    if (isVisitorRequest(request)) pageOpenings.addOpening(pageRequest.experience.id, stop.id);
   };
 
   const refuseUnknownPage: RequestHandler = () => {
@@ -85,5 +91,6 @@ export function createPublicPageRouter(
     .use(createStaticRouter({ 'pages.css': readFileSync(resolveAssetPath('pages/pages.css')) }))
     .get('/e/:id', showExperience)
     .get('/e/:id/:stopKey', showStop)
-    .use('/e', refuseUnknownPage, createErrorHandler(logger, sendFailure));
+    .get('/g/:serialNumber', createShortLinkHandler(db))
+    .use(['/e', '/g'], refuseUnknownPage, createErrorHandler(logger, sendFailure));
 }

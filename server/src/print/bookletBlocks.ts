@@ -55,7 +55,7 @@ function layOutQuiz(
 
 /** Everything that follows a stop's heading. */
 export function layOutStop(job: PrintJob, stop: Stop, width: number): BookletBlock[] {
-  const transcript = layOutParagraphs(job, stop.text, width);
+  const transcript = layOutParagraphs(job, stop.text || job.text.noTranscript, width);
   const hasOmission =
     !stop.text.includes(OMISSION_MARK) &&
     transcript.some(({ lines }) => lines.some((line) => line.text.includes(OMISSION_MARK)));

@@ -3,11 +3,12 @@ import { getExperiencePath } from '@cobbletale/domain';
 import { drawQrCode } from './graphics';
 import { drawMasthead } from './masthead';
 import type { DrawingStep, PrintJob } from './printJob';
-import { getBodyStyle, getHeadingStyle, getNoteStyle, PRINT_COLORS } from './printTheme';
+import { getBodyStyle, getHeadingStyle, PRINT_COLORS } from './printTheme';
 import { sumHeights, type Box } from './typesetter';
 
 const MARGIN = 42;
-const ADDRESS_HEIGHT = 26;
+const ADDRESS_HEIGHT = 22;
+const ADDRESS_GAP = 16;
 const FRAME_SIZE = 212;
 const FRAME_PADDING = 22;
 const GAP = 26;
@@ -44,12 +45,12 @@ function drawInstructions(
 }
 
 async function drawPoster(job: PrintJob): Promise<void> {
-  const { document, typesetter, experience, publicUrl, text } = job;
+  const { document, typesetter, experience, publicUrl, shortPath, text } = job;
   const { page } = document.addPage();
   const path = getExperiencePath(experience.id);
   const x = MARGIN;
   const width = page.width - 2 * MARGIN;
-  const frameY = page.height - MARGIN - ADDRESS_HEIGHT - FRAME_SIZE;
+  const frameY = page.height - MARGIN - ADDRESS_HEIGHT - ADDRESS_GAP - FRAME_SIZE;
 
   await drawMasthead(job, text.audioGuide, { x, y: MARGIN, width, height: frameY - GAP - MARGIN });
   document
@@ -67,11 +68,12 @@ async function drawPoster(job: PrintJob): Promise<void> {
     width: width - FRAME_SIZE - GAP,
     height: FRAME_SIZE,
   });
-  typesetter.drawText(publicUrl + path, getNoteStyle(11), {
+  const address = publicUrl.replace(/^https?:\/\//, '') + shortPath;
+  typesetter.drawText(`${text.typeAddress} ${address}`, getHeadingStyle(18), {
     x,
-    y: page.height - MARGIN - 12,
+    y: page.height - MARGIN - ADDRESS_HEIGHT,
     width,
-    height: 15,
+    height: ADDRESS_HEIGHT,
   });
 }
 

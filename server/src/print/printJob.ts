@@ -11,6 +11,8 @@ export type PrintSource = {
     'id' | 'type' | 'title' | 'description' | 'language' | 'venue' | 'creatorName' | 'stops'
   >;
   publicUrl: string;
+  /** The experience's address for typing, as a path on `publicUrl`. */
+  shortPath: string;
   /** The cover's file. */
   coverPath: string;
 };
@@ -18,6 +20,7 @@ export type PrintSource = {
 export type PrintTask = { source: PrintSource; choice: PrintChoice; port: MessagePort };
 
 export type PrintJob = PrintSource & {
+  choice: PrintChoice;
   document: PDFKit.PDFDocument;
   typesetter: Typesetter;
   text: PrintText;

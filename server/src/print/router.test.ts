@@ -1,7 +1,13 @@
 import { rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 
-import { getPrintPath, PRINT_ITEMS, type PaperSize, type PrintItem } from '@cobbletale/domain';
+import {
+  getPrintPath,
+  LABEL_SIZES,
+  PRINT_ITEMS,
+  type PrintChoice,
+  type PrintItem,
+} from '@cobbletale/domain';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { publishTestExperience, type DraftOverrides } from '../../test/catalogue';
@@ -19,10 +25,12 @@ async function createKit(overrides?: DraftOverrides) {
   const owner = await server.createUser();
   const experience = await publishTestExperience(server, owner, overrides);
   const headers = { Authorization: `Bearer ${owner.token}` };
-  const requestPdf = (item: PrintItem, paper: PaperSize = 'a4') =>
-    fetch(server.url + getPrintPath({ id: experience.id, item, paper }), { headers });
-  const downloadPdf = async (item: PrintItem, paper?: PaperSize) =>
-    Buffer.from(await (await requestPdf(item, paper)).arrayBuffer());
+  const requestPdf = (item: PrintItem, options?: Partial<PrintChoice>) =>
+    fetch(server.url + getPrintPath({ id: experience.id, item, paper: 'a4', ...options }), {
+      headers,
+    });
+  const downloadPdf = async (item: PrintItem, options?: Partial<PrintChoice>) =>
+    Buffer.from(await (await requestPdf(item, options)).arrayBuffer());
   return { owner, experience, link: `${PUBLIC_URL}/e/${experience.id}`, requestPdf, downloadPdf };
 }
 
@@ -33,7 +41,7 @@ describe.each(PRINT_ITEMS)('the %s PDF', (item) => {
     ['a4', { width: 595, height: 842 }],
     ['letter', { width: 612, height: 792 }],
   ] as const)('is on %s paper', async (paper, size) => {
-    const pages = await readPdfPages(await kit.downloadPdf(item, paper));
+    const pages = await readPdfPages(await kit.downloadPdf(item, { paper }));
     expect(pages.at(-1)).toMatchObject(size);
   });
 
@@ -52,16 +60,35 @@ describe('labels', () => {
     ]);
   });
 
-  it('each link to their stop by number', async () => {
-    const pdf = await kit.downloadPdf('labels');
+  it('are fifteen to a sheet when small', async () => {
+    const { downloadPdf } = await createKit(createMuseumGuide(listStopNumbers(16)));
+    const pages = await readPdfPages(await downloadPdf('labels', { size: 'small' }));
+    expect(pages.map(({ text }) => text.match(/Object \d+/g)?.length)).toEqual([15, 1]);
+  });
+
+  it('are limited to the requested stops', async () => {
+    const text = await readPdfText(await kit.downloadPdf('labels', { stops: [305, 4] }));
+    expect(text.match(/(?<=Object )\d+/g)).toEqual(['4', '305']);
+  });
+
+  it.each([[[4, 5]], [[]]])('are refused for the stops %j', async (stops) => {
+    expect((await kit.requestPdf('labels', { stops })).status).toBe(422);
+  });
+
+  it.each(LABEL_SIZES)('name the venue when %s', async (size) => {
+    expect(await readPdfText(await kit.downloadPdf('labels', { size }))).toContain('Tile Museum');
+  });
+
+  it.each(LABEL_SIZES)('each link to their stop by number when %s', async (size) => {
+    const pdf = await kit.downloadPdf('labels', { size });
     for (const [index, number] of [1, 4, 7, 12, 305].entries()) {
-      expect(await decodeLabel(pdf, index)).toBe(`${kit.link}/${number}`);
+      expect(await decodeLabel(pdf, index, size)).toBe(`${kit.link}/${number}`);
     }
   });
 
-  it("link to a route's stop by id", async () => {
+  it.each(LABEL_SIZES)("link to a route's stop by id when %s", async (size) => {
     const { experience, link, downloadPdf } = await createKit();
-    expect(await decodeLabel(await downloadPdf('labels', 'letter'), 1)).toBe(
+    expect(await decodeLabel(await downloadPdf('labels', { paper: 'letter', size }), 1, size)).toBe(
       `${link}/${experience.stops[1]!.id}`,
     );
   });
@@ -80,6 +107,24 @@ describe('the poster', () => {
   it('links to the experience', async () => {
     expect(await decodeQrCode(await kit.downloadPdf('poster'), 0)).toBe(kit.link);
   });
+
+  async function openPrintedAddress(poster: Buffer) {
+    const path = /(?<=Or type walks\.example\.com)\/g\/\d+/.exec(await readPdfText(poster))?.[0];
+    return fetch(`${server.url}${path}`, { redirect: 'manual' });
+  }
+
+  it('prints a short address that leads to the experience', async () => {
+    const response = await openPrintedAddress(await kit.downloadPdf('poster'));
+    expect(response.headers.get('Location')).toBe(`/e/${kit.experience.id}`);
+  });
+
+  it('prints a short address that gives the usual 404 page once unpublished', async () => {
+    const { experience, owner, downloadPdf } = await createKit();
+    const poster = await downloadPdf('poster');
+    await server.call('unpublishExperience', { params: { id: experience.id } }, owner);
+    const expectedPage = await (await fetch(`${server.url}/e/unknown`)).text();
+    expect(await (await openPrintedAddress(poster)).text()).toBe(expectedPage);
+  });
 });
 
 describe('the booklet', () => {
@@ -90,10 +135,17 @@ describe('the booklet', () => {
     expect(text.match(/word\d+/g)).toEqual([...words, ...words]);
   });
 
+  it('says when a stop has no transcript', async () => {
+    expect(await readPdfText(await kit.downloadPdf('booklet'))).toContain(
+      'Object 4 No transcript.',
+    );
+  });
+
   it('has directions, call-outs and the quiz', async () => {
     const { downloadPdf } = await createKit(
       createMuseumGuide([1, 2], {
         directions: 'Room 2.',
+        text: 'A panel.',
         callouts: [{ kind: 'look_for', text: 'A blue bird.' }],
         quiz: {
           question: 'When?',
@@ -104,7 +156,7 @@ describe('the booklet', () => {
       }),
     );
     expect(await readPdfText(await downloadPdf('booklet'))).toContain(
-      'Room 2. Look for A blue bird. Family quiz When? A. 1755 B. 1855 Answer: B. It is dated.',
+      'Room 2. A panel. Look for A blue bird. Family quiz When? A. 1755 B. 1855 Answer: B. It is dated.',
     );
   });
 

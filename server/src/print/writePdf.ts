@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import {
   appLanguageSchema,
-  getLabelNumber,
+  sortByLabelNumber,
   type PrintChoice,
   type PrintItem,
 } from '@cobbletale/domain';
@@ -23,10 +23,10 @@ const STEP_LISTERS: Record<PrintItem, (job: PrintJob) => DrawingStep[]> = {
   booklet: listBookletSteps,
 };
 
-function createJob(source: PrintSource, { paper }: PrintChoice): PrintJob {
+function createJob(source: PrintSource, choice: PrintChoice): PrintJob {
   const { experience } = source;
   const document = new PDFDocument({
-    size: paper.toUpperCase(),
+    size: choice.paper.toUpperCase(),
     margin: 0,
     autoFirstPage: false,
     pdfVersion: '1.7',
@@ -34,12 +34,10 @@ function createJob(source: PrintSource, { paper }: PrintChoice): PrintJob {
     displayTitle: true,
     info: { Title: experience.title, Creator: 'Cobbletale' },
   });
-  const stops = experience.stops.toSorted(
-    (first, second) => getLabelNumber(first) - getLabelNumber(second),
-  );
   return {
     ...source,
-    experience: { ...experience, stops },
+    experience: { ...experience, stops: sortByLabelNumber(experience.stops) },
+    choice,
     document,
     typesetter: createTypesetter(document, experience.language),
     text: PRINT_TEXT[appLanguageSchema.catch('en').parse(experience.language)],

@@ -11,6 +11,7 @@ export const RATE_LIMITS = {
   failedSignIns: { name: 'sign-in', points: 10, durationSec: 15 * MINUTE_SEC },
   passwordChecksPerUser: { name: 'password', points: 10, durationSec: 15 * MINUTE_SEC },
   verificationMailsPerUser: { name: 'verification-mail', points: 10, durationSec: HOUR_SEC },
+  emailChangesPerUser: { name: 'email-change', points: 5, durationSec: HOUR_SEC },
   resetMailsPerEmail: { name: 'reset-mail', points: 5, durationSec: HOUR_SEC },
   reportsPerUser: { name: 'report', points: 60, durationSec: HOUR_SEC },
   diagnosticsPerNetwork: { name: 'diagnostics', points: 3000, durationSec: MINUTE_SEC },

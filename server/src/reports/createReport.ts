@@ -7,19 +7,20 @@ import {
 } from '@cobbletale/domain';
 import { and, eq, not, sql } from 'drizzle-orm';
 
-import type { Database } from '../database/connection';
+import type { Queryable } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
 import { experiences } from '../experiences/tables';
 import type { Caller } from '../http/handlers';
 import { reviews } from '../reviews/tables';
 import { reports, type ReportRow } from './tables';
 
-type ReportRequest = ParsedEndpointInput<Endpoints['createReport']>['body'];
+type ReportRequest = ParsedEndpointInput<Endpoints['createReport']>['body'] &
+  Pick<ReportRow, 'isAppeal'>;
 type Snapshot = Omit<typeof reports.$inferInsert, keyof ReportRequest>;
 
 /** Null when `caller` cannot see the experience. */
 async function snapshotExperience(
-  db: Database,
+  db: Queryable,
   caller: Caller,
   id: string,
 ): Promise<Snapshot | null> {
@@ -39,7 +40,7 @@ async function snapshotExperience(
 }
 
 /** Null when `caller` cannot see the review. The title is that of the reviewed experience. */
-async function snapshotReview(db: Database, caller: Caller, id: string): Promise<Snapshot | null> {
+async function snapshotReview(db: Queryable, caller: Caller, id: string): Promise<Snapshot | null> {
   const [review] = await db
     .select()
     .from(reviews)
@@ -57,11 +58,11 @@ async function snapshotReview(db: Database, caller: Caller, id: string): Promise
 }
 
 export async function createReport(
-  db: Database,
+  db: Queryable,
   caller: Caller,
   request: ReportRequest,
 ): Promise<ReportRow> {
-  const { targetType, targetId, reason, note } = request;
+  const { targetType, targetId, reason, note, isAppeal } = request;
   const takeSnapshot = targetType === 'review' ? snapshotReview : snapshotExperience;
   const snapshot = await takeSnapshot(db, caller, targetId);
   if (!snapshot)
@@ -73,7 +74,7 @@ export async function createReport(
       .onConflictDoUpdate({
         target: [reports.reporterId, reports.targetType, reports.targetId],
         targetWhere: sql`state = 'open'`,
-        set: { reason, note, ...snapshot },
+        set: { reason, note, isAppeal, ...snapshot },
       })
       .returning(),
   );

@@ -1,12 +1,23 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
 import type { Transaction } from '../database/connection';
-import { reports } from './tables';
+import { moderationLog, reports } from './tables';
 
-/** Removes a user's text: the snapshots of their reviews, and the notes of the reports they filed. */
+/**
+ * Removes a user's text: the snapshots of their reviews, the notes of the reports and appeals that
+ * they filed, and the moderators' notes that they wrote or received. Their open appeals lapse.
+ */
 export async function eraseUserFromReports(tx: Transaction, userId: string): Promise<void> {
+  const isAboutUser = eq(reports.authorId, userId);
+  const isFromUser = eq(reports.reporterId, userId);
+  await tx.delete(reports).where(and(isAboutUser, eq(reports.targetType, 'review')));
+  await tx.update(reports).set({ note: '' }).where(isFromUser);
+  await tx.update(reports).set({ state: 'dismissed' }).where(and(isFromUser, reports.isAppeal));
+
+  const reportIds = tx.select({ id: reports.id }).from(reports).where(isAboutUser);
   await tx
-    .delete(reports)
-    .where(and(eq(reports.authorId, userId), eq(reports.targetType, 'review')));
-  await tx.update(reports).set({ note: '' }).where(eq(reports.reporterId, userId));
+    .update(moderationLog)
+    .set({ note: '' })
+    .where(inArray(moderationLog.reportId, reportIds));
+  await tx.update(moderationLog).set({ note: '' }).where(eq(moderationLog.actorId, userId));
 }

@@ -1,11 +1,22 @@
 import { RefusalError, type Report, type ReportReason } from '@cobbletale/domain';
-import { and, eq, ne, or, type SQL } from 'drizzle-orm';
+import { and, eq, ne, not, or, type SQL } from 'drizzle-orm';
 
 import type { Transaction } from '../database/connection';
 import { hideExperience, lockExperience, restoreExperience } from '../experiences/lifecycle';
 import type { ExperienceRow } from '../experiences/tables';
+import type { JobQueue } from '../jobs/jobQueue';
+import { enqueueDecisionMail } from '../mail/mailJobs';
 import { setReviewHiddenReason } from '../reviews/reviewWrites';
+import { isOpenAppeal } from './hiddenState';
 import { moderationLog, reports, type ModerationAction, type ReportRow } from './tables';
+
+export type ModerationRequest = {
+  actorId: string;
+  action: ModerationAction;
+  reportId: string;
+  /** For the owner, when `action` hides an experience. */
+  note?: string;
+};
 
 type Transition = { condition: SQL | undefined; state: Report['state'] };
 
@@ -34,30 +45,47 @@ async function setHiddenReason(
   else await hideExperience(tx, targetId, reason);
 }
 
-/** Applies `action` to a report's target and its other reports. A repeat changes and logs nothing. */
-export async function moderateReport(
+/** Returns the number of reports that changed state. Every action settles an open appeal. */
+async function moveReports(
   tx: Transaction,
-  actorId: string,
   action: ModerationAction,
-  reportId: string,
+  { id, targetType, targetId }: ReportRow,
+): Promise<number> {
+  const { condition, state } = getTransition(action, id);
+  const isOnTarget = and(eq(reports.targetType, targetType), eq(reports.targetId, targetId));
+  const movedReports = await tx
+    .update(reports)
+    .set({ state })
+    .where(and(isOnTarget, condition, ne(reports.state, state), not(reports.isAppeal)))
+    .returning({ id: reports.id });
+  const settledAppeals = await tx
+    .update(reports)
+    .set({ state: 'dismissed' })
+    .where(isOpenAppeal(targetId))
+    .returning({ id: reports.id });
+  return movedReports.length + settledAppeals.length;
+}
+
+/** Applies `action` to a report's target and its other reports. A repeat changes, logs and mails nothing. */
+export async function moderateReport(
+  jobs: JobQueue,
+  tx: Transaction,
+  { actorId, action, reportId, note }: ModerationRequest,
 ): Promise<void> {
   const [report] = await tx.select().from(reports).where(eq(reports.id, reportId));
   const experience = report && (await lockExperience(tx, report.experienceId));
   if (!report || !experience)
     throw new RefusalError('not_found', `No report has the id ${reportId}`);
-
-  const { condition, state } = getTransition(action, reportId);
-  const isOnTarget = and(
-    eq(reports.targetType, report.targetType),
-    eq(reports.targetId, report.targetId),
-  );
-  const { rowCount } = await tx
-    .update(reports)
-    .set({ state })
-    .where(and(isOnTarget, condition, ne(reports.state, state)));
-  if (rowCount === 0) return;
+  if ((await moveReports(tx, action, report)) === 0) return;
 
   if (action === 'hide') await setHiddenReason(tx, experience, report, report.reason);
   if (action === 'restore') await setHiddenReason(tx, experience, report, null);
-  await tx.insert(moderationLog).values({ reportId, action, actorId });
+
+  const ownerId = report.targetType === 'experience' ? experience.ownerId : null;
+  const ownerNote = ownerId === null ? '' : note;
+  await tx.insert(moderationLog).values({ reportId, action, actorId, note: ownerNote });
+  if (ownerId !== null && action !== 'dismiss') {
+    const decision = action === 'hide' ? 'hidden' : 'restored';
+    await enqueueDecisionMail(jobs, tx, ownerId, { decision, subjectId: experience.id });
+  }
 }

@@ -7,6 +7,7 @@ import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { getPageBound, PAGE_SIZE, toPage } from '../http/newestFirst';
 import { toMediaUrl } from '../media/mediaKeys';
+import { getHiddenNote } from './hiddenState';
 import { moderationLog, reports, type ReportRow } from './tables';
 
 const MAX_REPORTS_PER_CASE = 20;
@@ -20,10 +21,20 @@ export function toReport({
   targetId,
   reason,
   note,
+  isAppeal,
   state,
   createdAt,
 }: ReportRow): Report {
-  return { id, targetType, targetId, reason, note, state, createdAt: createdAt.toISOString() };
+  return {
+    id,
+    targetType,
+    targetId,
+    reason,
+    note,
+    isAppeal,
+    state,
+    createdAt: createdAt.toISOString(),
+  };
 }
 
 /** The newest report of each target that has one in `state`. */
@@ -86,6 +97,7 @@ async function readCase(
     authorName: newest.authorName ?? '',
     reportCount: group[0]?.reportCount ?? 0,
     reports: group.map(toReport),
+    hiddenNote: lastAction ? await getHiddenNote(db, targetId) : '',
     actorName: lastAction?.actorName ?? null,
     actedAt: lastAction?.createdAt.toISOString() ?? null,
   };

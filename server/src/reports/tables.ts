@@ -1,6 +1,15 @@
 import { REPORT_REASONS, type Report, type ReportTarget } from '@cobbletale/domain';
 import { sql } from 'drizzle-orm';
-import { bigint, index, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  boolean,
+  index,
+  pgTable,
+  smallint,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { users } from '../accounts/tables';
 import { createTimestampColumn } from '../database/columns';
@@ -21,6 +30,8 @@ export const reports = pgTable(
     reporterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     reason: text({ enum: REPORT_REASONS }).notNull(),
     note: text().notNull(),
+    /** An appeal's reporter is the owner. Any decision dismisses it; it is never `actioned`. */
+    isAppeal: boolean().notNull().default(false),
     /** `actioned` lasts while the target is hidden; a restore makes it `dismissed`. */
     state: text().$type<Report['state']>().notNull().default('open'),
     snapshotTitle: text().notNull(),
@@ -56,6 +67,8 @@ export const moderationLog = pgTable(
       .notNull()
       .references(() => reports.id, { onDelete: 'cascade' }),
     action: text().$type<ModerationAction>().notNull(),
+    /** For the owner of an experience that this entry hid. */
+    note: text().notNull().default(''),
     actorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     createdAt: createTimestampColumn().notNull().defaultNow(),
   },

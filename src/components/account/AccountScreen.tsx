@@ -32,7 +32,7 @@ function InstitutionRow(): ReactElement {
       icon="home"
       label={request?.name ?? t('institution.request')}
       description={t(request ? `institution.states.${request.state}` : 'institution.requestHint')}
-      onPress={() => navigateSignedIn('/settings/institution')}
+      onPress={() => navigateSignedIn('/settings/institution', 'signUp')}
     />
   );
 }

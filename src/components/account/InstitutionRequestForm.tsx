@@ -1,5 +1,5 @@
-import { endpoints, INSTITUTION_KINDS, type Institution } from '@cobbletale/domain';
-import type { ReactElement } from 'react';
+import { endpoints, INSTITUTION_KINDS, LIMITS, type Institution } from '@cobbletale/domain';
+import { useEffect, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { institutionKeys } from '@/api/institutionQueries';
 import { Banner, PageBody, Pill, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSession } from '@/hooks/useSession';
 
 import { VerifyBanner } from '../auth/VerifyBanner';
 import { FormField } from '../forms/FormField';
@@ -19,17 +20,24 @@ type InstitutionRequestFormProps = { declinedRequest: Institution | undefined };
 export function InstitutionRequestForm({
   declinedRequest,
 }: InstitutionRequestFormProps): ReactElement {
-  const { t } = useTranslation('account');
+  const { t } = useTranslation(['account', 'moderation']);
   const { api, queryClient } = useRuntime();
   const form = useValidatedForm({
     schema: endpoints.requestInstitution.body,
-    defaultValues: declinedRequest ?? { name: '', city: '', kind: 'museum' },
+    defaultValues: { name: '', city: '', kind: 'museum', evidence: '', ...declinedRequest },
     async onSubmit(body) {
       const request = await api.call(endpoints.requestInstitution, { body });
-      queryClient.setQueryData(institutionKeys.getList('own'), [request]);
+      queryClient.setQueryData(institutionKeys.own, [request]);
     },
   });
   const { field: kindField } = useController({ control: form.control, name: 'kind' });
+  const { clearErrors } = form;
+  const isVerified = useSession().user?.emailVerified;
+
+  // Verifying outdates an `email_unverified` refusal.
+  useEffect(() => {
+    if (isVerified) clearErrors('root');
+  }, [isVerified, clearErrors]);
 
   return (
     <>
@@ -40,7 +48,11 @@ export function InstitutionRequestForm({
             icon="x-circle"
             tone="danger"
             title={t('institution.states.declined')}
-            description={t('institution.stateBodies.declined')}
+            description={
+              declinedRequest.declineNote
+                ? t('moderation:moderatorNote', { note: declinedRequest.declineNote })
+                : t('institution.stateBodies.declined')
+            }
           />
         ) : (
           <Text tone="secondary">{t('institution.intro')}</Text>
@@ -69,7 +81,17 @@ export function InstitutionRequestForm({
           name="city"
           label={t('institution.city')}
           autoCapitalize="words"
-          returnKeyType="done"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('evidence')}
+        />
+        <FormField
+          control={form.control}
+          name="evidence"
+          label={t('institution.evidence')}
+          hint={t('institution.evidenceHint')}
+          autoCapitalize="none"
+          multiline
+          characterLimit={LIMITS.institutionEvidence.max}
         />
       </PageBody>
       <FormFooter form={form} label={t('institution.send')} />

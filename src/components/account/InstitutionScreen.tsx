@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Banner, Button, PageBody, PageFooter, Skeleton, SkeletonRows } from '@/
 
 import { SignedInPage } from '../auth/SignedInPage';
 import { LoadFailure } from '../common/LoadFailure';
+import { useDraftStarter } from '../create/useDraftStarter';
 import { InstitutionIdentity } from './InstitutionIdentity';
 import { InstitutionRequestForm } from './InstitutionRequestForm';
 import { useInstitutionRequest } from './useInstitutionRequest';
@@ -18,6 +18,7 @@ const BANNER_BY_STATE = {
 function RequestStatus(): ReactElement {
   const { t } = useTranslation('account');
   const { request, query } = useInstitutionRequest();
+  const startDraft = useDraftStarter();
 
   if (query.isPending) {
     return (
@@ -43,7 +44,7 @@ function RequestStatus(): ReactElement {
         <Button
           label={t('institution.createGuide')}
           icon="mic"
-          onPress={() => router.push('/create')}
+          onPress={() => startDraft('museum_guide')}
         />
       </PageFooter>
     </>

@@ -1,6 +1,7 @@
 import { endpoints, LIMITS, type User } from '@cobbletale/domain';
 import { useMutation } from '@tanstack/react-query';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -87,7 +88,12 @@ function ProfileForm({ user }: ProfileFormProps): ReactElement {
           autoCapitalize="words"
           returnKeyType="done"
         />
-        <ListRow icon="mail" label={user.email} description={t('profile.emailHint')} />
+        <ListRow
+          icon="mail"
+          label={user.email}
+          description={t(user.emailVerified ? 'profile.emailHint' : 'emailChange.hint')}
+          onPress={user.emailVerified ? undefined : (): void => router.push('/settings/email')}
+        />
       </PageBody>
       <FormFooter form={form} label={t('common:save')} disabled={photoUpload.isPending} />
       <UnsavedChangesGuard form={form} hasChanges={form.formState.isDirty} />

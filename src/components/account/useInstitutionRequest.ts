@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 
-import { getInstitutionsOptions } from '@/api/institutionQueries';
+import { getOwnInstitutionsOptions } from '@/api/institutionQueries';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 
@@ -15,7 +15,7 @@ export function useInstitutionRequest(): InstitutionRequest {
   const { status, user } = useSession();
   const isFocused = useIsFocused();
   const query = useQuery({
-    ...getInstitutionsOptions(api, 'own'),
+    ...getOwnInstitutionsOptions(api),
     enabled: isFocused && status === 'signed_in',
   });
   const request = query.data?.[0];

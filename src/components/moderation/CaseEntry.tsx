@@ -1,25 +1,16 @@
-import { endpoints, type ModerationCase, type Report } from '@cobbletale/domain';
+import type { ModerationCase, Report } from '@cobbletale/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Badge, Button, Icon, showToast, Stars, Text, Touchable } from '@/design-system';
+import { Badge, Button, Icon, Stars, Text, Touchable } from '@/design-system';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useRuntime } from '@/hooks/useRuntime';
 
 import { MediaPicture } from '../common/MediaPicture';
-import { useModerationMutation } from './useModerationMutation';
+import { CaseActions } from './CaseActions';
 
 const COLLAPSED_REPORT_COUNT = 3;
-
-const ACTIONS = {
-  dismiss: { endpoint: endpoints.dismissReports, icon: 'x', variant: 'secondary' },
-  hide: { endpoint: endpoints.hideReported, icon: 'eye-off', variant: 'primary' },
-  restore: { endpoint: endpoints.restoreReported, icon: 'rotate-ccw', variant: 'outline' },
-} as const;
-
-const ACTION_NAMES_BY_QUEUE = { open: ['dismiss', 'hide'], hidden: ['restore'] } as const;
 
 type ReportedContentProps = { moderationCase: ModerationCase };
 
@@ -65,7 +56,9 @@ function ReportLine({ report }: ReportLineProps): ReactElement {
   return (
     <View className="border-l-2 border-track pl-3">
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="smallStrong">{t(`reasons.${report.reason}`)}</Text>
+        <Text variant="smallStrong" className="shrink">
+          {t(report.isAppeal ? 'appeal.received' : `reasons.${report.reason}`)}
+        </Text>
         <Text variant="small" tone="muted">
           {formatTimeAgo(report.createdAt)}
         </Text>
@@ -79,19 +72,16 @@ function ReportLine({ report }: ReportLineProps): ReactElement {
   );
 }
 
-type CaseEntryProps = ReportedContentProps & { queueName: keyof typeof ACTION_NAMES_BY_QUEUE };
+type CaseEntryProps = ReportedContentProps & { queueName: 'open' | 'hidden' };
 
 export function CaseEntry({ moderationCase, queueName }: CaseEntryProps): ReactElement {
   const { t } = useTranslation('moderation');
-  const { api } = useRuntime();
   const { formatTimeAgo } = useFormatters();
   const [isExpanded, setIsExpanded] = useState(false);
-  const { id, targetType, reportCount, reports, actorName, actedAt } = moderationCase;
+  const { targetType, reportCount, reports, hiddenNote, actorName, actedAt } = moderationCase;
   const shownReports = isExpanded ? reports : reports.slice(0, COLLAPSED_REPORT_COUNT);
-  const decision = useModerationMutation(async (actionName: keyof typeof ACTIONS) => {
-    await api.call(ACTIONS[actionName].endpoint, { params: { id } });
-    showToast(t(`outcomes.${actionName}`));
-  });
+  const appeal = reports.find(({ isAppeal }) => isAppeal);
+  const complaintCount = appeal ? reportCount - 1 : reportCount;
 
   return (
     <View role="article" className="gap-3 py-1">
@@ -100,7 +90,10 @@ export function CaseEntry({ moderationCase, queueName }: CaseEntryProps): ReactE
           icon={targetType === 'review' ? 'message-square' : 'headphones'}
           label={t(`targets.${targetType}`)}
         />
-        <Badge icon="flag" tone="danger" label={t('reportCount', { count: reportCount })} />
+        {appeal && <Badge icon="rotate-ccw" tone="info" label={t('appeal.title')} />}
+        {complaintCount > 0 && (
+          <Badge icon="flag" tone="danger" label={t('reportCount', { count: complaintCount })} />
+        )}
       </View>
       <ReportedContent moderationCase={moderationCase} />
       {shownReports.map((report) => (
@@ -114,6 +107,16 @@ export function CaseEntry({ moderationCase, queueName }: CaseEntryProps): ReactE
           onPress={() => setIsExpanded(true)}
         />
       )}
+      {appeal && (
+        <Text variant="small" tone="secondary">
+          {t('appeal.hiddenFor', { reason: t(`reasons.${appeal.reason}`) })}
+        </Text>
+      )}
+      {hiddenNote !== '' && (
+        <Text variant="small" tone="secondary">
+          {t('moderatorNote', { note: hiddenNote })}
+        </Text>
+      )}
       {actedAt !== null && (
         <Text variant="small" tone="muted">
           {t('lastAction', {
@@ -122,21 +125,7 @@ export function CaseEntry({ moderationCase, queueName }: CaseEntryProps): ReactE
           })}
         </Text>
       )}
-      <View className="flex-row gap-2.5">
-        {ACTION_NAMES_BY_QUEUE[queueName].map((name) => (
-          <Button
-            key={name}
-            label={t(`actions.${name}`)}
-            icon={ACTIONS[name].icon}
-            variant={ACTIONS[name].variant}
-            size="small"
-            className="flex-1"
-            disabled={decision.isPending}
-            isBusy={decision.isPending && decision.variables === name}
-            onPress={() => decision.mutate(name)}
-          />
-        ))}
-      </View>
+      <CaseActions moderationCase={moderationCase} stage={appeal ? 'appealed' : queueName} />
     </View>
   );
 }

@@ -1,53 +1,34 @@
 import { endpoints, type Institution } from '@cobbletale/domain';
-import { useQuery } from '@tanstack/react-query';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getInstitutionsOptions } from '@/api/institutionQueries';
-import {
-  Button,
-  ConfirmSheet,
-  PageBody,
-  showToast,
-  Skeleton,
-  SkeletonRows,
-  Text,
-} from '@/design-system';
-import { useFormatters } from '@/hooks/useFormatters';
+import { getWaitingInstitutionsOptions } from '@/api/institutionQueries';
+import { Button, ConfirmSheet, showToast } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
-import { InstitutionIdentity } from '../account/InstitutionIdentity';
-import { LoadFailure } from '../common/LoadFailure';
+import { PagedList } from '../reviews/PagedList';
 import { EmptyQueue } from './EmptyQueue';
+import { RequestSummary } from './RequestSummary';
 import { useModerationMutation } from './useModerationMutation';
-
-const ENDPOINT_BY_ACTION = {
-  verify: endpoints.verifyInstitution,
-  decline: endpoints.declineInstitution,
-};
 
 type RequestEntryProps = { request: Institution };
 
 function RequestEntry({ request }: RequestEntryProps): ReactElement {
   const { t } = useTranslation('moderation');
   const { api } = useRuntime();
-  const { formatTimeAgo } = useFormatters();
   const [isConfirming, setIsConfirming] = useState(false);
-  const decision = useModerationMutation(async (actionName: keyof typeof ENDPOINT_BY_ACTION) => {
-    await api.call(ENDPOINT_BY_ACTION[actionName], { params: { id: request.id } });
-    showToast(t(`outcomes.${actionName}`));
+  const verification = useModerationMutation(async (id: string) => {
+    await api.call(endpoints.verifyInstitution, { params: { id } });
+    showToast(t('outcomes.verify'));
   });
 
   return (
-    <View role="article" className="gap-3 border-b border-line pb-5">
-      <InstitutionIdentity institution={request} />
-      <Text variant="small" tone="muted">
-        {t('request.requestedBy', {
-          name: request.requesterName,
-          timeAgo: formatTimeAgo(request.createdAt),
-        })}
-      </Text>
+    <View role="article" className="gap-3 py-1">
+      <RequestSummary request={request} />
       <View className="flex-row gap-2.5">
         <Button
           label={t('actions.decline')}
@@ -55,15 +36,17 @@ function RequestEntry({ request }: RequestEntryProps): ReactElement {
           variant="secondary"
           size="small"
           className="flex-1"
-          disabled={decision.isPending}
-          onPress={() => decision.mutate('decline')}
+          disabled={verification.isPending}
+          onPress={() =>
+            router.push({ pathname: '/institution/[id]/decline', params: { id: request.id } })
+          }
         />
         <Button
           label={t('actions.verify')}
           icon="check"
           size="small"
           className="flex-1"
-          disabled={decision.isPending}
+          isBusy={verification.isPending}
           onPress={() => setIsConfirming(true)}
         />
       </View>
@@ -77,7 +60,7 @@ function RequestEntry({ request }: RequestEntryProps): ReactElement {
           confirmLabel={t('actions.verify')}
           onConfirm={() => {
             setIsConfirming(false);
-            decision.mutate('verify');
+            verification.mutate(request.id);
           }}
           onClose={() => setIsConfirming(false)}
         />
@@ -87,24 +70,16 @@ function RequestEntry({ request }: RequestEntryProps): ReactElement {
 }
 
 export function InstitutionQueue(): ReactElement {
-  const query = useQuery(getInstitutionsOptions(useRuntime().api, 'waiting'));
-
-  function renderContent(): ReactNode {
-    if (query.isPending) {
-      return (
-        <Skeleton>
-          <SkeletonRows />
-        </Skeleton>
-      );
-    }
-    if (!query.data) return <LoadFailure error={query.error} onRetry={query.refetch} />;
-    if (query.data.length === 0) return <EmptyQueue name="institutions" query={query} />;
-    return query.data.map((request) => <RequestEntry key={request.id} request={request} />);
-  }
-
+  const insets = useSafeAreaInsets();
+  const query = useInfiniteQuery(getWaitingInstitutionsOptions(useRuntime().api));
   return (
-    <PageBody>
-      <View className="gap-5">{renderContent()}</View>
-    </PageBody>
+    <PagedList
+      query={query}
+      items={query.data?.pages.flatMap(({ items }) => items) ?? []}
+      // The key stops a recycled row from inheriting another request's pending action.
+      renderItem={(request) => <RequestEntry key={request.id} request={request} />}
+      emptyMessage={<EmptyQueue name="institutions" query={query} />}
+      bottomClearance={insets.bottom}
+    />
   );
 }

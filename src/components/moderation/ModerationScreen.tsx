@@ -1,15 +1,13 @@
-import { isModerator } from '@cobbletale/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { SegmentedControl, StateMessage } from '@/design-system';
-import { describeErrorCode } from '@/i18n/errorMessages';
+import { SegmentedControl } from '@/design-system';
 
-import { SignedInPage } from '../auth/SignedInPage';
 import { CaseQueue } from './CaseQueue';
 import { InstitutionQueue } from './InstitutionQueue';
+import { ModeratorPage } from './ModeratorPage';
 import { QUEUE_NAMES, type QueueName } from './queues';
 
 type ModerationScreenProps = { queueName: QueueName };
@@ -17,31 +15,19 @@ type ModerationScreenProps = { queueName: QueueName };
 export function ModerationScreen({ queueName }: ModerationScreenProps): ReactElement {
   const { t } = useTranslation('moderation');
   return (
-    <SignedInPage title={t('title')}>
-      {(user) =>
-        isModerator(user) ? (
-          <>
-            <View className="px-gutter pb-4">
-              <SegmentedControl
-                segments={QUEUE_NAMES.map((value) => ({ value, label: t(`queues.${value}`) }))}
-                value={queueName}
-                onChange={(queue) => router.setParams({ queue })}
-              />
-            </View>
-            {queueName === 'institutions' ? (
-              <InstitutionQueue />
-            ) : (
-              <CaseQueue key={queueName} name={queueName} />
-            )}
-          </>
-        ) : (
-          <StateMessage
-            icon="shield"
-            title={t('staffOnly')}
-            description={describeErrorCode('forbidden')}
-          />
-        )
-      }
-    </SignedInPage>
+    <ModeratorPage title={t('title')}>
+      <View className="px-gutter pb-4">
+        <SegmentedControl
+          segments={QUEUE_NAMES.map((value) => ({ value, label: t(`queues.${value}`) }))}
+          value={queueName}
+          onChange={(queue) => router.setParams({ queue })}
+        />
+      </View>
+      {queueName === 'institutions' ? (
+        <InstitutionQueue />
+      ) : (
+        <CaseQueue key={queueName} name={queueName} />
+      )}
+    </ModeratorPage>
   );
 }

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PageBody, SectionHeading, showToast } from '@/design-system';
-import { useExperience } from '@/hooks/useExperience';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { SignedInPage } from '../auth/SignedInPage';
@@ -14,9 +13,9 @@ import { FormFooter } from '../forms/FormFooter';
 import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
 import { useValidatedForm } from '../forms/useValidatedForm';
 import { navigateBack } from '../navigation/navigateBack';
-import { ExperienceByline } from '../reviews/ExperienceByline';
 import { ReviewEntry } from '../reviews/ReviewEntry';
 import { useReviewPages } from '../reviews/useReviewPages';
+import { ExperienceExcerpt } from './ExperienceExcerpt';
 import { ReasonPicker } from './ReasonPicker';
 
 const EXCERPT_LINE_COUNT = 3;
@@ -28,19 +27,11 @@ type ReportScreenProps = {
   reviewId: string | undefined;
 };
 
-function TargetExcerpt({ experienceId, reviewId }: ReportScreenProps): ReactElement | null {
-  const { experience } = useExperience(experienceId);
+function TargetExcerpt({ experienceId, reviewId }: ReportScreenProps): ReactElement {
   const pages = useReviewPages(experienceId).data?.pages ?? [];
   const review = pages.flatMap(({ items }) => items).find(({ id }) => id === reviewId);
   if (review) return <ReviewEntry review={review} maxLineCount={EXCERPT_LINE_COUNT} />;
-  if (!experience) return null;
-  return (
-    <ExperienceByline
-      title={experience.title}
-      byline={experience.creatorName}
-      coverUrl={experience.coverUrl}
-    />
-  );
+  return <ExperienceExcerpt experienceId={experienceId} />;
 }
 
 function ReportForm({ experienceId, reviewId }: ReportScreenProps): ReactElement {

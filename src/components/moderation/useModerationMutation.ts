@@ -1,8 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { institutionKeys } from '@/api/institutionQueries';
-import { moderationKeys } from '@/api/moderationQueries';
-import { invalidatePublicContent } from '@/api/reviewQueries';
+import { invalidateModeratedContent } from '@/api/moderationQueries';
 import { showToast } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/i18n/errorMessages';
@@ -15,11 +13,6 @@ export function useModerationMutation<Input>(
   return useMutation({
     mutationFn,
     onError: (error) => showToast(describeError(error), { tone: 'danger' }),
-    onSettled: () =>
-      Promise.all([
-        queryClient.invalidateQueries({ queryKey: moderationKeys.all }),
-        queryClient.invalidateQueries({ queryKey: institutionKeys.all }),
-        invalidatePublicContent(queryClient),
-      ]),
+    onSettled: () => invalidateModeratedContent(queryClient),
   });
 }

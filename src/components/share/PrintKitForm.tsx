@@ -1,120 +1,155 @@
 import {
+  countLabelsPerSheet,
   getRegionPaperSize,
-  LABELS_PER_SHEET,
+  LABEL_GRIDS,
+  LABEL_SIZES,
   PAPER_SIZES,
-  PRINT_ITEMS,
   type Experience,
+  type LabelChange,
+  type LabelSize,
   type PrintItem,
+  type Stop,
 } from '@cobbletale/domain';
+import { FlashList } from '@shopify/flash-list';
 import { getLocales } from 'expo-localization';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormError } from '@/components/forms/FormError';
-import {
-  Button,
-  Icon,
-  PageBody,
-  PageFooter,
-  SegmentedControl,
-  Text,
-  Touchable,
-} from '@/design-system';
+import { Button, PageFooter, SectionHeading, SegmentedControl, sizes, Text } from '@/design-system';
 import { describeError } from '@/i18n/errorMessages';
 
-import { PrintSketch } from './PrintSketch';
+import { LabelChangeRow, LabelCheckbox } from './labelListRows';
+import { PrintItemPicker } from './PrintItemPicker';
+import { LABEL_SCOPES, type LabelScope } from './printKitHref';
+import { MissingTranscriptsWarning, UnpublishedChangesWarning } from './PrintWarnings';
+import { useLabelSelection } from './useLabelSelection';
 import { usePrintSharing } from './usePrintSharing';
 
-type PrintOptionProps = {
-  item: PrintItem;
-  experience: Experience;
-  isSelected: boolean;
-  onPress: () => void;
-};
+type OptionRowProps = { label: string; children: ReactNode };
 
-function PrintOption({ item, experience, isSelected, onPress }: PrintOptionProps): ReactElement {
-  const { t } = useTranslation('share');
-  const sheetCount = Math.ceil(experience.stops.length / LABELS_PER_SHEET);
+function OptionRow({ label, children }: OptionRowProps): ReactElement {
   return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      className={`flex-row items-center gap-4 rounded-card border-2 bg-raised p-3.5 ${isSelected ? 'border-accent' : 'border-raised'}`}
-    >
-      <PrintSketch item={item} experience={experience} />
-      <View className="flex-1 gap-1">
-        <View className="flex-row gap-2">
-          <Text variant="heading" className="flex-1">
-            {t(`print.${item}.title`)}
-          </Text>
-          <Icon
-            name={isSelected ? 'check-circle' : 'circle'}
-            size={22}
-            tone={isSelected ? 'accent' : 'muted'}
-          />
-        </View>
-        <Text variant="small" tone="secondary">
-          {t(`print.${item}.description`, { count: sheetCount })}
-        </Text>
-      </View>
-    </Touchable>
+    <View className="flex-row items-center gap-2">
+      <Text variant="label" className="flex-1">
+        {label}
+      </Text>
+      <View className="w-3/4">{children}</View>
+    </View>
   );
 }
 
-type PrintKitFormProps = { experience: Experience };
+type LabelTotalProps = { labelCount: number; size: LabelSize };
 
-export function PrintKitForm({ experience }: PrintKitFormProps): ReactElement {
+function LabelTotal({ labelCount, size }: LabelTotalProps): ReactElement {
   const { t } = useTranslation('share');
-  const [selectedItem, setSelectedItem] = useState<PrintItem>('labels');
+  const total = t('print.sheetCount', {
+    labels: t('print.labelCount', { count: labelCount }),
+    count: Math.ceil(labelCount / countLabelsPerSheet(size)),
+  });
+  return (
+    <Text variant="small" tone="secondary" className="text-center">
+      {labelCount > 0 ? total : t('print.nothingToPrint')}
+    </Text>
+  );
+}
+
+type PrintKitFormProps = { experience: Experience; initialScope: LabelScope };
+
+export function PrintKitForm({ experience, initialScope }: PrintKitFormProps): ReactElement {
+  const { t } = useTranslation('share');
+  const [item, setItem] = useState<PrintItem>('labels');
   const [paper, setPaper] = useState(() => getRegionPaperSize(getLocales()[0].regionCode));
+  const [size, setSize] = useState<LabelSize>('large');
+  const [scope, setScope] = useState(initialScope);
+  const { rows, numbers, chosenStopIds, toggleStop } = useLabelSelection(experience, scope);
   const sharing = usePrintSharing(experience);
+  const isLabels = item === 'labels';
+  const labelCount = (numbers ?? experience.stops).length;
+
+  function renderRow({ item: row }: { item: LabelChange | Stop }): ReactElement {
+    if ('newNumber' in row) return <LabelChangeRow change={row} stops={experience.stops} />;
+    return (
+      <LabelCheckbox
+        stop={row}
+        isChecked={chosenStopIds.includes(row.id)}
+        onPress={() => toggleStop(row.id)}
+      />
+    );
+  }
+
+  const labelOptions = (
+    <>
+      <OptionRow label={t('print.labelSize')}>
+        <SegmentedControl
+          segments={LABEL_SIZES.map((value) => ({
+            value,
+            label: t('print.dimensions', LABEL_GRIDS[value]),
+          }))}
+          value={size}
+          onChange={setSize}
+        />
+      </OptionRow>
+      <SegmentedControl
+        segments={LABEL_SCOPES.map((value) => ({ value, label: t(`print.scopes.${value}`) }))}
+        value={scope}
+        onChange={setScope}
+      />
+      <Text variant="small" tone="muted">
+        {t(
+          scope === 'changed' && rows.length === 0
+            ? 'print.noChanges'
+            : `print.scopeHints.${scope}`,
+        )}
+      </Text>
+    </>
+  );
+
   return (
     <>
-      <PageBody className="gap-4" bottomClearance={8}>
-        <View className="gap-1">
-          <Text role="heading" variant="section" tone="accent">
-            {experience.title}
-          </Text>
-          <Text tone="secondary">{t('print.introduction')}</Text>
-        </View>
-        <View role="radiogroup" aria-label={t('print.itemGroup')} className="gap-2.5">
-          {PRINT_ITEMS.map((item) => (
-            <PrintOption
-              key={item}
-              item={item}
-              experience={experience}
-              isSelected={item === selectedItem}
-              onPress={() => setSelectedItem(item)}
-            />
-          ))}
-        </View>
-      </PageBody>
+      <FlashList
+        tabIndex={0}
+        data={isLabels ? rows : []}
+        renderItem={renderRow}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
+        ListHeaderComponent={
+          <View className="gap-2.5 pb-1.5">
+            <SectionHeading title={experience.title} />
+            <UnpublishedChangesWarning experience={experience} />
+            <PrintItemPicker experience={experience} value={item} onChange={setItem} />
+            <Text variant="small" tone="secondary">
+              {t(`print.${item}.description`)}
+            </Text>
+            {item === 'booklet' && <MissingTranscriptsWarning experience={experience} />}
+            <OptionRow label={t('print.paper')}>
+              <SegmentedControl
+                segments={PAPER_SIZES.map((value) => ({
+                  value,
+                  label: t(`print.paperSizes.${value}`),
+                }))}
+                value={paper}
+                onChange={setPaper}
+              />
+            </OptionRow>
+            {isLabels && labelOptions}
+          </View>
+        }
+      />
       <PageFooter>
         {sharing.error && (
           <FormError message={describeError(sharing.error)} className="text-center" />
         )}
-        <View className="flex-row items-center gap-4">
-          <Text variant="label" className="flex-1">
-            {t('print.paper')}
-          </Text>
-          <View className="w-3/5">
-            <SegmentedControl
-              segments={PAPER_SIZES.map((value) => ({
-                value,
-                label: t(`print.paperSizes.${value}`),
-              }))}
-              value={paper}
-              onChange={setPaper}
-            />
-          </View>
-        </View>
+        {isLabels && <LabelTotal labelCount={labelCount} size={size} />}
         <Button
           label={t('print.action')}
           icon="printer"
+          disabled={isLabels && labelCount === 0}
           isBusy={sharing.isPending}
-          onPress={() => sharing.mutate({ item: selectedItem, paper })}
+          onPress={() =>
+            sharing.mutate(isLabels ? { item, paper, size, stops: numbers } : { item, paper })
+          }
         />
       </PageFooter>
     </>

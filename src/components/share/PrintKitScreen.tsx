@@ -13,6 +13,7 @@ import { Button, Skeleton, SkeletonBlock, StateMessage } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { PrintKitForm } from './PrintKitForm';
+import type { LabelScope } from './printKitHref';
 
 function PrintKitSkeleton(): ReactElement {
   return (
@@ -27,9 +28,9 @@ function PrintKitSkeleton(): ReactElement {
   );
 }
 
-type PrintKitScreenProps = { experienceId: string };
+type PrintKitScreenProps = { experienceId: string; initialScope: LabelScope };
 
-export function PrintKitScreen({ experienceId }: PrintKitScreenProps): ReactElement {
+export function PrintKitScreen({ experienceId, initialScope }: PrintKitScreenProps): ReactElement {
   const { t } = useTranslation('share');
   const {
     data: experience,
@@ -44,7 +45,7 @@ export function PrintKitScreen({ experienceId }: PrintKitScreenProps): ReactElem
     if (!experience)
       return error ? <LoadFailure error={error} onRetry={refetch} /> : <PrintKitSkeleton />;
     if (experience.status === 'published' && isOwner(user, experience))
-      return <PrintKitForm experience={experience} />;
+      return <PrintKitForm experience={experience} initialScope={initialScope} />;
     return (
       <StateMessage
         icon="printer"

@@ -1,7 +1,8 @@
 import {
   getLabelNumber,
-  LABEL_GRID,
-  LABELS_PER_SHEET,
+  countLabelsPerSheet,
+  LABEL_GRIDS,
+  sortByLabelNumber,
   type Experience,
   type PrintItem,
 } from '@cobbletale/domain';
@@ -23,9 +24,11 @@ const QR_CODE_PATH =
 type SketchProps = { experience: Experience };
 
 function LabelsSketch({ experience }: SketchProps): ReactElement[] {
-  return experience.stops.slice(0, LABELS_PER_SHEET).map((stop, index) => {
-    const x = 5 + (index % LABEL_GRID.columnCount) * LABEL_STEP.x;
-    const y = 5 + Math.floor(index / LABEL_GRID.columnCount) * LABEL_STEP.y;
+  const { columnCount } = LABEL_GRIDS.large;
+  const stops = sortByLabelNumber(experience.stops).slice(0, countLabelsPerSheet('large'));
+  return stops.map((stop, index) => {
+    const x = 5 + (index % columnCount) * LABEL_STEP.x;
+    const y = 5 + Math.floor(index / columnCount) * LABEL_STEP.y;
     return (
       <G key={stop.id} transform={`translate(${x} ${y})`}>
         <Rect

@@ -5,6 +5,8 @@ import { View } from 'react-native';
 
 import { Button, Sheet, Text } from '@/design-system';
 
+import { LabelRow } from './LabelRow';
+
 /** Further labels are listed by number alone. */
 const MAX_ROW_COUNT = 5;
 
@@ -14,23 +16,17 @@ function StaleLabelRow({
   label: { printedNumber, title, newNumber },
 }: StaleLabelRowProps): ReactElement {
   const { t } = useTranslation('share');
+  const reprintKey = newNumber === printedNumber ? 'renamed' : 'renumbered';
   return (
-    <View accessible className="flex-row items-center gap-3.5">
-      <View className="min-h-target min-w-target items-center justify-center rounded-thumbnail bg-chip px-1.5">
-        <Text variant="heading" tone="accent">
-          {printedNumber}
-        </Text>
-      </View>
-      <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="small" tone={newNumber === null ? 'danger' : 'secondary'}>
-          {newNumber === null
-            ? t('staleLabels.removed')
-            : t('staleLabels.renumbered', { number: newNumber })}
-        </Text>
-      </View>
+    <View accessible>
+      <LabelRow
+        number={printedNumber}
+        title={title}
+        description={t(`staleLabels.${newNumber === null ? 'removed' : reprintKey}`, {
+          number: newNumber,
+        })}
+        descriptionTone={newNumber === null ? 'danger' : 'secondary'}
+      />
     </View>
   );
 }
@@ -51,12 +47,12 @@ export function StaleLabelsSheet({
       className="gap-2.5"
     >
       <Text tone="secondary">{t('staleLabels.body')}</Text>
-      <View className="my-2 gap-3">
+      <View className="mb-2">
         {labels.slice(0, MAX_ROW_COUNT).map((label) => (
           <StaleLabelRow key={label.stopId} label={label} />
         ))}
         {otherNumbers.length > 0 && (
-          <Text variant="small" tone="secondary">
+          <Text variant="small" tone="secondary" className="mt-1.5">
             {t('staleLabels.others', { numbers: otherNumbers.join(', ') })}
           </Text>
         )}

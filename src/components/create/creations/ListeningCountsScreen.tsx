@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getListeningCountsOptions } from '@/api/creationQueries';
 import { LoadFailure } from '@/components/common/LoadFailure';
 import { navigateBack } from '@/components/navigation/navigateBack';
+import { LabelRow } from '@/components/share/LabelRow';
 import {
   Page,
   PageBody,
@@ -17,62 +18,93 @@ import {
   sizes,
   Skeleton,
   SkeletonRows,
+  StateMessage,
   StatGroup,
+  type Stat,
   Text,
   TitleBar,
 } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
-type CountsChartProps = { counts: ListeningCounts };
+import { useCreations } from './useCreations';
 
-function CountsChart({
+type CountsProps = { counts: ListeningCounts };
+type StopCounts = ListeningCounts['stops'][number];
+
+function getStopTotal({ openedCount, heardCount }: StopCounts): number {
+  return openedCount + heardCount;
+}
+
+function hasListeners({ startedCount, stops }: ListeningCounts): boolean {
+  return startedCount > 0 || stops.some((stop) => getStopTotal(stop) > 0);
+}
+
+function CountTotals({
   counts: { startedCount, finishedCount, stops },
-}: CountsChartProps): ReactElement {
-  const { t } = useTranslation('create');
-  const insets = useSafeAreaInsets();
-  const formatCount = (value: number): string => t('counts.value', { value });
-  const heardCounts = stops.map(({ heardCount }) => heardCount);
-  const largestCount = Math.max(startedCount, ...heardCounts);
-  const stats = [
-    { value: formatCount(startedCount), label: t('counts.started') },
+}: CountsProps): ReactElement {
+  const { t } = useTranslation('counts');
+  const sumStops = (field: 'openedCount' | 'heardCount'): number =>
+    stops.reduce((total, stop) => total + stop[field], 0);
+  const createStat = (name: 'opened' | 'started' | 'heard' | 'finished', count: number): Stat => ({
+    value: t('value', { value: count }),
+    label: t(name, { count }),
+  });
+  const groups = [
+    { title: t('inBrowser'), stats: [createStat('opened', sumStops('openedCount'))] },
     {
-      value: formatCount(heardCounts.reduce((total, count) => total + count, 0)),
-      label: t('counts.heard'),
+      title: t('inApp'),
+      stats: [
+        createStat('started', startedCount),
+        createStat('heard', sumStops('heardCount')),
+        createStat('finished', finishedCount),
+      ],
     },
-    { value: formatCount(finishedCount), label: t('counts.finished') },
   ];
 
   return (
+    <View className="gap-2.5">
+      {groups.map(({ title, stats }) => (
+        <View key={title} className="gap-1.5 rounded-card bg-raised px-1 py-3.5">
+          <Text variant="smallStrong" tone="accent" className="text-center">
+            {title}
+          </Text>
+          <StatGroup stats={stats} />
+        </View>
+      ))}
+      <Text variant="small" tone="muted">
+        {t('privacy')}
+      </Text>
+      <SectionHeading title={t('byStop')} className="mt-3" />
+    </View>
+  );
+}
+
+function CountsChart({ counts }: CountsProps): ReactElement {
+  const { t } = useTranslation('counts');
+  const insets = useSafeAreaInsets();
+  const largestTotal = Math.max(...counts.stops.map(getStopTotal));
+  return (
     <FlashList
       tabIndex={0}
-      data={stops}
+      data={counts.stops}
       keyExtractor={({ stopId }) => stopId}
       contentContainerStyle={{
         paddingHorizontal: sizes.gutter,
         paddingBottom: insets.bottom + sizes.gutter,
       }}
-      ListHeaderComponent={
-        <View className="gap-6 pt-2">
-          <StatGroup stats={stats} />
-          <SectionHeading title={t('counts.byStop')} />
-        </View>
-      }
-      ListFooterComponent={
-        <Text variant="small" tone="muted" className="mt-4">
-          {t('counts.privacy')}
-        </Text>
-      }
-      renderItem={({ item: { title, heardCount } }) => (
-        <View accessible className="gap-2 py-3">
-          <View className="flex-row gap-3">
-            <Text variant="label" className="flex-1">
-              {title}
-            </Text>
-            <Text variant="label" tone="secondary">
-              {formatCount(heardCount)}
-            </Text>
-          </View>
-          <ProgressBar fraction={heardCount / largestCount} />
+      ListHeaderComponent={<CountTotals counts={counts} />}
+      renderItem={({ item: stop }) => (
+        <View accessible className="gap-0.5 py-1.5">
+          <LabelRow
+            number={stop.labelNumber}
+            title={stop.title}
+            description={t('breakdown', {
+              openedCount: stop.openedCount,
+              heardCount: stop.heardCount,
+            })}
+            trailing={<Text variant="heading">{t('value', { value: getStopTotal(stop) })}</Text>}
+          />
+          <ProgressBar fraction={getStopTotal(stop) / largestTotal} />
         </View>
       )}
     />
@@ -82,27 +114,37 @@ function CountsChart({
 type ListeningCountsScreenProps = { experienceId: string };
 
 export function ListeningCountsScreen({ experienceId }: ListeningCountsScreenProps): ReactElement {
-  const { t } = useTranslation('create');
+  const { t } = useTranslation('counts');
   const {
     data: counts,
     error,
     refetch,
   } = useQuery(getListeningCountsOptions(useRuntime().api, experienceId));
+  const title = useCreations().rows.find(({ id }) => id === experienceId)?.title;
+
+  function renderPlaceholder(): ReactElement {
+    if (counts)
+      return (
+        <StateMessage icon="bar-chart-2" title={t('emptyTitle')} description={t('emptyBody')} />
+      );
+    if (error) return <LoadFailure error={error} onRetry={refetch} />;
+    return (
+      <Skeleton>
+        <SkeletonRows />
+      </Skeleton>
+    );
+  }
+
   return (
     <Page>
-      <TitleBar title={t('counts.title')} onBack={navigateBack} />
-      {counts ? (
+      <TitleBar title={t('title')} onBack={navigateBack} />
+      <Text variant="heading" numberOfLines={2} className="px-gutter pb-3">
+        {title}
+      </Text>
+      {counts && hasListeners(counts) ? (
         <CountsChart counts={counts} />
       ) : (
-        <PageBody>
-          {error ? (
-            <LoadFailure error={error} onRetry={refetch} />
-          ) : (
-            <Skeleton>
-              <SkeletonRows />
-            </Skeleton>
-          )}
-        </PageBody>
+        <PageBody>{renderPlaceholder()}</PageBody>
       )}
     </Page>
   );

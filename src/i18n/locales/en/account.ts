@@ -79,6 +79,12 @@ export const account = {
     action: 'Delete my account',
     done: 'Your account has been deleted',
   },
+  emailChange: {
+    title: 'Correct your e-mail',
+    hint: 'Not verified yet. Tap to correct a mistake.',
+    intro: 'We’ll send a new link to this address. Earlier links stop working.',
+    action: 'Save and send link',
+  },
   institution: {
     title: 'Institution',
     request: 'Request an institution profile',
@@ -87,6 +93,9 @@ export const account = {
       'Work for a museum or an exhibition? Once a moderator verifies it, your guides can carry its name and the Official badge, at no charge.',
     name: 'Institution name',
     city: 'City',
+    evidence: 'Website, or how we can check',
+    evidenceHint:
+      'A staff page or the front desk’s number helps. Moderators also see your e-mail’s domain, never the address.',
     kind: 'Kind',
     kinds: {
       museum: 'Museum',
@@ -103,8 +112,8 @@ export const account = {
       waiting:
         'The decision will appear here. You can build your guide meanwhile, and mark it Official later.',
       verified:
-        'Turn on Official when you publish, also for what you published earlier. Listeners then see your institution’s name.',
-      declined: 'A moderator couldn’t verify it. Check the details and ask again.',
+        'Turn on Official in a guide’s Details, then publish it. This works for earlier guides too. Listeners then see your institution’s name.',
+      declined: 'A moderator couldn’t verify it. Add a way to check it, and ask again.',
     },
   },
   unsaved: {

@@ -6,11 +6,11 @@ export const legal = {
     sections: {
       linked: {
         title: 'Linked to you',
-        body: 'With an account, our server holds your e-mail address, display name, photo, language, an account identifier, and hashes of your password and sessions. It also records which reviews, experiences, uploads, favourites, listening progress, reports and institution requests are yours.\n\nOthers see your display name and photo beside what you publish, which also carries your account identifier. They never see your e-mail address. We use it only to sign you in and to send verification and password links.',
+        body: 'With an account, our server holds your e-mail address, display name, photo, language, an account identifier, and hashes of your password and sessions. It also records which reviews, experiences, uploads, favourites, listening progress, reports and institution requests are yours.\n\nOthers see your display name and photo beside what you publish, which also carries your account identifier. They never see your e-mail address. If you request an institution profile, moderators see its domain, the part after the @. We use the address only to sign you in and to send verification and password links and moderators’ decisions.',
       },
       unlinked: {
         title: 'Not linked to you',
-        body: 'Audio files, photos and their web addresses carry no user identifier. Position, camera details and audio tags are removed on upload.\n\nDiagnostics are plain counts: an experience started, a stop heard, an experience finished. Creators see the totals. A crash report holds the kind of error, names from our own code, the app version and the platform, and is kept for 90 days. Neither has a user or device identifier, a position or anything you typed. You can turn diagnostics off in Account.',
+        body: 'Audio files, photos and their web addresses carry no user identifier. Position, camera details and audio tags are removed on upload.\n\nDiagnostics are plain counts: an experience started, a stop heard, an experience finished. Creators see the totals. A crash report holds the kind of error, names from our own code, the app version and the platform, and is kept for 90 days. Neither has a user or device identifier, a position or anything you typed. You can turn diagnostics off in Account.\n\nOur server also counts how often each stop’s web page is opened. It sets no cookie and keeps nothing about the visitor.',
       },
       location: {
         title: 'Your location',
@@ -45,7 +45,7 @@ export const legal = {
       },
       moderation: {
         title: 'Moderation',
-        body: 'Anyone signed in can report an experience or a review. A moderator may hide what breaks the rules. Its author sees that it is hidden and why, and only a moderator can restore it.',
+        body: 'Anyone signed in can report an experience or a review. A moderator may hide what breaks the rules. Its author sees that it is hidden and why, and only a moderator can restore it. The author of a hidden experience can correct it and ask for another look.',
       },
     },
   },

@@ -58,6 +58,7 @@ export const moderation = {
   lastAction: 'Last handled by {{name}}, {{timeAgo}}',
   actions: {
     hide: 'Hide',
+    keepHidden: 'Keep hidden',
     dismiss: 'Dismiss',
     restore: 'Restore',
     verify: 'Verify',
@@ -72,6 +73,11 @@ export const moderation = {
   },
   request: {
     requestedBy: 'Asked by {{name}}, {{timeAgo}}',
+    emailDomain: 'Verified e-mail at {{domain}}',
+    noEvidence: 'No website or contact given',
+    decline: 'Decline request',
+    declineNote: 'Reason',
+    declineNoteHint: 'The requester gets this by e-mail. Say what would let you verify it.',
     confirmTitle: 'Verify this institution?',
     confirmBody:
       '{{requester}} will publish official guides in the name of {{institution}}. This can’t be undone.',
@@ -80,8 +86,40 @@ export const moderation = {
     title: 'Moderator tools',
     exclusiveHint: 'Shows the Exclusive badge',
     hide: 'Hide this experience',
-    hideHint: 'It leaves Explore, and its owner sees the reason.',
     restoreHint: 'Restore it from Hidden content',
+  },
+  hiding: {
+    consequence: 'While hidden it is out of Explore, and its links and printed codes do not work.',
+    reason: 'Reason',
+    note: 'Note to the owner (optional)',
+    noteHint: 'Name the stop or photo to correct. The owner gets it by e-mail, without your name.',
+  },
+  moderatorNote: 'Moderator: “{{note}}”',
+  hiddenNotice: {
+    title: 'Hidden by a moderator',
+    reasons: {
+      wrong: 'It was reported for wrong information.',
+      offensive: 'It was reported as offensive.',
+      copyright: 'It was reported for using someone’s work without permission.',
+      other: 'It was reported for breaking the community’s rules.',
+    },
+    nextStep: 'Correct it, then ask for another look.',
+    waitingTitle: 'Waiting for another look',
+    waitingBody: 'It stays hidden until a moderator decides. We’ll e-mail you.',
+    resend: 'Send my latest changes',
+  },
+  appeal: {
+    title: 'Another look',
+    action: 'Ask for another look',
+    intro:
+      'A moderator will see your draft as it is now, so make your corrections first. If they restore it, this is the version that listeners get.',
+    message: 'Message to the moderator (optional)',
+    messageHint: 'Say what you changed, or why it should stay as it is.',
+    send: 'Send to a moderator',
+    sent: 'Sent. We’ll e-mail you the decision.',
+    draftChanged: 'Not sent: your draft changed while uploading. Check it, then send again.',
+    received: 'The owner asks for another look',
+    hiddenFor: 'Hidden for: {{reason}}',
   },
   staffOnly: 'For moderators only',
 };

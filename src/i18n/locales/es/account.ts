@@ -81,6 +81,12 @@ export const account: typeof english = {
     action: 'Eliminar mi cuenta',
     done: 'Tu cuenta se ha eliminado',
   },
+  emailChange: {
+    title: 'Corregir tu correo',
+    hint: 'Aún sin verificar. Toca para corregir un error.',
+    intro: 'Enviaremos un enlace nuevo a esta dirección. Los anteriores dejarán de funcionar.',
+    action: 'Guardar y enviar enlace',
+  },
   institution: {
     title: 'Institución',
     request: 'Solicitar un perfil de institución',
@@ -89,6 +95,9 @@ export const account: typeof english = {
       '¿Trabajas en un museo o una exposición? Cuando un moderador lo verifique, tus guías podrán llevar su nombre y la insignia Oficial, sin coste.',
     name: 'Nombre de la institución',
     city: 'Ciudad',
+    evidence: 'Web, o cómo comprobarlo',
+    evidenceHint:
+      'Ayuda una página del equipo o el teléfono de recepción. Los moderadores también ven el dominio de tu correo, nunca la dirección.',
     kind: 'Tipo',
     kinds: {
       museum: 'Museo',
@@ -105,8 +114,8 @@ export const account: typeof english = {
       waiting:
         'La decisión aparecerá aquí. Mientras tanto puedes crear tu guía y marcarla como Oficial después.',
       verified:
-        'Activa Oficial al publicar, también en lo que ya publicaste. Los oyentes verán el nombre de tu institución.',
-      declined: 'Un moderador no pudo verificarla. Revisa los datos y vuelve a pedirlo.',
+        'Activa Oficial en los Detalles de una guía y publícala. También sirve para las anteriores. Los oyentes verán el nombre de tu institución.',
+      declined: 'Un moderador no pudo verificarla. Añade cómo comprobarlo y vuelve a pedirlo.',
     },
   },
   unsaved: {

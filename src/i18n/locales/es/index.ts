@@ -1,6 +1,7 @@
 import { account } from './account';
 import { auth } from './auth';
 import { common } from './common';
+import { counts } from './counts';
 import { create } from './create';
 import { errors } from './errors';
 import { experience } from './experience';
@@ -18,6 +19,7 @@ export const es = {
   account,
   auth,
   common,
+  counts,
   create,
   errors,
   experience,

@@ -8,11 +8,11 @@ export const legal: typeof english = {
     sections: {
       linked: {
         title: 'Vinculado a ti',
-        body: 'Si tienes cuenta, nuestro servidor guarda tu correo, nombre visible, foto, idioma, un identificador de cuenta y los hashes de tu contraseña y tus sesiones. También anota qué reseñas, experiencias, archivos subidos, favoritos, progreso, denuncias y solicitudes de institución son tuyos.\n\nLos demás ven tu nombre y tu foto junto a lo que publicas, que también lleva tu identificador de cuenta. Nunca ven tu correo. Solo lo usamos para iniciar sesión y enviarte enlaces de verificación y de contraseña.',
+        body: 'Si tienes cuenta, nuestro servidor guarda tu correo, nombre visible, foto, idioma, un identificador de cuenta y los hashes de tu contraseña y tus sesiones. También anota qué reseñas, experiencias, archivos subidos, favoritos, progreso, denuncias y solicitudes de institución son tuyos.\n\nLos demás ven tu nombre y tu foto junto a lo que publicas, que también lleva tu identificador de cuenta. Nunca ven tu correo. Si solicitas un perfil de institución, los moderadores ven su dominio, lo que va tras la @. Solo usamos la dirección para iniciar sesión y enviarte enlaces de verificación y de contraseña y las decisiones de moderación.',
       },
       unlinked: {
         title: 'No vinculado a ti',
-        body: 'Los audios, las fotos y sus direcciones web no llevan ningún identificador de usuario. Al subirlos se eliminan la posición, los datos de la cámara y las etiquetas de audio.\n\nLos diagnósticos son simples recuentos: experiencia iniciada, parada escuchada, experiencia terminada. Los creadores ven los totales. Un informe de fallo contiene el tipo de error, nombres de nuestro código, la versión de la app y la plataforma, y se guarda 90 días. Ninguno incluye identificadores de usuario o dispositivo, tu posición ni nada que escribas. Puedes desactivarlos en Cuenta.',
+        body: 'Los audios, las fotos y sus direcciones web no llevan ningún identificador de usuario. Al subirlos se eliminan la posición, los datos de la cámara y las etiquetas de audio.\n\nLos diagnósticos son simples recuentos: experiencia iniciada, parada escuchada, experiencia terminada. Los creadores ven los totales. Un informe de fallo contiene el tipo de error, nombres de nuestro código, la versión de la app y la plataforma, y se guarda 90 días. Ninguno incluye identificadores de usuario o dispositivo, tu posición ni nada que escribas. Puedes desactivarlos en Cuenta.\n\nNuestro servidor también cuenta cuántas veces se abre la página web de cada parada. No usa cookies ni guarda nada del visitante.',
       },
       location: {
         title: 'Tu ubicación',
@@ -47,7 +47,7 @@ export const legal: typeof english = {
       },
       moderation: {
         title: 'Moderación',
-        body: 'Cualquiera con sesión iniciada puede denunciar una experiencia o una reseña. Un moderador puede ocultar lo que incumpla las normas. Su autor ve que está oculto y por qué, y solo un moderador puede restaurarlo.',
+        body: 'Cualquiera con sesión iniciada puede denunciar una experiencia o una reseña. Un moderador puede ocultar lo que incumpla las normas. Su autor ve que está oculto y por qué, y solo un moderador puede restaurarlo. El autor de una experiencia oculta puede corregirla y pedir otra revisión.',
       },
     },
   },

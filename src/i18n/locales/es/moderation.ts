@@ -60,6 +60,7 @@ export const moderation: typeof english = {
   lastAction: 'Última decisión de {{name}}, {{timeAgo}}',
   actions: {
     hide: 'Ocultar',
+    keepHidden: 'Dejar oculta',
     dismiss: 'Descartar',
     restore: 'Restaurar',
     verify: 'Verificar',
@@ -74,6 +75,11 @@ export const moderation: typeof english = {
   },
   request: {
     requestedBy: 'Solicitud de {{name}}, {{timeAgo}}',
+    emailDomain: 'Correo verificado en {{domain}}',
+    noEvidence: 'Sin web ni contacto',
+    decline: 'Rechazar solicitud',
+    declineNote: 'Motivo',
+    declineNoteHint: 'El solicitante lo recibe por correo. Indica qué falta para verificarla.',
     confirmTitle: '¿Verificar esta institución?',
     confirmBody:
       '{{requester}} publicará guías oficiales en nombre de {{institution}}. No se puede deshacer.',
@@ -82,8 +88,41 @@ export const moderation: typeof english = {
     title: 'Herramientas de moderación',
     exclusiveHint: 'Muestra la insignia Exclusivo',
     hide: 'Ocultar esta experiencia',
-    hideHint: 'Desaparece de Explorar y su autor ve el motivo.',
     restoreHint: 'Restáurala desde Contenido oculto',
+  },
+  hiding: {
+    consequence:
+      'Mientras esté oculta no aparece en Explorar, y sus enlaces y códigos impresos no funcionan.',
+    reason: 'Motivo',
+    note: 'Nota para el autor (opcional)',
+    noteHint: 'Indica qué parada o foto corregir. El autor la recibe por correo, sin tu nombre.',
+  },
+  moderatorNote: 'Moderación: «{{note}}»',
+  hiddenNotice: {
+    title: 'Ocultada por moderación',
+    reasons: {
+      wrong: 'Se denunció por información incorrecta.',
+      offensive: 'Se denunció por ser ofensiva.',
+      copyright: 'Se denunció por usar obra ajena sin permiso.',
+      other: 'Se denunció por incumplir las normas de la comunidad.',
+    },
+    nextStep: 'Corrígela y pide otra revisión.',
+    waitingTitle: 'Pendiente de otra revisión',
+    waitingBody: 'Sigue oculta hasta que un moderador decida. Te avisaremos por correo.',
+    resend: 'Enviar mis cambios',
+  },
+  appeal: {
+    title: 'Otra revisión',
+    action: 'Pedir otra revisión',
+    intro:
+      'Un moderador verá tu borrador tal como está ahora, así que corrígelo antes. Si la restaura, esta es la versión que tendrán los oyentes.',
+    message: 'Mensaje para el moderador (opcional)',
+    messageHint: 'Explica qué has cambiado o por qué debería quedarse igual.',
+    send: 'Enviar a moderación',
+    sent: 'Enviado. Te comunicaremos la decisión por correo.',
+    draftChanged: 'No se ha enviado: el borrador cambió al subirse. Revísalo y vuelve a enviarlo.',
+    received: 'El autor pide otra revisión',
+    hiddenFor: 'Ocultada por: {{reason}}',
   },
   staffOnly: 'Solo para moderadores',
 };

@@ -10,13 +10,11 @@ export const share: typeof english = {
   },
   print: {
     title: 'Kit de impresión',
-    introduction:
-      'Los visitantes escanean un código y escuchan en su navegador, sin instalar nada.',
     itemGroup: 'Qué imprimir',
     labels: {
       title: 'Cartelas de parada',
-      description_one: 'Número, título y código QR de cada parada, en {{count, number}} hoja.',
-      description_other: 'Número, título y código QR de cada parada, en {{count, number}} hojas.',
+      description:
+        'Los visitantes escanean el código de una parada y la escuchan sin instalar nada.',
     },
     poster: {
       title: 'Póster de entrada',
@@ -26,6 +24,35 @@ export const share: typeof english = {
       title: 'Folleto en letra grande',
       description: 'Todas las transcripciones a 18 puntos, para quien prefiere leer.',
     },
+    labelSize: 'Tamaño',
+    dimensions: '{{widthMm}}×{{heightMm}} mm',
+    scopes: { all: 'Todas', changed: 'Cambiadas', chosen: 'Elegir' },
+    scopeHints: {
+      all: 'Imprime al 100 % y corta por las líneas discontinuas.',
+      changed: 'De tu última actualización que afectó a las cartelas.',
+      chosen: 'Marca las cartelas que quieres imprimir.',
+    },
+    noChanges: 'No ha cambiado ninguna cartela. Usa Elegir para reimprimir una.',
+    labelCount_one: '{{count, number}} cartela',
+    labelCount_other: '{{count, number}} cartelas',
+    sheetCount_one: '{{labels}} en {{count, number}} hoja',
+    sheetCount_other: '{{labels}} en {{count, number}} hojas',
+    nothingToPrint: 'No hay cartelas que imprimir',
+    changes: {
+      added: 'Parada nueva',
+      renamed: 'Tiene un título nuevo',
+      renumbered: 'Sustituye a la cartela {{number}}',
+      removed: 'Retira esta cartela',
+      removedTitle: 'Parada eliminada',
+    },
+    missingTranscripts_one: '{{count, number}} de {{total, number}} paradas no tiene transcripción',
+    missingTranscripts_other:
+      '{{count, number}} de {{total, number}} paradas no tienen transcripción',
+    missingTranscriptsBody: 'Ahí solo se imprimen el título y el código.',
+    addTranscripts: 'Añadir transcripciones',
+    pendingChanges: 'Tienes cambios sin publicar',
+    pendingChangesBody: 'El kit imprime la versión publicada.',
+    reviewChanges: 'Revisar y publicar',
     paper: 'Papel',
     paperSizes: {
       a4: 'A4',
@@ -42,6 +69,7 @@ export const share: typeof english = {
     title_other: '{{count, number}} cartelas impresas quedarán mal',
     body: 'Si has colocado cartelas, cambia estas después de publicar. El kit de impresión tendrá las nuevas.',
     renumbered: 'Pasa a ser la {{number}}: reimprímela',
+    renamed: 'Cambia de título: reimprímela',
     removed: 'Eliminada: retírala',
     others: 'También estos números: {{numbers}}',
     confirm: 'Publicar de todos modos',

@@ -81,6 +81,12 @@ export const account: typeof english = {
     action: 'Supprimer mon compte',
     done: 'Votre compte a été supprimé',
   },
+  emailChange: {
+    title: 'Corriger l’e-mail',
+    hint: 'Pas encore vérifié. Touchez pour corriger une erreur.',
+    intro: 'Nous enverrons un nouveau lien à cette adresse. Les précédents ne fonctionneront plus.',
+    action: 'Enregistrer et envoyer',
+  },
   institution: {
     title: 'Institution',
     request: 'Demander un profil d’institution',
@@ -89,6 +95,9 @@ export const account: typeof english = {
       'Vous travaillez pour un musée ou une exposition ? Après validation par un modérateur, vos guides pourront porter son nom et le badge Officiel, sans frais.',
     name: 'Nom de l’institution',
     city: 'Ville',
+    evidence: 'Site web, ou comment vérifier',
+    evidenceHint:
+      'Par exemple la page de l’équipe ou le numéro de l’accueil. La modération voit aussi le domaine de votre e-mail, jamais l’adresse.',
     kind: 'Type',
     kinds: {
       museum: 'Musée',
@@ -105,9 +114,9 @@ export const account: typeof english = {
       waiting:
         'La décision apparaîtra ici. Vous pouvez déjà créer votre guide et le marquer Officiel plus tard.',
       verified:
-        'Activez Officiel en publiant, même pour vos visites déjà publiées. Les auditeurs verront le nom de votre institution.',
+        'Activez Officiel dans les Détails d’un guide, même ancien, puis publiez-le. Les auditeurs verront le nom de votre institution.',
       declined:
-        'Un modérateur n’a pas pu la valider. Vérifiez les informations et refaites une demande.',
+        'Un modérateur n’a pas pu la valider. Ajoutez un moyen de vérifier et refaites une demande.',
     },
   },
   unsaved: {

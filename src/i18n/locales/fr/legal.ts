@@ -8,11 +8,11 @@ export const legal: typeof english = {
     sections: {
       linked: {
         title: 'Lié à vous',
-        body: 'Avec un compte, notre serveur conserve votre e-mail, votre nom affiché, votre photo, votre langue, un identifiant de compte et les empreintes de votre mot de passe et de vos sessions. Il sait aussi quels avis, visites, fichiers envoyés, favoris, progression, signalements et demandes d’institution sont les vôtres.\n\nLes autres voient votre nom et votre photo à côté de vos publications, qui portent aussi votre identifiant de compte. Ils ne voient jamais votre e-mail : il sert uniquement à la connexion et à l’envoi des liens de vérification et de mot de passe.',
+        body: 'Avec un compte, notre serveur conserve votre e-mail, votre nom affiché, votre photo, votre langue, un identifiant de compte et les empreintes de votre mot de passe et de vos sessions. Il sait aussi quels avis, visites, fichiers envoyés, favoris, progression, signalements et demandes d’institution sont les vôtres.\n\nLes autres voient votre nom et votre photo à côté de vos publications, qui portent aussi votre identifiant de compte. Ils ne voient jamais votre e-mail : il sert uniquement à la connexion et à l’envoi des liens de vérification et de mot de passe et des décisions de modération. Si vous demandez un profil d’institution, les modérateurs en voient le domaine, la partie après le @.',
       },
       unlinked: {
         title: 'Non lié à vous',
-        body: 'Les fichiers audio, les photos et leurs adresses web ne portent aucun identifiant d’utilisateur. La position, les données de l’appareil photo et les balises audio sont retirées à l’envoi.\n\nLes diagnostics sont de simples compteurs : visite commencée, étape écoutée, visite terminée. Les créateurs en voient les totaux. Un rapport de plantage contient le type d’erreur, des noms issus de notre code, la version de l’app et la plateforme ; il est conservé 90 jours. Aucun ne contient d’identifiant d’utilisateur ou d’appareil, de position ni de texte saisi. Vous pouvez les désactiver dans Compte.',
+        body: 'Les fichiers audio, les photos et leurs adresses web ne portent aucun identifiant d’utilisateur. La position, les données de l’appareil photo et les balises audio sont retirées à l’envoi.\n\nLes diagnostics sont de simples compteurs : visite commencée, étape écoutée, visite terminée. Les créateurs en voient les totaux. Un rapport de plantage contient le type d’erreur, des noms issus de notre code, la version de l’app et la plateforme ; il est conservé 90 jours. Aucun ne contient d’identifiant d’utilisateur ou d’appareil, de position ni de texte saisi. Vous pouvez les désactiver dans Compte.\n\nNotre serveur compte aussi les ouvertures de la page web de chaque étape. Il ne dépose aucun cookie et ne conserve rien sur le visiteur.',
       },
       location: {
         title: 'Votre position',
@@ -47,7 +47,7 @@ export const legal: typeof english = {
       },
       moderation: {
         title: 'Modération',
-        body: 'Toute personne connectée peut signaler une visite ou un avis. Un modérateur peut masquer ce qui enfreint les règles. L’auteur voit que son contenu est masqué et pourquoi ; seul un modérateur peut le rétablir.',
+        body: 'Toute personne connectée peut signaler une visite ou un avis. Un modérateur peut masquer ce qui enfreint les règles. L’auteur voit que son contenu est masqué et pourquoi ; seul un modérateur peut le rétablir. L’auteur d’une visite masquée peut la corriger et demander un réexamen.',
       },
     },
   },

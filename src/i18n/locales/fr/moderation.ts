@@ -60,6 +60,7 @@ export const moderation: typeof english = {
   lastAction: 'Dernière décision par {{name}}, {{timeAgo}}',
   actions: {
     hide: 'Masquer',
+    keepHidden: 'Maintenir',
     dismiss: 'Classer',
     restore: 'Rétablir',
     verify: 'Valider',
@@ -74,6 +75,11 @@ export const moderation: typeof english = {
   },
   request: {
     requestedBy: 'Demandé par {{name}}, {{timeAgo}}',
+    emailDomain: 'E-mail vérifié chez {{domain}}',
+    noEvidence: 'Aucun site ni contact indiqué',
+    decline: 'Refuser la demande',
+    declineNote: 'Motif',
+    declineNoteHint: 'Le demandeur le reçoit par e-mail. Précisez ce qui manque pour la valider.',
     confirmTitle: 'Valider cette institution ?',
     confirmBody:
       '{{requester}} publiera des guides officiels au nom de « {{institution}} ». Cette décision est définitive.',
@@ -82,8 +88,43 @@ export const moderation: typeof english = {
     title: 'Outils de modération',
     exclusiveHint: 'Affiche le badge Exclusif',
     hide: 'Masquer cette visite',
-    hideHint: 'Elle quitte Explorer et son auteur voit le motif.',
     restoreHint: 'Rétablissez-la depuis Contenus masqués',
+  },
+  hiding: {
+    consequence:
+      'Une visite masquée quitte Explorer, et ses liens et codes imprimés ne fonctionnent plus.',
+    reason: 'Motif',
+    note: 'Message à l’auteur (facultatif)',
+    noteHint:
+      'Indiquez l’étape ou la photo à corriger. L’auteur le reçoit par e-mail, sans votre nom.',
+  },
+  moderatorNote: 'Modération : « {{note}} »',
+  hiddenNotice: {
+    title: 'Masquée par la modération',
+    reasons: {
+      wrong: 'Elle a été signalée pour informations erronées.',
+      offensive: 'Elle a été signalée comme offensante.',
+      copyright: 'Elle a été signalée pour usage d’une œuvre sans autorisation.',
+      other: 'Elle a été signalée pour non-respect des règles de la communauté.',
+    },
+    nextStep: 'Corrigez-la, puis demandez un réexamen.',
+    waitingTitle: 'En attente de réexamen',
+    waitingBody: 'Elle reste masquée jusqu’à la décision, que vous recevrez par e-mail.',
+    resend: 'Envoyer mes corrections',
+  },
+  appeal: {
+    title: 'Réexamen',
+    action: 'Demander un réexamen',
+    intro:
+      'Un modérateur verra votre brouillon tel qu’il est maintenant : corrigez-le d’abord. Si la visite est rétablie, les auditeurs auront cette version.',
+    message: 'Message au modérateur (facultatif)',
+    messageHint: 'Dites ce que vous avez changé, ou pourquoi rien ne doit changer.',
+    send: 'Envoyer à la modération',
+    sent: 'Envoyé. Vous recevrez la décision par e-mail.',
+    draftChanged:
+      'Non envoyé : le brouillon a changé pendant l’envoi. Vérifiez-le, puis réessayez.',
+    received: 'L’auteur demande un réexamen',
+    hiddenFor: 'Motif du masquage : {{reason}}',
   },
   staffOnly: 'Réservé aux modérateurs',
 };

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { ChangeEmailScreen } from '@/components/account/ChangeEmailScreen';
+
+export default function ChangeEmailRoute(): ReactElement {
+  return <ChangeEmailScreen />;
+}

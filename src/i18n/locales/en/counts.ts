@@ -1,0 +1,20 @@
+export const counts = {
+  title: 'Listening counts',
+  value: '{{value, number}}',
+  inBrowser: 'From labels and links',
+  opened_one: 'stop page opened',
+  opened_other: 'stop pages opened',
+  inApp: 'In the app',
+  started_one: 'visit started',
+  started_other: 'visits started',
+  heard_one: 'stop heard',
+  heard_other: 'stops heard',
+  finished_one: 'visit finished',
+  finished_other: 'visits finished',
+  privacy: 'Counts are anonymous. The app’s leave out listeners who have turned them off.',
+  byStop: 'Stop by stop',
+  breakdown: '{{openedCount, number}} in a browser, {{heardCount, number}} in the app',
+  emptyTitle: 'No listeners yet',
+  emptyBody:
+    'Counts appear here when someone scans a label, opens a stop’s link or listens in the app.',
+};
