@@ -26,6 +26,12 @@ export function describeSearch() {
       expect(listIds(results)).toEqual([id]);
     });
 
+    it('corrects a typo and an inflection', async ({ owner, guest }) => {
+      const { id } = await publishSample(owner, { title: 'Forgotten tanneries' });
+      const query = { query: 'forgoten tannery' };
+      expect(listIds(await guest.call('searchExperiences', { query }))).toEqual([id]);
+    });
+
     it('omits unpublished experiences', async ({ owner, guest }) => {
       const { id } = await publishSample(owner, { title: 'Aqueduct' });
       await owner.call('unpublishExperience', { params: { id } });

@@ -1,8 +1,8 @@
 import {
+  filterExperiences,
   foldPlaceName,
   isWithinBounds,
   matchesQuery,
-  matchesSearchFilters,
   sortSearchResults,
   toLatLng,
   type Place,
@@ -19,9 +19,7 @@ import { toList, toPage } from '../lists';
 const MAX_PLACE_COUNT = 10;
 
 function listMatches(state: FakeState, filters: SearchFilters): ExperienceView[] {
-  return listPublishedExperiences(state).filter((experience) =>
-    matchesSearchFilters(experience, filters),
-  );
+  return filterExperiences(listPublishedExperiences(state), filters);
 }
 
 function listVenues(state: FakeState): Place[] {

@@ -1,3 +1,4 @@
+export * from './corrections';
 export * from './foldText';
 export * from './localSearch';
 export * from './ratingScore';

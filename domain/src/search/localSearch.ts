@@ -1,9 +1,10 @@
 import type { ExperienceSummary } from '../api/experiences';
 import type { Bounds, SearchFilters } from '../api/search';
 import { computeDistanceM, toLatLng, type LatLng } from '../geo';
+import { isCorrection } from './corrections';
 import { foldText } from './foldText';
 import { computeRatingScore } from './ratingScore';
-import { splitQuery } from './searchWords';
+import { extractSearchWords, splitQuery } from './searchWords';
 
 /** A summary has no `description` or `stops`; a full experience does. */
 export type SearchableText = Pick<ExperienceSummary, 'title' | 'city' | 'venue'> & {
@@ -23,19 +24,36 @@ export function matchesQuery(text: string, query: string): boolean {
   return splitQuery(query).every((word) => folded.includes(word) || unelided.includes(word));
 }
 
-/** The server's filters for a list held in memory. Unlike the server, it corrects no typos. */
-export function matchesSearchFilters(
-  experience: ExperienceSummary & SearchableText,
-  { query, type, duration, rating, official, language }: SearchFilters,
+function matchesCorrectedQuery(text: string, query: string): boolean {
+  const knownWords = extractSearchWords(text);
+  return splitQuery(query).every((typedWord) =>
+    knownWords.some((word) => word.startsWith(typedWord) || isCorrection(typedWord, word)),
+  );
+}
+
+function matchesFilters(
+  experience: ExperienceSummary,
+  { type, duration, rating, official, language }: Omit<SearchFilters, 'query'>,
 ): boolean {
   return (
     (type === undefined || experience.type === type) &&
     (duration === undefined || experience.durationMin <= duration) &&
     (rating === undefined || experience.ratingAvg >= rating) &&
     (official === undefined || experience.official === official) &&
-    (language === undefined || experience.language === language) &&
-    (query === undefined || matchesQuery(joinSearchableText(experience), query))
+    (language === undefined || experience.language === language)
   );
+}
+
+/** The server's search for a list in memory. `query` is corrected only when nothing matches it. */
+export function filterExperiences<Item extends ExperienceSummary & SearchableText>(
+  experiences: readonly Item[],
+  { query = '', ...filters }: SearchFilters,
+): Item[] {
+  const listMatches = (matchesText: typeof matchesQuery): Item[] =>
+    experiences.filter((experience) => matchesText(joinSearchableText(experience), query));
+  const typedMatches = listMatches(matchesQuery);
+  const matches = typedMatches.length > 0 ? typedMatches : listMatches(matchesCorrectedQuery);
+  return matches.filter((experience) => matchesFilters(experience, filters));
 }
 
 function computeSortKey(experience: ExperienceSummary, near: LatLng | null | undefined): number {

@@ -1,6 +1,6 @@
 import {
   EXPERIENCE_TYPES,
-  matchesSearchFilters,
+  filterExperiences,
   sortSearchResults,
   type LatLng,
   type SearchFilters,
@@ -72,9 +72,10 @@ async function readAllPages({ official, ...filters }: SearchFilters, near?: LatL
 
 async function sortByBruteForce(filters: SearchFilters, near?: LatLng) {
   const rows = await server.db.select(summaryColumns).from(experiences);
-  const matches = rows
-    .map((row) => toSummary('', row))
-    .filter((summary) => matchesSearchFilters(summary, filters));
+  const matches = filterExperiences(
+    rows.map((row) => toSummary('', row)),
+    filters,
+  );
   return sortSearchResults(matches, near).map(({ id }) => id);
 }
 

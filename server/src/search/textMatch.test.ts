@@ -33,6 +33,7 @@ await insertPublishedRows(server.db, [
     'Golden gate',
     'A date with 1906',
     'Home of jazz',
+    'Painted Ladies',
   ].map((title) => ({ title })),
   { title: 'Rome at dusk', language: 'it' },
   ...Array.from({ length: 30 }, (_, index) => ({
@@ -59,6 +60,8 @@ describe('a text search', () => {
     ['an extra letter', 'museeum', 'Museum highlights'],
     ['a wrong letter before a half-typed word', 'nuseum high', 'Museum highlights'],
     ['a typo that is a word elsewhere', 'golden date', 'Golden gate'],
+    ['the singular of a plural', 'painted lady', 'Painted Ladies'],
+    ['a misspelt plural', 'painted ladys', 'Painted Ladies'],
     ['ß typed as ss', 'GROSSE STRASSE', 'Große Straße'],
     ['Cyrillic in upper case', 'ПРОГУЛКА', 'Прогулка по Москве'],
     ['Cyrillic with another ending', 'москва', 'Прогулка по Москве'],

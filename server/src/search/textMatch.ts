@@ -1,4 +1,10 @@
-import { isUnspaced, splitQuery } from '@cobbletale/domain';
+import {
+  isCorrectable,
+  isCorrection,
+  isUnspaced,
+  listInflections,
+  splitQuery,
+} from '@cobbletale/domain';
 import { and, sql } from 'drizzle-orm';
 
 import type { Database } from '../database/connection';
@@ -8,12 +14,10 @@ import { getPrefixUpperBound } from './bytewiseText';
 import { matchesText } from './criteria';
 import { quoteLexeme, quotePrefix } from './lexemes';
 import { searchWords } from './tables';
-import { isWithinOneEdit, selectDeletionVariants } from './typos';
+import { selectDeletionVariants } from './typos';
 
 /** GIN skips through the entries of listed words, but reads every entry of a prefix. */
 const MAX_LISTED_COMPLETIONS = 24;
-/** Nearly all shorter words are one edit apart, and a different number is not a typo. */
-const CORRECTABLE_WORD = /^\D{3,}$/u;
 
 export type TextMatch = {
   tsquery: string;
@@ -48,14 +52,15 @@ function findTypedWords(db: Database, terms: Term[]): Promise<KnownWord[]> {
 }
 
 async function findCorrections(db: Database, terms: Term[]): Promise<KnownWord[]> {
+  const words = terms.map(({ text }) => (isCorrectable(text) ? text : null));
   const candidates = await prepareOnce(db, 'corrections', () =>
     db.select(knownWordColumns).from(sql`
-      unnest(${sql.placeholder('words')}::text[]) with ordinality term (word)
-      join ${searchWords} known on known.variants && ${selectDeletionVariants(sql`term.word`)}`),
-  ).execute({ words: terms.map(({ text }) => (CORRECTABLE_WORD.test(text) ? text : null)) });
-  return candidates.filter(({ termIndex, word }) =>
-    isWithinOneEdit(word, terms[termIndex]?.text ?? ''),
-  );
+      unnest(${sql.placeholder('words')}::text[], ${sql.placeholder('inflections')}::text[])
+        with ordinality term (word, inflections)
+      join ${searchWords} known on known.variants &&
+        (${selectDeletionVariants(sql`term.word`)} || string_to_array(term.inflections, ' '))`),
+  ).execute({ words, inflections: words.map((word) => word && listInflections(word).join(' ')) });
+  return candidates.filter(({ termIndex, word }) => isCorrection(words[termIndex] ?? '', word));
 }
 
 function toTermMatch(term: Term, words: KnownWord[]): TextMatch {
@@ -111,7 +116,7 @@ export async function findPrefixMatch(db: Database, query: string): Promise<Text
   return terms.length > 0 ? toTextMatch(terms, await findTypedWords(db, terms)) : null;
 }
 
-/** Lets each suspect term be a typo or the start of a word. */
+/** Lets each suspect term be a typo, another inflection or the start of a word. */
 async function findLenientMatch(
   db: Database,
   terms: Term[],

@@ -21,27 +21,29 @@ export type SearchState = {
   refresh: () => Promise<Error | null>;
 };
 
-/** Searches the server for `query` with the shared filters, or the downloads while offline. */
+/** Searches the server for `query` with the shared filters, or the downloads when it does not answer. */
 export function useExperienceSearch(query: string): SearchState {
   const { api, queryClient, position } = useRuntime();
   const filters = useBrowseStore((state) => state.filters);
-  const { origin, isPending } = useSearchOrigin();
+  const { origin, isPending: isOriginPending } = useSearchOrigin();
   const search = useMemo(
     () => ({ filters: { ...filters, query }, origin }),
     [filters, query, origin],
   );
-  const downloads = useMatchingDownloads(search.filters);
 
   const options = getSearchPagesOptions(api, search);
   const {
     data,
     error,
+    isPending,
+    isPlaceholderData,
     hasNextPage,
     isFetchNextPageError,
     isFetchingNextPage,
     fetchNextPage,
     refetch,
-  } = useInfiniteQuery({ ...options, enabled: !isPending });
+  } = useInfiniteQuery({ ...options, enabled: !isOriginPending });
+  const downloads = useMatchingDownloads(search.filters, isPending || isPlaceholderData);
 
   const results = useMemo(() => {
     if (downloads)

@@ -29,20 +29,20 @@ function toPins(experiences: ExperienceSummary[]): Pin[] {
   });
 }
 
-/** The start points in and just around `viewport`: the server's, or the downloads' while offline. */
+/** The start points in and just around `viewport`: the server's, or else the downloads'. */
 export function usePinGroups(filters: SearchFilters, viewport: MapViewport | null): PinGroupsState {
   const { api } = useRuntime();
   const isFocused = useIsFocused();
-  const downloads = useMatchingDownloads(filters);
   const view = useMemo(
     () =>
       viewport ? { bounds: viewport.bounds, zoom: viewport.zoom + ZOOM_TOLERANCE } : WORLD_AREA,
     [viewport],
   );
-  const { data, isError, isPlaceholderData, refetch } = useQuery({
+  const { data, isError, isPending, isPlaceholderData, refetch } = useQuery({
     ...getPinsOptions(api, filters, toPinArea(view)),
     enabled: viewport !== null && isFocused,
   });
+  const downloads = useMatchingDownloads(filters, isPending);
 
   const groups = useMemo(() => {
     const pins = downloads ? toPins(downloads) : (data ?? []);

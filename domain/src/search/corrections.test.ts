@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { isWithinOneEdit } from './typos';
+import { isCorrection, isWithinOneEdit } from './corrections';
 
 const ALPHABET = ['a', 'b', 'c'];
 
@@ -25,5 +25,24 @@ describe('isWithinOneEdit', () => {
       }),
       { numRuns: 2000 },
     );
+  });
+});
+
+describe('isCorrection', () => {
+  it.each([
+    ['lady', 'ladies'],
+    ['church', 'churches'],
+    ['luz', 'luces'],
+    ['canal', 'canaux'],
+  ])('relates %s and %s in both directions', (singular, plural) => {
+    expect([isCorrection(singular, plural), isCorrection(plural, singular)]).toEqual([true, true]);
+  });
+
+  it.each([
+    ['1907', '1906'],
+    ['at', 'it'],
+    ['lady', 'ladder'],
+  ])('does not correct %s to %s', (typedWord, knownWord) => {
+    expect(isCorrection(typedWord, knownWord)).toBe(false);
   });
 });

@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+
+/** True once `isWaiting` has been true for `timeoutMs`, and for as long as it stays true. */
+export function useHasTimedOut(isWaiting: boolean, timeoutMs: number): boolean {
+  const [hasTimedOut, setHasTimedOut] = useState(false);
+
+  useEffect(() => {
+    if (!isWaiting) return;
+    const timer = setTimeout(() => setHasTimedOut(true), timeoutMs);
+    return (): void => {
+      clearTimeout(timer);
+      setHasTimedOut(false);
+    };
+  }, [isWaiting, timeoutMs]);
+
+  return isWaiting && hasTimedOut;
+}
