@@ -59,7 +59,9 @@ test('an invalid verification link offers a new one, which verifies in the app',
   const account = await createListener();
   await openApp(page, '/verify?code=expired', { account });
   await getButton(page, 'Send a new link').click();
-  await expect(getText(page, `We sent a link to ${account.email}`)).toBeVisible();
+  await expect(
+    getText(page, `To verify your e-mail, open the link we sent to ${account.email}`),
+  ).toBeVisible();
 
   const link = await waitForMailLink(account.email, '/verify');
   await openApp(page, link.pathname + link.search);
@@ -73,8 +75,10 @@ test('a forgotten password is reset through the mailed link, which works once', 
   const account = await createListener();
   const password = 'a brand new password';
   await openApp(page, '/sign-in');
-  await getField(page, 'E-mail').fill(account.email);
+  await submitSignIn(page, { ...account, password: 'a wrong password' });
+  await expect(page.getByText(/don’t match/)).toBeVisible();
   await getButton(page, 'Forgot your password?').click();
+  await expect(page.getByText(/don’t match/)).toHaveCount(0);
   await getButton(page, 'Send the link').click();
   await expect(getText(page, 'Check your inbox')).toBeVisible();
 

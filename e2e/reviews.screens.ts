@@ -17,6 +17,19 @@ test('the list and a new review', async ({ page }) => {
   await captureScreen(page, 'reviews-form-guest');
 });
 
+test("a guest's review offline", async ({ page }) => {
+  const reconnect = await disconnectApi(page);
+  await openApp(page, `${FLAGSHIP_PATH}/review`);
+  await getButton(page, 'Save for later').click();
+  await captureScreen(page, 'reviews-form-offline');
+
+  await page.getByRole('slider').click();
+  await getButton(page, 'Save for later').click();
+  await reconnect();
+  await expect(getButton(page, /^Finish your review/)).toBeVisible();
+  await captureScreen(page, 'reviews-draft-on-explore');
+});
+
 test('loading and offline', async ({ page }) => {
   const pattern = `${getApiUrl()}/experiences/*/reviews`;
   await page.route(pattern, () => undefined);

@@ -41,7 +41,7 @@ test('acceptance 9: a second review opens in edit mode, and saving updates the a
   await expect(page.getByRole('article')).toHaveCount(2);
 });
 
-test("a guest's review survives Back, a restart and signing in", async ({ page }) => {
+test("a guest's review survives Back and a restart, and signing in posts it", async ({ page }) => {
   const [{ walk }, account] = await Promise.all([publishWalk(), createListener()]);
   await openApp(page, `/experience/${walk.id}/review?stars=4`);
   await getField(page, 'Your review').fill('Best at dusk.');
@@ -50,10 +50,27 @@ test("a guest's review survives Back, a restart and signing in", async ({ page }
 
   await getButton(page, 'Sign in to post').click();
   await submitSignIn(page, account);
-  await getButton(page, 'Post review').click();
 
+  await expect(getText(page, 'Review posted')).toBeVisible();
   await expect(getAverage(page)).toHaveAccessibleName('Rated 4.0 out of 5, 1 review');
   await expect(getEntry(page, 'Best at dusk.')).toContainText(account.displayName);
+});
+
+test('a review saved for later does not replace an existing one at sign-in', async ({ page }) => {
+  const [{ walk }, account] = await Promise.all([publishWalk(), createListener()]);
+  await postReview(account, walk, { stars: 2, text: 'Too steep.' });
+  const reconnect = await disconnectApi(page);
+  await openApp(page, `/experience/${walk.id}/review?stars=4`);
+  await getButton(page, 'Save for later').click();
+  await reconnect();
+
+  await getButton(page, /^Finish your review/).click();
+  await getButton(page, 'Sign in to post').click();
+  await submitSignIn(page, account);
+
+  await expect(getText(page, /^You’ve already reviewed this/)).toBeVisible();
+  await expect(getButton(page, 'Save changes')).toBeVisible();
+  expect(await fetchExperience(walk.id)).toMatchObject({ ratingAvg: 2 });
 });
 
 test('a 401 while posting leads to sign-in, and the review is then posted', async ({ page }) => {
@@ -122,6 +139,7 @@ test('deleting a review removes it from the rating', async ({ page }) => {
   await getButton(page, 'Delete review').click();
   await getButton(page.getByRole('dialog'), 'Delete').click();
 
+  await expect(getText(page, 'Review deleted')).toBeVisible();
   await expect(getText(page, 'No reviews yet')).toBeVisible();
   expect(await fetchExperience(walk.id)).toMatchObject({ ratingCount: 0 });
 });

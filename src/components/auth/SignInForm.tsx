@@ -27,6 +27,11 @@ export function SignInForm({ header, email, onEmailChange }: CredentialsFormProp
     onSubmit: async (body) => session.start(await api.call(endpoints.signIn, { body })),
   });
 
+  function openPasswordReset(): void {
+    form.reset({ email, password: '' });
+    router.push({ pathname: '/forgot-password', params: { email } });
+  }
+
   return (
     <>
       <PageBody className="gap-4" bottomClearance={0}>
@@ -49,7 +54,7 @@ export function SignInForm({ header, email, onEmailChange }: CredentialsFormProp
           variant="link"
           size="small"
           className="-ml-4 -mt-2 self-start"
-          onPress={() => router.push({ pathname: '/forgot-password', params: { email } })}
+          onPress={openPasswordReset}
         />
       </PageBody>
       <FormFooter form={form} label={t('signIn.action')} />

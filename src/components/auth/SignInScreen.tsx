@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Page, RoundButton, SegmentedControl, Text, TitleBar, useIsCompact } from '@/design-system';
 import { useSession } from '@/hooks/useSession';
 
+import { OfflineBanner } from '../library/OfflineBanner';
 import { navigateBack } from '../navigation/navigateBack';
 import { LamplitStreet } from './LamplitStreet';
 import { SignInForm } from './SignInForm';
@@ -58,6 +59,7 @@ export function SignInScreen({ initialForm, destination }: SignInScreenProps): R
       <Text tone="secondary" className="mb-3">
         {t(isRenewal ? 'expired.body' : `${formName}.intro`)}
       </Text>
+      <OfflineBanner title={t('offline')} className="mb-3" />
       <SegmentedControl
         segments={FORM_NAMES.map((value) => ({ value, label: t(`${value}.action`) }))}
         value={formName}

@@ -1,7 +1,8 @@
 import { focusManager } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner, Button } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -35,15 +36,23 @@ export function VerifyBanner({ isFullWidth = true }: VerifyBannerProps): ReactEl
     <Banner
       icon="mail"
       title={t('banner.title')}
-      description={t('banner.body')}
+      description={t('banner.body', { email: user.email })}
       isFullWidth={isFullWidth}
       action={
-        <Button
-          label={t('banner.resend')}
-          size="small"
-          isBusy={resend.isPending}
-          onPress={() => resend.mutate()}
-        />
+        <View className="shrink flex-row flex-wrap justify-end">
+          <Button
+            label={t('banner.wrongAddress')}
+            variant="link"
+            size="small"
+            onPress={() => router.navigate('/settings/email')}
+          />
+          <Button
+            label={t('banner.resend')}
+            size="small"
+            isBusy={resend.isPending}
+            onPress={() => resend.mutate()}
+          />
+        </View>
       }
     />
   );

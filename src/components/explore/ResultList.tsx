@@ -8,6 +8,7 @@ import { describeError } from '@/i18n/errorMessages';
 import { LoadFailure } from '../common/LoadFailure';
 import { LatestContinueRow } from '../library/LatestContinueRow';
 import { useTabBarClearance } from '../navigation/useTabBarClearance';
+import { ReviewDraftRows } from '../reviews/ReviewDraftRows';
 import { ExperienceCard } from './ExperienceCard';
 import { ResultNotice } from './ResultNotice';
 import { ResultsHeading } from './ResultsHeading';
@@ -82,6 +83,7 @@ export function ResultList({ searchState, onClearFilters }: ResultListProps): Re
       ListHeaderComponent={
         <>
           {!filters.query && <LatestContinueRow className="pb-1" />}
+          {!filters.query && <ReviewDraftRows />}
           {results && <ResultsHeading results={results} />}
         </>
       }

@@ -17,6 +17,8 @@ type PagedListProps<Item> = {
   header?: ReactElement;
   /** Shown when the query has data and `items` is empty. */
   emptyMessage: ReactElement | null;
+  /** Replaces the error and its Retry button when the first page has failed. */
+  failureMessage?: ReactElement;
   bottomClearance?: number;
 };
 
@@ -39,6 +41,7 @@ export function PagedList<Item extends { id: string }>({
   renderItem,
   header,
   emptyMessage,
+  failureMessage,
   bottomClearance = 0,
 }: PagedListProps<Item>): ReactElement {
   const [isPulled, setIsPulled] = useState(false);
@@ -54,7 +57,9 @@ export function PagedList<Item extends { id: string }>({
 
   function renderFooter(): ReactElement | null {
     if (query.isPending) return renderSkeleton(5);
-    if (!query.data) return <LoadFailure error={query.error} onRetry={query.refetch} />;
+    if (!query.data) {
+      return failureMessage ?? <LoadFailure error={query.error} onRetry={query.refetch} />;
+    }
     if (query.isFetchNextPageError && !query.isFetching) {
       return <LoadFailure error={query.error} onRetry={loadNextPage} />;
     }

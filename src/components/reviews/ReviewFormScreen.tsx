@@ -1,7 +1,7 @@
 import { isOwner, LIMITS } from '@cobbletale/domain';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { ApiError } from '@/api/apiError';
 import {
@@ -38,17 +38,27 @@ export function ReviewFormScreen({
   initialStars,
 }: ReviewFormScreenProps): ReactElement {
   const { t } = useTranslation(['reviews', 'common']);
-  const { status, user } = useSession();
+  const { user } = useSession();
   const { experience, error, refetch } = useExperience(experienceId);
   const form = useReviewForm(experienceId, initialStars);
-  const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
+  const bodyRef = useRef<ScrollView>(null);
+  const [confirmation, setConfirmation] = useState<'deletion' | 'discarding' | null>(null);
 
   const isEditing = form.ownReview.content !== null;
   const isOwnExperience = experience ? isOwner(user, experience) : false;
   const isUnavailable = !experience && !isEditing && error instanceof ApiError;
   const textError = form.errors.find(({ field }) => field === 'text');
-  const submitLabel = t(isEditing ? 'form.save' : 'form.post');
   const titleBar = <TitleBar title={t(isEditing ? 'edit' : 'write')} onBack={navigateBack} />;
+
+  function getTextHint(): string {
+    if (form.submitAction === 'saveForLater') return t('form.offlineGuestHint');
+    return user ? t('form.publicHint', { name: user.displayName }) : t('form.guestHint');
+  }
+
+  function submitReview(): void {
+    if (form.values.stars === 0) bodyRef.current?.scrollTo({ y: 0 });
+    form.submitReview();
+  }
 
   if (isOwnExperience || isUnavailable) {
     return (
@@ -72,7 +82,7 @@ export function ReviewFormScreen({
   return (
     <Page>
       {titleBar}
-      <PageBody className="gap-5 pt-1" bottomClearance={0}>
+      <PageBody ref={bodyRef} className="gap-5 pt-1" bottomClearance={0}>
         {experience && (
           <ExperienceByline
             title={experience.title}
@@ -86,6 +96,9 @@ export function ReviewFormScreen({
             {t('form.question')}
           </Text>
           <StarPicker value={form.values.stars} onChange={(stars) => form.editDraft({ stars })} />
+          {form.errors.some(({ field }) => field === 'stars') && (
+            <FormError message={t('form.starsRequired')} className="text-center" />
+          )}
         </View>
         <TextField
           label={t('yours')}
@@ -95,9 +108,19 @@ export function ReviewFormScreen({
           style={TEXT_FIELD_STYLE}
           characterLimit={LIMITS.reviewText.max}
           error={textError && describeFieldError(textError)}
-          hint={user ? t('form.publicHint', { name: user.displayName }) : t('form.guestHint')}
+          hint={getTextHint()}
           onChangeText={(text) => form.editDraft({ text })}
         />
+        {!isEditing && form.hasDraft && (
+          <View className="-mt-2">
+            <ListRow
+              icon="trash-2"
+              label={t('form.discardDraft')}
+              trailing={null}
+              onPress={() => setConfirmation('discarding')}
+            />
+          </View>
+        )}
         {isEditing && (
           <View className="-mt-2">
             {form.hasChanges && (
@@ -113,32 +136,30 @@ export function ReviewFormScreen({
               tone="danger"
               label={t('deletion.action')}
               trailing={null}
-              onPress={() => setIsConfirmingDeletion(true)}
+              onPress={() => setConfirmation('deletion')}
             />
           </View>
         )}
       </PageBody>
       <PageFooter>
-        {form.errors.some(({ field }) => field === 'stars') && (
-          <FormError message={t('form.starsRequired')} className="text-center" />
-        )}
         <Button
-          label={status === 'signed_in' ? submitLabel : t('form.signInToPost')}
+          label={t(`form.${form.submitAction}`)}
           isBusy={form.isSubmitting}
-          onPress={form.submitReview}
+          onPress={submitReview}
         />
       </PageFooter>
-      {isConfirmingDeletion && (
+      {confirmation && (
         <ConfirmSheet
-          title={t('deletion.title')}
+          title={t(`${confirmation}.title`)}
           description={t('deletion.body')}
           confirmLabel={t('common:delete')}
           isDestructive
           onConfirm={() => {
-            setIsConfirmingDeletion(false);
-            form.deleteReview();
+            setConfirmation(null);
+            if (confirmation === 'deletion') form.deleteReview();
+            else form.discardChanges();
           }}
-          onClose={() => setIsConfirmingDeletion(false)}
+          onClose={() => setConfirmation(null)}
         />
       )}
     </Page>

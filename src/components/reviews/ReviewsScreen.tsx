@@ -3,21 +3,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { NowPlayingBar } from '@/components/player/bar/NowPlayingBar';
 import {
   Page,
   PageFooter,
   RoundButton,
   SectionHeading,
   StateMessage,
+  Text,
   TitleBar,
 } from '@/design-system';
 import { useExperience } from '@/hooks/useExperience';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
 import { useSignInGate } from '@/hooks/useSignInGate';
 
 import { OfflineBanner } from '../library/OfflineBanner';
 import { navigateBack } from '../navigation/navigateBack';
-import { NowPlayingBar } from '@/components/player/bar/NowPlayingBar';
+import { ExperienceByline } from './ExperienceByline';
 import { OwnReviewSection } from './OwnReviewSection';
 import { PagedList } from './PagedList';
 import { RatingOverview } from './RatingOverview';
@@ -35,6 +38,7 @@ export function ReviewsScreen({ experienceId }: ReviewsScreenProps): ReactElemen
   const query = useReviewPages(experienceId);
   const ownReview = useOwnReview(experienceId);
   const navigateSignedIn = useSignInGate();
+  const isOnline = useIsOnline();
 
   const pages = query.data?.pages ?? [];
   const summary = pages[0]?.summary;
@@ -44,6 +48,7 @@ export function ReviewsScreen({ experienceId }: ReviewsScreenProps): ReactElemen
   const isOwnExperience = experience ? isOwner(user, experience) : false;
   const canWrite =
     ownReview.content !== null || (experience?.status === 'published' && !isOwnExperience);
+  const hasOwnReviewOffline = !isOnline && ownReview.content !== null;
 
   function renderReview(review: Review): ReactElement {
     const params = { id: experienceId, reviewId: review.id };
@@ -55,7 +60,6 @@ export function ReviewsScreen({ experienceId }: ReviewsScreenProps): ReactElemen
             icon="flag"
             label={t('report', { name: review.authorName })}
             variant="plain"
-            className="-mr-2.5"
             onPress={() => navigateSignedIn({ pathname: '/experience/[id]/report', params })}
           />
         }
@@ -71,14 +75,26 @@ export function ReviewsScreen({ experienceId }: ReviewsScreenProps): ReactElemen
         items={otherReviews}
         renderItem={renderReview}
         header={
-          <View className="gap-6 pb-3 pt-2">
+          <View className="gap-6 pb-3 pt-1">
+            {experience && (
+              <ExperienceByline
+                title={experience.title}
+                byline={experience.creatorName}
+                coverUrl={experience.coverUrl}
+              />
+            )}
             {summary && <OfflineBanner />}
             {summary && summary.ratingCount > 0 && <RatingOverview summary={summary} />}
             <OwnReviewSection ownReview={ownReview} />
-            {otherReviews.length > 0 && (
-              <SectionHeading title={t('newestFirst')} detail={experience?.title} />
-            )}
+            {otherReviews.length > 0 && <SectionHeading title={t('newestFirst')} />}
           </View>
+        }
+        failureMessage={
+          hasOwnReviewOffline ? (
+            <Text variant="small" tone="muted" className="mt-3 border-t border-line pt-5">
+              {t('othersOffline')}
+            </Text>
+          ) : undefined
         }
         emptyMessage={
           ownReview.content || ownReview.accepted ? null : (

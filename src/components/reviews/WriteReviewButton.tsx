@@ -1,9 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { Button, type ButtonProps } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
 
+import { openReviewForm } from './openReviewForm';
 import { useOwnReview } from './useOwnReview';
 
 type WriteReviewButtonProps = Pick<ButtonProps, 'variant' | 'size' | 'className'> & {
@@ -16,13 +18,16 @@ export function WriteReviewButton({
 }: WriteReviewButtonProps): ReactElement {
   const { t } = useTranslation('reviews');
   const { content } = useOwnReview(experienceId);
+  const hasDraft = useStore(
+    useRuntime().account.ownReviews.drafts,
+    (drafts) => experienceId in drafts,
+  );
+  const newReviewLabel = t(hasDraft ? 'finish' : 'write');
   return (
     <Button
-      label={t(content ? 'edit' : 'write')}
+      label={content ? t('edit') : newReviewLabel}
       icon="edit-3"
-      onPress={() =>
-        router.navigate({ pathname: '/experience/[id]/review', params: { id: experienceId } })
-      }
+      onPress={() => openReviewForm(experienceId)}
       {...props}
     />
   );

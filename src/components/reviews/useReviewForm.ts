@@ -1,4 +1,5 @@
 import {
+  endpoints,
   reviewContentSchema,
   toErrorDetails,
   type ErrorDetail,
@@ -12,9 +13,16 @@ import { useStore } from 'zustand';
 
 import type { ReviewDraft } from '@/account/ownReviews';
 import { showToast } from '@/design-system';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSession } from '@/hooks/useSession';
+import { describeError } from '@/i18n/errorMessages';
 
+import { navigateBack } from '../navigation/navigateBack';
 import { useOwnReview, type OwnReview } from './useOwnReview';
+import { useSignInAndReturn } from './useSignInAndReturn';
+
+type SubmitAction = 'post' | 'save' | 'signInToPost' | 'saveForLater';
 
 type ReviewForm = {
   ownReview: OwnReview;
@@ -23,6 +31,9 @@ type ReviewForm = {
   errors: ErrorDetail[];
   /** True when `discardChanges` would return to an earlier review. */
   hasChanges: boolean;
+  hasDraft: boolean;
+  /** What `submitReview` does. */
+  submitAction: SubmitAction;
   isSubmitting: boolean;
   editDraft: (changes: ReviewDraft) => void;
   discardChanges: () => void;
@@ -33,7 +44,9 @@ type ReviewForm = {
 /** Every edit is stored as a draft, so it survives Back, sign-in and a restart. */
 export function useReviewForm(experienceId: string, initialStars: number | undefined): ReviewForm {
   const { t } = useTranslation('reviews');
-  const { account, offline, session, connectivity } = useRuntime();
+  const { api, account, offline, connectivity } = useRuntime();
+  const isSignedIn = useSession().status === 'signed_in';
+  const isOnline = useIsOnline();
   const { drafts } = account.ownReviews;
   const ownReview = useOwnReview(experienceId);
   const draft = useStore(drafts, (state) => state[experienceId]);
@@ -65,6 +78,32 @@ export function useReviewForm(experienceId: string, initialStars: number | undef
     },
   });
 
+  const ownReviewCheck = useMutation({
+    mutationFn: () => api.call(endpoints.listReviews, { params: { id: experienceId }, query: {} }),
+    onError: (error) => showToast(describeError(error), { tone: 'danger' }),
+  });
+
+  /** A guest's draft must not replace a review that they have not seen in this form. */
+  function postUnlessReviewed(draftContent: ReviewContent): void {
+    ownReviewCheck.mutate(undefined, {
+      onSuccess(page) {
+        if (page.ownReview || content) showToast(t('form.alreadyReviewed'), { tone: 'info' });
+        else write.mutate(draftContent);
+      },
+    });
+  }
+
+  const signInAndPost = useSignInAndReturn((wasGuest) => {
+    if (!parsed.success) return;
+    if (wasGuest) postUnlessReviewed(parsed.data);
+    else write.mutate(parsed.data);
+  });
+
+  function getSubmitAction(): SubmitAction {
+    if (isSignedIn) return content ? 'save' : 'post';
+    return isOnline ? 'signInToPost' : 'saveForLater';
+  }
+
   function editDraft(changes: ReviewDraft): void {
     const carried = carriedStars === undefined ? {} : { stars: carriedStars };
     void drafts.set(experienceId, { ...draft, ...carried, ...changes });
@@ -78,7 +117,9 @@ export function useReviewForm(experienceId: string, initialStars: number | undef
     hasChanges:
       savedContent !== null &&
       (savedContent.stars !== values.stars || savedContent.text !== values.text),
-    isSubmitting: write.isPending,
+    hasDraft: draft !== undefined,
+    submitAction: getSubmitAction(),
+    isSubmitting: write.isPending || ownReviewCheck.isPending,
     editDraft,
     discardChanges() {
       setCarriedStars(undefined);
@@ -88,9 +129,11 @@ export function useReviewForm(experienceId: string, initialStars: number | undef
     submitReview() {
       setHasTriedSubmit(true);
       if (!parsed.success) return;
-      if (session.getState().status === 'signed_in') return write.mutate(parsed.data);
+      if (isSignedIn) return write.mutate(parsed.data);
       editDraft({ stars: values.stars });
-      router.navigate('/sign-in');
+      if (isOnline) return signInAndPost();
+      navigateBack();
+      showToast(t('form.savedForLater'), { tone: 'info' });
     },
     deleteReview: () => write.mutate(null),
   };

@@ -11,8 +11,8 @@ export const auth = {
   },
   signIn: {
     action: 'Sign in',
-    title: 'Welcome back',
-    intro: 'Pick up your walks, favourites and reviews on any phone.',
+    title: 'Your account',
+    intro: 'Keep your walks, favourites and reviews on any phone.',
   },
   signUp: {
     action: 'Create account',
@@ -28,12 +28,14 @@ export const auth = {
     title: 'Sign in to continue',
     body: 'This needs an account. You’ll come straight back here.',
   },
-  linkSent: 'We sent a link to {{email}}',
+  linkSent: 'To verify your e-mail, open the link we sent to {{email}}',
+  offline: 'You’re offline. Connect to sign in or create an account.',
   continue: 'Continue',
   invalidLink: 'This link no longer works',
   banner: {
     title: 'Verify your e-mail',
-    body: 'Open the link we sent to start publishing.',
+    body: 'To start publishing, open the link we sent to {{email}}',
+    wrongAddress: 'Wrong address?',
     resend: 'Resend',
   },
   verify: {

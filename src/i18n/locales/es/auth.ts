@@ -13,7 +13,7 @@ export const auth: typeof english = {
   },
   signIn: {
     action: 'Iniciar sesión',
-    title: 'Hola de nuevo',
+    title: 'Tu cuenta',
     intro: 'Tus rutas, favoritos y reseñas, en cualquier móvil.',
   },
   signUp: {
@@ -30,12 +30,14 @@ export const auth: typeof english = {
     title: 'Inicia sesión para continuar',
     body: 'Para esto hace falta una cuenta. Volverás aquí enseguida.',
   },
-  linkSent: 'Hemos enviado un enlace a {{email}}',
+  linkSent: 'Para verificar tu correo, abre el enlace enviado a {{email}}',
+  offline: 'Sin conexión. Conéctate para entrar o crear una cuenta.',
   continue: 'Continuar',
   invalidLink: 'Este enlace ya no sirve',
   banner: {
     title: 'Verifica tu correo',
-    body: 'Abre el enlace que te enviamos para empezar a publicar.',
+    body: 'Para empezar a publicar, abre el enlace enviado a {{email}}',
+    wrongAddress: '¿Correo erróneo?',
     resend: 'Reenviar',
   },
   verify: {

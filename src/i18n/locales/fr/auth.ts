@@ -13,7 +13,7 @@ export const auth: typeof english = {
   },
   signIn: {
     action: 'Se connecter',
-    title: 'Bon retour',
+    title: 'Votre compte',
     intro: 'Vos parcours, favoris et avis, sur tous vos téléphones.',
   },
   signUp: {
@@ -30,12 +30,14 @@ export const auth: typeof english = {
     title: 'Connectez-vous pour continuer',
     body: 'Un compte est nécessaire. Vous reviendrez ici aussitôt.',
   },
-  linkSent: 'Nous avons envoyé un lien à {{email}}',
+  linkSent: 'Pour vérifier votre e-mail, ouvrez le lien envoyé à {{email}}',
+  offline: 'Vous êtes hors ligne. Il faut du réseau pour continuer.',
   continue: 'Continuer',
   invalidLink: 'Ce lien n’est plus valable',
   banner: {
     title: 'Vérifiez votre e-mail',
-    body: 'Ouvrez le lien reçu pour commencer à publier.',
+    body: 'Pour publier, ouvrez le lien envoyé à {{email}}',
+    wrongAddress: 'Adresse erronée ?',
     resend: 'Renvoyer',
   },
   verify: {
