@@ -39,6 +39,7 @@ test('Explore in a new city', async ({ page }) => {
   await captureScreen(page, 'explore-new-city');
 
   await getButton(page, 'Change city').click();
+  await expect(getText(page, 'Cities to explore')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'explore-city-picker');
   await page.getByRole('searchbox').fill('roma');
   await expect(getPlaceRows(page).first()).toBeVisible({ timeout: 60_000 });

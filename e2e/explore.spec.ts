@@ -17,6 +17,7 @@ import {
   test,
 } from './explore.support';
 import { disconnectApi, getButton, getText, openApp } from './support/app';
+import { getApiUrl } from './support/backend';
 import { expect } from './support/fixtures';
 
 const EMPTY_MESSAGE = 'No experiences here yet — create the first one';
@@ -63,7 +64,9 @@ test('the nearest experience comes first, found from a rounded position', async 
   await expect
     .poll(async () => (await listCardLabels(page))[0])
     .toMatch(
-      new RegExp(`^${alamoToHaight.title}, Route, \\d+\\smin, 170\\sm away, rated \\d\\.\\d`),
+      new RegExp(
+        `^${alamoToHaight.title}, Route, \\d+\\sminutes, 170\\smetres away, rated \\d\\.\\d`,
+      ),
     );
   await expect(getCard(page, alamoToHaight).locator('img')).toHaveAttribute('src', /-small\.webp$/);
 });
@@ -76,7 +79,12 @@ test('the type filter keeps only museum guides', async ({ page }) => {
 });
 
 for (const { group, option, pattern, excluded } of [
-  { group: 'Duration', option: '15 min', pattern: /, (\d|1[0-5])\smin,/, excluded: alamoToHaight },
+  {
+    group: 'Duration',
+    option: '15 min',
+    pattern: /, (\d|1[0-5])\sminutes,/,
+    excluded: alamoToHaight,
+  },
   { group: 'Made by', option: 'Official', pattern: /, Official/, excluded: alamoToHaight },
   {
     group: 'Made by',
@@ -114,15 +122,21 @@ test('the list and map toggle keeps the search and the filters', async ({ page }
   await chooseFilter(page, 'Language', 'Italiano');
 
   await getLayoutTab(page, 'Map').click();
-  await expect(getMarker(page, /./)).toHaveAccessibleName(piccoliNavigatori.title);
+  await expect(getMarker(page, /./)).toHaveAccessibleName(
+    new RegExp(`^${piccoliNavigatori.title}, \\d+\\smetres away$`),
+  );
   await getLayoutTab(page, 'List').click();
   await expect(getCards(page)).toContainText(piccoliNavigatori.title);
 });
 
-test('a search with no match offers "Clear filters"', async ({ page }) => {
-  await openApp(page, '/', { position: HAYES_STREET });
+test('a search with no match is announced, and offers "Clear filters"', async ({ page }) => {
+  await openApp(page, '/', {
+    position: HAYES_STREET,
+    devSettings: { isScreenReaderEnabled: true },
+  });
   await page.getByRole('radio', { name: 'Museums' }).click();
   await page.getByRole('searchbox').fill('100% "zzyzx" &|!:_');
+  await expect(page.getByRole('log')).toContainText('Nothing matches');
   await getButton(page, 'Clear filters').click();
 
   await expect(getCard(page, alamoToHaight)).toBeVisible();
@@ -161,6 +175,16 @@ test('a picked city takes the place of the position until "Near me"', async ({ p
   await expect(getText(page, EMPTY_MESSAGE)).toBeVisible();
 });
 
+test('without a position, a suggested city is kept after a relaunch', async ({ page }) => {
+  await openApp(page);
+  await getButton(page, 'Pick a city').click();
+  await getButton(page, /^San Francisco/).click({ timeout: 60_000 });
+  await expect(getText(page, 'In San Francisco')).toBeVisible();
+
+  await page.reload();
+  await expect(getText(page, 'In San Francisco')).toBeVisible();
+});
+
 test('scrolling loads every page', async ({ page, startCatalogue }) => {
   const rows = Array.from({ length: 45 }, (_, index) => ({
     title: `Walk ${index + 1}`,
@@ -179,12 +203,25 @@ test('scrolling loads every page', async ({ page, startCatalogue }) => {
   }).toPass({ timeout: 30_000 });
 });
 
-test('offline, the search runs over the downloads', async ({ page }) => {
+async function openAppWithDownload(page: Page) {
   await openApp(page, '/', { position: HAYES_STREET });
   await getCard(page, piccoliNavigatori).click();
   await getButton(page, /^Download/).click();
   await expect(getButton(page, /^Downloaded/)).toBeVisible();
   await getButton(page, 'Back').click();
+}
+
+test('the downloads show while the server hangs', async ({ page }) => {
+  await openAppWithDownload(page);
+  await page.route(`${getApiUrl()}/**`, () => undefined);
+  await page.reload();
+
+  await expect(getText(page, 'Still connecting…')).toBeVisible();
+  await expect(getCards(page)).toContainText(piccoliNavigatori.title);
+});
+
+test('offline, the search runs over the downloads', async ({ page }) => {
+  await openAppWithDownload(page);
   await disconnectApi(page);
 
   await page.getByRole('searchbox').fill('painted');

@@ -43,8 +43,9 @@ export function listCardLabels(page: Page) {
   );
 }
 
+/** A string matches part of the label, because a pin's title is followed by its distance. */
 export function getMarker(page: Page, name: string | RegExp) {
-  return getButton(page.getByTestId('map'), name);
+  return page.getByTestId('map').getByRole('button', { name });
 }
 
 export function getLayoutTab(page: Page, name: 'List' | 'Map') {

@@ -107,6 +107,6 @@ test('Explore continues a tour that was begun on another device', async ({ page 
   });
   await openApp(page, '/', { account });
 
-  await getButton(page, /^Continue .*0:45/).click();
+  await getButton(page, /^Continue .*45\sseconds/).click();
   expect((await expectAudioToAdvance(page, stop)).currentTime).toBeGreaterThanOrEqual(45);
 });

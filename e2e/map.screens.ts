@@ -21,6 +21,15 @@ test('the Map in a city', async ({ page }) => {
   await captureScreen(page, 'map-same-spot');
 });
 
+test('the Map finds an experience', async ({ page }) => {
+  await openApp(page, '/map', { position: HAYES_STREET });
+  await expect(getMarker(page, /./).first()).toBeVisible();
+  await page.getByRole('searchbox').fill('castro');
+  await expect(getPlaceRows(page).first()).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByRole('heading', { name: 'In this area' })).toBeVisible();
+  await captureScreen(page, 'map-search-experiences');
+});
+
 test('the Map of the world', async ({ page, startCatalogue }) => {
   await openApp(page, '/map', { devSettings: { apiUrl: await startCatalogue([]) } });
   await expect(page.getByText('Nothing starts in this area')).toBeVisible();

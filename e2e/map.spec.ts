@@ -72,6 +72,25 @@ test('a place search moves the map to the city', async ({ page }) => {
   await expect(userMarker).toBeInViewport();
 });
 
+test('a search prefers an experience in the area to a distant town of that name', async ({
+  page,
+  startCatalogue,
+}) => {
+  const apiUrl = await startCatalogue([
+    { title: 'Castro by night', startLat: 37.76, startLng: -122.435 },
+  ]);
+  await openApp(page, '/map', { position: HAYES_STREET, devSettings: { apiUrl } });
+  await expect(getMarker(page, 'Castro by night')).toBeVisible();
+  const town = { kind: 'city', name: 'Castro', area: 'Brazil', lat: -24.8, lng: -50 };
+  await page.route(`${apiUrl}/places?*`, (route) =>
+    route.fulfill({ json: { items: [town], nextCursor: null } }),
+  );
+  await page.getByRole('searchbox').fill('Castro');
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByTestId('pin-card')).toContainText('Castro by night');
+});
+
 test('an empty area offers the nearest experience', async ({ page }) => {
   await openApp(page, '/map', { position: LISBON });
   await expect(getText(page, 'Nothing starts in this area')).toBeVisible();

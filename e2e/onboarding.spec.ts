@@ -1,4 +1,5 @@
 import { alamoToHaight } from '../dev/demo/experiences/alamoToHaight';
+import { navigationMuseum } from '../dev/demo/experiences/navigationMuseum';
 import { getCard } from './explore.support';
 import { getButton, getText, openApp } from './support/app';
 import { expectAudioToAdvance } from './support/audio';
@@ -42,4 +43,12 @@ test('a shared link on a fresh install lands on its experience', async ({ page }
 
   await expect(page.getByRole('heading', { name: alamoToHaight.title })).toBeVisible();
   await expect(getButton(page, 'Start tour')).toBeVisible();
+});
+
+test('onboarding does not interrupt a visit that began from a label', async ({ page }) => {
+  await openApp(page, `/e/${navigationMuseum.id}/12`, FRESH_INSTALL);
+  await getButton(page, 'Minimise player').click();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByRole('heading', { name: 'Explore' })).toBeVisible();
 });

@@ -51,6 +51,21 @@ export function getSearchPagesOptions(
   };
 }
 
+/** The first page of the experiences that match `filters`, nearest to `centre` first. */
+export function getNearestMatchesOptions(
+  api: ApiClient,
+  filters: SearchFilters,
+  centre: LatLng | null,
+): UseQueryOptions<ExperienceSummary[]> {
+  const query = { ...toFilterParams(filters), near: centre ? toNearParam(centre) : undefined };
+  return {
+    ...LIVE_SEARCH_OPTIONS,
+    queryKey: [...experienceKeys.all, 'nearest', query],
+    queryFn: async ({ signal }) =>
+      (await api.call(endpoints.searchExperiences, { query, signal })).items,
+  };
+}
+
 export function getPinsOptions(
   api: ApiClient,
   filters: SearchFilters,

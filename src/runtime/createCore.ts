@@ -4,6 +4,7 @@ import { createApiClient, type ApiClient } from '@/api/client';
 import { createQueryClient } from '@/api/queryCache';
 import type { Services } from '@/services/services';
 import { createConnectivityStore, type ConnectivityStore } from '@/store/connectivityStore';
+import { createLastCityStore, type LastCityStore } from '@/store/lastCityStore';
 import { createPositionStore, type PositionStore } from '@/store/positionStore';
 import { createProgressStore, type ProgressStore } from '@/store/progressStore';
 import type { RecordStorage } from '@/store/recordStorage';
@@ -21,6 +22,7 @@ export type Core = {
   settings: SettingsStore;
   progress: ProgressStore;
   position: PositionStore;
+  lastCity: LastCityStore;
   connectivity: ConnectivityStore;
 };
 
@@ -43,6 +45,7 @@ export function createCore(services: Services, apiUrl: string, storage: RecordSt
     settings: createSettingsStore(storage),
     progress: createProgressStore(storage, session),
     position: createPositionStore(services.location),
+    lastCity: createLastCityStore(storage),
     connectivity,
   };
 }

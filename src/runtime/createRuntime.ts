@@ -63,18 +63,28 @@ function followAppState({ settings, position, authoring }: Modules): void {
   });
 }
 
+/** A link can start a tour on a fresh install, and onboarding must not interrupt that visit. */
+function skipOnboardingOnTourStart({ listening, settings }: Modules): void {
+  listening.store.subscribe(({ tour }) => {
+    if (tour && !settings.getState().hasSeenOnboarding) {
+      void settings.update({ hasSeenOnboarding: true });
+    }
+  });
+}
+
 async function loadModules(modules: Modules): Promise<void> {
   const { session, settings, progress, position, offline, authoring, listening, account } = modules;
   void position.refresh();
-  await Promise.all([session.load(), settings.load()]);
+  await Promise.all([session.load(), settings.load(), modules.lastCity.load()]);
   applyLanguage(settings.getState().language);
   settings.subscribe(({ language }) => applyLanguage(language));
 
   await Promise.all([progress.load(), listening.load(), authoring.load()]);
   await offline.load();
   await account.load();
-  connectOfflineToDevice(offline);
+  connectOfflineToDevice(offline, modules.services.device);
   followAppState(modules);
+  skipOnboardingOnTourStart(modules);
 }
 
 /** Wires the app outside React, so that a tour continues while nothing renders. */

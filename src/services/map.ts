@@ -64,6 +64,7 @@ export type MapRendererProps = Pick<
   /** The map moves to each new value. Null while the user controls the camera. */
   targetPose: MapPose | null;
   isMotionReduced: boolean;
+  isScreenReaderEnabled: boolean;
   lines: MapLine[];
   circles: MapCircle[];
   onGestureStart: () => void;

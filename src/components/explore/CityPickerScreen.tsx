@@ -4,16 +4,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, Page, PageBody, SearchField, StateMessage, TitleBar } from '@/design-system';
+import { ListRow, Page, PageBody, SearchField, TitleBar } from '@/design-system';
 import { usePlaceMatches } from '@/hooks/usePlaceMatches';
+import { useRuntime } from '@/hooks/useRuntime';
 import { useBrowseStore } from '@/store/browseStore';
 
 import { PlaceResults } from '../map/PlaceResults';
 import { useLocateUser } from '../map/useLocateUser';
 import { navigateBack } from '../navigation/navigateBack';
+import { CitySuggestions } from './CitySuggestions';
 
 export function CityPickerScreen(): ReactElement {
   const { t } = useTranslation('explore');
+  const { lastCity } = useRuntime();
   const setCity = useBrowseStore((state) => state.setCity);
   const locateUser = useLocateUser();
   const [searchText, setSearchText] = useState('');
@@ -21,6 +24,7 @@ export function CityPickerScreen(): ReactElement {
 
   function chooseCity(city: Place | null): void {
     setCity(city);
+    void lastCity.update({ city });
     router.dismissTo('/');
   }
 
@@ -55,11 +59,7 @@ export function CityPickerScreen(): ReactElement {
               label={t('city.nearMe')}
               onPress={chooseOwnPosition}
             />
-            <StateMessage
-              icon="globe"
-              title={t('city.hintTitle')}
-              description={t('city.hintBody')}
-            />
+            <CitySuggestions onSelect={chooseCity} />
           </>
         ) : (
           <PlaceResults matches={matches} onSelect={chooseCity} />

@@ -11,6 +11,7 @@ import { ExperienceMap } from '../map/ExperienceMap';
 import { FilterBar } from './FilterBar';
 import { ResultList } from './ResultList';
 import { useExperienceSearch } from './useExperienceSearch';
+import { useResultsAnnouncement } from './useResultsAnnouncement';
 
 const LAYOUTS = ['list', 'map'] as const;
 /** In points at the default text size. A narrower title bar has no room for the toggle's icons. */
@@ -23,6 +24,7 @@ export function ExploreScreen(): ReactElement {
   const [layout, setLayout] = useState<(typeof LAYOUTS)[number]>('list');
   const [searchText, setSearchText] = useState('');
   const searchState = useExperienceSearch(useDebouncedValue(searchText.trim()));
+  useResultsAnnouncement(searchState);
 
   function clearSearch(): void {
     setSearchText('');

@@ -39,8 +39,20 @@ export function FilterSheet({ results, onClose }: FilterSheetProps): ReactElemen
   // Fixed while the sheet is open, so that no pill moves as the results change.
   const [languageCodes] = useState(() => listLanguageCodes(results, filters.language));
 
+  const footer = (
+    <View className="flex-row flex-wrap gap-2.5">
+      <Button
+        variant="secondary"
+        label={t('filters.reset')}
+        disabled={countActiveFilters(filters) === 0}
+        onPress={clearFilters}
+      />
+      <Button label={t('filters.showResults')} className="grow" onPress={onClose} />
+    </View>
+  );
+
   return (
-    <Sheet title={t('filters.title')} onClose={onClose} className="gap-4">
+    <Sheet title={t('filters.title')} footer={footer} onClose={onClose} className="gap-4">
       <FilterGroup
         name="duration"
         title={t('filters.duration')}
@@ -67,15 +79,6 @@ export function FilterSheet({ results, onClose }: FilterSheetProps): ReactElemen
         title={t('filters.language')}
         options={languageCodes.map((value) => ({ value, label: formatLanguageName(value) }))}
       />
-      <View className="flex-row flex-wrap gap-2.5 pt-1">
-        <Button
-          variant="secondary"
-          label={t('filters.reset')}
-          disabled={countActiveFilters(filters) === 0}
-          onPress={clearFilters}
-        />
-        <Button label={t('filters.showResults')} className="grow" onPress={onClose} />
-      </View>
     </Sheet>
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, SectionHeading } from '@/design-system';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { countActiveFilters } from '@/store/browseStore';
 
 import type { SearchResults } from './searchResults';
 
@@ -14,20 +16,25 @@ export function ResultsHeading({
   results: { search, items, isOffline },
 }: ResultsHeadingProps): ReactElement | null {
   const { t } = useTranslation('explore');
-  const { origin } = search;
+  const isOnline = useIsOnline();
+  const { origin, filters } = search;
 
   function getTitle(): string {
     if (isOffline) return t('heading.downloads');
-    if (!origin) return t('heading.bestRated');
+    if (!origin) return t(filters.query ? 'heading.results' : 'heading.bestRated');
     return origin.cityName === null
       ? t('heading.nearYou')
       : t('heading.inCity', { city: origin.cityName });
   }
 
-  if (isOffline && items.length === 0) return null;
+  if (items.length === 0 && (isOffline || countActiveFilters(filters) > 0)) return null;
   return (
     <View className="min-h-target flex-row items-center">
-      <SectionHeading title={getTitle()} className="flex-1 py-2" />
+      <SectionHeading
+        title={getTitle()}
+        detail={isOffline && isOnline ? t('heading.connecting') : undefined}
+        className="flex-1 py-2"
+      />
       {!isOffline && (
         <Button
           icon="map-pin"

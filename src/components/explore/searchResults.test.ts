@@ -51,7 +51,11 @@ describe('the result rows', () => {
   });
 
   it('say that a search has no match', () => {
-    expect(listRows([], { filters: { query: 'zzyzx' } })).toEqual(['noMatch']);
+    expect(listRows([], { filters: { query: 'zzyzx', type: 'route' } })).toEqual(['noMatch']);
+  });
+
+  it('do not mention filters when only text is set', () => {
+    expect(listRows([], { filters: { query: 'zzyzx' } })).toEqual(['noTextMatch']);
   });
 
   it('do not call a city empty from the downloads alone', () => {

@@ -8,9 +8,9 @@ import {
 import type { ExperienceSearch } from '@/api/searchQueries';
 import { countActiveFilters } from '@/store/browseStore';
 
-const NEARBY_RADIUS_M = 50_000;
+export const NEARBY_RADIUS_M = 50_000;
 
-/** `items` are nearest first when `search` has an origin. Offline, they are downloads. */
+/** `items` are nearest first when `search` has an origin. With `isOffline`, they are downloads. */
 export type SearchResults = {
   search: ExperienceSearch;
   items: ExperienceSummary[];
@@ -18,7 +18,7 @@ export type SearchResults = {
 };
 
 export type ResultNoticeKind =
-  'nothingHere' | 'noMatch' | 'noMatchNearby' | 'noDownloads' | 'furtherAway';
+  'nothingHere' | 'noMatch' | 'noTextMatch' | 'noMatchNearby' | 'noDownloads' | 'furtherAway';
 
 export type ResultRow =
   { kind: 'experience'; experience: ExperienceSummary } | { kind: ResultNoticeKind };
@@ -45,7 +45,8 @@ export function buildResultRows({
 }: SearchResults): ResultRow[] {
   const isFiltered = countActiveFilters(filters) > 0;
   if (items.length === 0) {
-    if (isFiltered) return [{ kind: 'noMatch' }];
+    if (countActiveFilters({ ...filters, query: '' }) > 0) return [{ kind: 'noMatch' }];
+    if (filters.query) return [{ kind: 'noTextMatch' }];
     return [{ kind: isOffline ? 'noDownloads' : 'nothingHere' }];
   }
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { MediaPicture } from '@/components/common/MediaPicture';
 import { Icon, ProgressBar, showToast, Text, Touchable } from '@/design-system';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useLocalExperience } from '@/hooks/useLocalExperience';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTourLauncher } from '@/hooks/useTourLauncher';
@@ -28,11 +29,21 @@ export function ContinueRow({
 }: ContinueRowProps): ReactElement {
   const { t } = useTranslation('library');
   const { offline } = useRuntime();
+  const { formatSpokenClock } = useFormatters();
   const launchTour = useTourLauncher();
   const isNarrow = useIsNarrow();
   const stops = useLocalExperience(summary.id).local?.stops;
   const heardCount = (stops ? listHeardStops(stops, progress) : progress.completedStopIds).length;
   const stop = stops && findResumableStop(stops, progress);
+  const hasPosition = Boolean(stop) && progress.positionSec > 0;
+  const details = stop
+    ? [t('progress.stop', { number: stop.number ?? stop.order + 1 }), stop.title]
+    : [t('progress.heard', { heardCount, stopCount: summary.stopCount })];
+  const labelParts = [
+    `${t('progress.continue')} ${summary.title}`,
+    ...details,
+    ...(hasPosition ? [formatSpokenClock(progress.positionSec)] : []),
+  ];
 
   function continueTour(): void {
     offline.loadExperience(summary.id).then(
@@ -42,7 +53,11 @@ export function ContinueRow({
   }
 
   return (
-    <Touchable className={`flex-row items-center gap-3.5 ${className}`} onPress={continueTour}>
+    <Touchable
+      aria-label={labelParts.join(', ')}
+      className={`flex-row items-center gap-3.5 ${className}`}
+      onPress={continueTour}
+    >
       <MediaPicture
         url={summary.coverUrl}
         size="small"
@@ -57,11 +72,9 @@ export function ContinueRow({
         </Text>
         <View className="mb-2 flex-row justify-between gap-2">
           <Text variant="small" tone="secondary" numberOfLines={1} className="shrink">
-            {stop
-              ? `${t('progress.stop', { number: stop.number ?? stop.order + 1 })} · ${stop.title}`
-              : t('progress.heard', { heardCount, stopCount: summary.stopCount })}
+            {details.join(' · ')}
           </Text>
-          {stop && (
+          {hasPosition && (
             <Text variant="small" className="shrink-0">
               {formatClock(progress.positionSec)}
             </Text>

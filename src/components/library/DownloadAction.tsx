@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CaptionedAction, Icon } from '@/design-system';
 import { useDownload, useTransferProgress } from '@/hooks/useDownloads';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { sumBytes } from '@/offline/mediaFiles';
 import type { Download } from '@/store/downloadStore';
@@ -13,7 +14,6 @@ import { DownloadMenu } from './DownloadMenu';
 import { TransferRing } from './TransferRing';
 
 const STATE_STYLES = {
-  queued: { icon: 'clock', tone: 'primary', labelKey: 'actions.waiting' },
   ready: { icon: 'check', tone: 'success', labelKey: 'actions.downloaded' },
   outdated: { icon: 'refresh-cw', tone: 'accent', labelKey: 'actions.update' },
   failed: { icon: 'alert-circle', tone: 'danger', labelKey: 'common:retry' },
@@ -27,31 +27,50 @@ function ExistingDownloadAction({ download }: ExistingDownloadActionProps): Reac
   const { downloads } = useRuntime().offline;
   const { receivedBytes, totalBytes } = useTransferProgress(download);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const { experienceId, state } = download;
+  const isOnline = useIsOnline();
+  const { experienceId, state, failure, isPlayable } = download;
 
   useEffect(() => {
     void downloads.verifyFiles(experienceId);
     void downloads.checkVersions([experienceId]);
   }, [downloads, experienceId]);
 
-  return (
-    <>
-      {state === 'downloading' ? (
+  function renderAction(): ReactElement {
+    const openMenu = (): void => setIsMenuOpen(true);
+    // Between transfers, the byte counts of a playable download describe its old version.
+    const fraction = isPlayable && state !== 'downloading' ? 0 : receivedBytes / totalBytes;
+    const percentage = t('status.percent', { value: Math.floor(fraction * 100) });
+
+    if (state === 'downloading') {
+      return (
         <CaptionedAction
-          label={`${t('common:cancel')}\n${formatBytes(receivedBytes)}`}
+          label={`${t('common:cancel')}\n${percentage}`}
           aria-label={t('actions.cancel')}
+          accessibilityHint={percentage}
           onPress={() => downloads.cancel(experienceId)}
         >
-          <TransferRing fraction={receivedBytes / totalBytes} />
+          <TransferRing fraction={fraction} isWaiting={false} />
         </CaptionedAction>
-      ) : (
-        <CaptionedAction
-          label={`${t(STATE_STYLES[state].labelKey)}\n${formatBytes(download.bytes)}`}
-          onPress={() => setIsMenuOpen(true)}
-        >
-          <Icon name={STATE_STYLES[state].icon} tone={STATE_STYLES[state].tone} />
+      );
+    }
+    if (state === 'queued' || (failure === 'interrupted' && !isOnline)) {
+      return (
+        <CaptionedAction label={`${t('actions.waiting')}\n${percentage}`} onPress={openMenu}>
+          <TransferRing fraction={fraction} isWaiting />
         </CaptionedAction>
-      )}
+      );
+    }
+    const { icon, tone, labelKey } = STATE_STYLES[state];
+    return (
+      <CaptionedAction label={`${t(labelKey)}\n${formatBytes(download.bytes)}`} onPress={openMenu}>
+        <Icon name={icon} tone={tone} />
+      </CaptionedAction>
+    );
+  }
+
+  return (
+    <>
+      {renderAction()}
       {isMenuOpen && <DownloadMenu download={download} onClose={() => setIsMenuOpen(false)} />}
     </>
   );

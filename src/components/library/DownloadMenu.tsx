@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, Sheet } from '@/design-system';
+import { ListRow, Sheet, Text } from '@/design-system';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { isTransferring, type Download } from '@/store/downloadStore';
 
@@ -13,7 +14,13 @@ type DownloadMenuProps = { download: Download; onClose: () => void };
 export function DownloadMenu({ download, onClose }: DownloadMenuProps): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const { downloads } = useRuntime().offline;
+  const isOnline = useIsOnline();
   const isOutdated = download.state === 'outdated';
+
+  function getRemovalHint(): string {
+    if (download.isWithdrawn) return t('actions.removeWithdrawnHint');
+    return t(isOnline ? 'actions.removeHint' : 'actions.removeOfflineHint');
+  }
 
   function runCommand(command: (experienceId: string) => void): void {
     onClose();
@@ -22,8 +29,13 @@ export function DownloadMenu({ download, onClose }: DownloadMenuProps): ReactEle
 
   return (
     <Sheet title={download.summary.title} onClose={onClose} className="gap-1">
-      <View className="mb-1 border-b border-line pb-4">
+      <View className="mb-1 gap-2 border-b border-line pb-4">
         <DownloadStatus download={download} />
+        {download.summary.type !== 'museum_guide' && (
+          <Text variant="small" tone="muted">
+            {t('noStreetMap')}
+          </Text>
+        )}
       </View>
       {(isOutdated || download.state === 'failed') && (
         <ListRow
@@ -47,9 +59,7 @@ export function DownloadMenu({ download, onClose }: DownloadMenuProps): ReactEle
           icon="trash-2"
           tone="danger"
           label={t('actions.remove')}
-          description={t(
-            download.isWithdrawn ? 'actions.removeWithdrawnHint' : 'actions.removeHint',
-          )}
+          description={getRemovalHint()}
           trailing={null}
           onPress={() => runCommand(downloads.remove)}
         />

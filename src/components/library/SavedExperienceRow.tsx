@@ -1,10 +1,12 @@
 import type { ExperienceSummary } from '@cobbletale/domain';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MediaPicture } from '@/components/common/MediaPicture';
-import { Text, Touchable } from '@/design-system';
+import { Badge, Text, Touchable } from '@/design-system';
+import { useIsFinished } from '@/hooks/useIsFinished';
 
 import { useIsNarrow } from './useIsNarrow';
 
@@ -26,6 +28,8 @@ export function SavedExperienceRow({
   footer,
   onLongPress,
 }: SavedExperienceRowProps): ReactElement {
+  const { t } = useTranslation('library');
+  const isFinished = useIsFinished(summary.id);
   const isNarrow = useIsNarrow();
   return (
     <View className="py-2">
@@ -45,6 +49,11 @@ export function SavedExperienceRow({
               {summary.title}
             </Text>
             {children}
+            {isFinished && (
+              <View className="mt-1 items-start">
+                <Badge icon="flag" label={t('finished')} />
+              </View>
+            )}
           </View>
         </Touchable>
         {trailing}

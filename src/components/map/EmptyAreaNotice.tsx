@@ -2,7 +2,7 @@ import { sortSearchResults, type LatLng } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getSearchPagesOptions } from '@/api/searchQueries';
+import { getNearestMatchesOptions } from '@/api/searchQueries';
 import { showToast } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/i18n/errorMessages';
@@ -32,13 +32,9 @@ export function EmptyAreaNotice({
 
   async function showNearest(): Promise<void> {
     try {
-      const options = getSearchPagesOptions(api, {
-        filters,
-        origin: { ...centre, cityName: null },
-      });
-      const nearest = isOffline
-        ? sortSearchResults(items, centre)[0]
-        : (await queryClient.fetchInfiniteQuery(options)).pages[0]?.items[0];
+      const [nearest] = isOffline
+        ? sortSearchResults(items, centre)
+        : await queryClient.fetchQuery(getNearestMatchesOptions(api, filters, centre));
       const start = nearest && getStart(nearest);
       if (start) onShowStart(start);
     } catch (error) {

@@ -11,9 +11,11 @@ import { Keyboard, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { RoundButton } from '@/design-system';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { MapViewport } from '@/services/map';
 
+import { describeDistance } from '../explore/describeDistance';
 import type { SearchState } from '../explore/useExperienceSearch';
 import { useTabBarClearance } from '../navigation/useTabBarClearance';
 import { EmptyAreaNotice } from './EmptyAreaNotice';
@@ -29,13 +31,18 @@ import { useLocateUser } from './useLocateUser';
 import { usePinGroups } from './usePinGroups';
 import { useResultsCamera } from './useResultsCamera';
 
-const PLACE_ZOOMS = { city: CITY_ZOOM, venue: 17 };
+const BUILDING_ZOOM = 17;
+const PLACE_ZOOMS = { city: CITY_ZOOM, venue: BUILDING_ZOOM };
 const CREDIT_HEIGHT = 24;
 const NOTICE_MARGIN = 8;
 /** A fresh fix can take seconds, and must not undo a pan merely to correct GPS noise. */
 const RECENTRE_DISTANCE_M = 50;
 
-export type ExperienceMapHandle = { showPlace: (place: Place) => void };
+export type ExperienceMapHandle = {
+  getCentre: () => LatLng | null;
+  showPlace: (place: Place) => void;
+  showExperience: (experience: ExperienceSummary, start: LatLng) => void;
+};
 
 /** `filtersKey` names the filters under which the pin was pressed. Other filters hide its card. */
 type Selection = { experience: ExperienceSummary; filtersKey: string };
@@ -56,6 +63,7 @@ export function ExperienceMap({
   const { t } = useTranslation(['map', 'common']);
   const { search, results } = searchState;
   const userPosition = useStore(useRuntime().position, (state) => state.position);
+  const { formatSpokenDistance } = useFormatters();
   const locateUser = useLocateUser();
   const tabBarClearance = useTabBarClearance();
 
@@ -101,9 +109,15 @@ export function ExperienceMap({
   }
 
   useImperativeHandle(ref, () => ({
+    getCentre: () => viewport?.centre ?? null,
     showPlace(place) {
       clearSelection();
       centreOn(place, PLACE_ZOOMS[place.kind]);
+    },
+    showExperience(experience, start) {
+      Keyboard.dismiss();
+      setSelection({ experience, filtersKey });
+      centreOn(start, BUILDING_ZOOM);
     },
   }));
 
@@ -138,7 +152,11 @@ export function ExperienceMap({
         padding={{ top: topInset, right: 0, bottom: bottomInset, left: 0 }}
         markers={[
           ...groups.map((group) =>
-            createPinMarker(group, group.id === selected?.id, () => openGroup(group)),
+            createPinMarker(group, {
+              isSelected: group.id === selected?.id,
+              spokenDistance: describeDistance(search.origin, group.position, formatSpokenDistance),
+              onPress: () => openGroup(group),
+            }),
           ),
           ...(userPosition ? [createUserMarker(userPosition)] : []),
         ]}

@@ -34,7 +34,7 @@ function MeasuredMap({
   onUserPan,
   ...rendererProps
 }: MeasuredMapProps): ReactElement {
-  const { MapView } = useRuntime().services;
+  const { MapView, device } = useRuntime().services;
   const Renderer = useIsOnline() && MapView ? MapView : RouteDrawing;
   const isMotionReduced = useReducedMotion();
 
@@ -58,6 +58,7 @@ function MeasuredMap({
       initialPose={targetPose ?? settledPose}
       targetPose={targetPose}
       isMotionReduced={isMotionReduced}
+      isScreenReaderEnabled={device.isScreenReaderEnabled()}
       lines={lines}
       circles={circles}
       onGestureStart={() => {

@@ -1,4 +1,4 @@
-import type { Place } from '@cobbletale/domain';
+import type { LatLng, Place } from '@cobbletale/domain';
 import { useIsFocused } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,39 +10,57 @@ import { usePlaceMatches } from '@/hooks/usePlaceMatches';
 
 import { FilterBar } from '../explore/FilterBar';
 import { useExperienceSearch } from '../explore/useExperienceSearch';
+import { useResultsAnnouncement } from '../explore/useResultsAnnouncement';
 import { OfflineBanner } from '../library/OfflineBanner';
 import { useTabBarClearance } from '../navigation/useTabBarClearance';
 import { ExperienceMap, type ExperienceMapHandle } from './ExperienceMap';
-import { PlaceResults } from './PlaceResults';
+import { MapSearchResults } from './MapSearchResults';
+import { useStartMatches, type StartMatch } from './useStartMatches';
 
 export function MapTabScreen(): ReactElement {
-  const { t } = useTranslation(['map', 'explore']);
+  const { t } = useTranslation(['map', 'explore', 'common']);
   const insets = useSafeAreaInsets();
   const tabBarClearance = useTabBarClearance();
   const searchState = useExperienceSearch('');
   const mapRef = useRef<ExperienceMapHandle>(null);
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [placeText, setPlaceText] = useState('');
-  const [isListingPlaces, setIsListingPlaces] = useState(false);
-  const matches = usePlaceMatches(placeText);
+  const [searchText, setSearchText] = useState('');
+  const [isListingMatches, setIsListingMatches] = useState(false);
+  const [searchCentre, setSearchCentre] = useState<LatLng | null>(null);
+  const placeMatches = usePlaceMatches(searchText);
+  const startMatches = useStartMatches(searchText, searchCentre);
+  useResultsAnnouncement(searchState);
 
-  function changePlaceText(text: string): void {
-    setPlaceText(text);
-    setIsListingPlaces(text.trim() !== '');
+  function changeSearchText(text: string): void {
+    if (!isListingMatches) setSearchCentre(mapRef.current?.getCentre() ?? null);
+    setSearchText(text);
+    setIsListingMatches(text.trim() !== '');
   }
 
   function showPlace(place: Place): void {
-    setPlaceText(place.name);
-    setIsListingPlaces(false);
+    setSearchText(place.name);
+    setIsListingMatches(false);
     mapRef.current?.showPlace(place);
   }
 
-  async function showBestMatch(): Promise<void> {
-    const place = await matches.findBestMatch();
-    if (place) showPlace(place);
+  function showStart({ experience, start }: StartMatch): void {
+    changeSearchText('');
+    mapRef.current?.showExperience(experience, start);
   }
 
-  useBackButton(() => changePlaceText(''), useIsFocused() && isListingPlaces);
+  async function showBestMatch(): Promise<void> {
+    const [place, starts] = await Promise.all([
+      placeMatches.findBestMatch(),
+      startMatches.findMatches(),
+    ]);
+    // A place outranks a walk whose description merely mentions it.
+    const namedStart = starts.find(({ isInArea, isTitleMatch }) => isInArea && isTitleMatch);
+    if (namedStart) showStart(namedStart);
+    else if (place) showPlace(place);
+    else if (starts[0]) showStart(starts[0]);
+  }
+
+  useBackButton(() => changeSearchText(''), useIsFocused() && isListingMatches);
 
   return (
     <Page isEdgeToEdge>
@@ -50,20 +68,21 @@ export function MapTabScreen(): ReactElement {
         className="z-10"
         style={{ paddingTop: insets.top }}
         onLayout={({ nativeEvent }) => {
-          if (!isListingPlaces) setHeaderHeight(nativeEvent.layout.height);
+          if (!isListingMatches) setHeaderHeight(nativeEvent.layout.height);
         }}
       >
         <Scrim edge="top" height="100%" />
-        <View className="px-gutter pt-3">
+        <View accessible role="heading" aria-label={t('common:tabs.map')} className="h-3" />
+        <View className="px-gutter">
           <SearchField
             isOnMap
             label={t('places.search')}
-            value={placeText}
-            onChangeText={changePlaceText}
+            value={searchText}
+            onChangeText={changeSearchText}
             onSubmitEditing={showBestMatch}
           />
         </View>
-        {!isListingPlaces && (
+        {!isListingMatches && (
           <>
             <FilterBar isOnMap results={searchState.results} />
             <OfflineBanner
@@ -73,14 +92,19 @@ export function MapTabScreen(): ReactElement {
           </>
         )}
       </View>
-      <View aria-hidden={isListingPlaces} className="absolute inset-0">
+      <View aria-hidden={isListingMatches} className="absolute inset-0">
         <ExperienceMap ref={mapRef} searchState={searchState} topInset={headerHeight} />
       </View>
-      {isListingPlaces && (
+      {isListingMatches && (
         <>
           <View className="absolute inset-0 bg-ground" />
           <PageBody className="pt-2" bottomClearance={tabBarClearance}>
-            <PlaceResults matches={matches} onSelect={showPlace} />
+            <MapSearchResults
+              placeMatches={placeMatches}
+              startMatches={startMatches}
+              onSelectPlace={showPlace}
+              onSelectStart={showStart}
+            />
           </PageBody>
         </>
       )}

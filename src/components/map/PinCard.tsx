@@ -5,7 +5,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { SearchOrigin } from '@/api/searchQueries';
-import { Icon, Text, Touchable, useBackButton, useIsCompact } from '@/design-system';
+import {
+  Icon,
+  Text,
+  Touchable,
+  useBackButton,
+  useIsCompact,
+  useScreenReaderFocus,
+} from '@/design-system';
 
 import { MediaPicture } from '../common/MediaPicture';
 import { openExperience } from '../explore/openExperience';
@@ -32,6 +39,7 @@ export function PinCard({
 }: PinCardProps): ReactElement {
   const facts = useExperienceFacts(experience, origin);
   const isCompact = useIsCompact();
+  const cardRef = useScreenReaderFocus<View>(experience.id);
   useBackButton(onClose, useIsFocused());
 
   return (
@@ -49,10 +57,12 @@ export function PinCard({
     >
       <BottomSheetView onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}>
         <View
+          collapsable={false}
           className="mx-gutter rounded-card border border-line bg-raised"
           onAccessibilityEscape={onClose}
         >
           <Touchable
+            ref={cardRef}
             testID="pin-card"
             aria-label={facts.accessibilityLabel}
             className="flex-row gap-3 p-2.5"
@@ -70,16 +80,12 @@ export function PinCard({
               <Text variant="heading" numberOfLines={isCompact ? 1 : 2}>
                 {experience.title}
               </Text>
-              <View className="flex-row items-end gap-1">
-                <View className="flex-1 gap-0.5">
-                  <Text variant="small" tone="secondary" numberOfLines={2}>
-                    {joinFacts(facts.duration, facts.location)}
-                  </Text>
-                  <RatingFigure experience={experience} />
-                </View>
-                <View
-                  className={`items-center justify-center rounded-full bg-accent ${isCompact ? 'h-8 w-8' : 'h-target w-target'}`}
-                >
+              <Text variant="small" tone="secondary" numberOfLines={2}>
+                {joinFacts(facts.duration, facts.location)}
+              </Text>
+              <View className="flex-row items-center justify-between gap-1">
+                <RatingFigure experience={experience} />
+                <View className="h-8 w-8 items-center justify-center rounded-full bg-accent">
                   <Icon name="arrow-right" tone="accent-ink" />
                 </View>
               </View>

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, Skeleton, SkeletonBlock } from '@/design-system';
+import { ListRow, Skeleton, SkeletonBlock, useAnnouncement } from '@/design-system';
 import type { PlaceMatches } from '@/hooks/usePlaceMatches';
 
 import { LoadFailure } from '../common/LoadFailure';
+import { PlaceRows } from './PlaceRows';
 
 type PlaceResultsProps = { matches: PlaceMatches; onSelect: (place: Place) => void };
 
@@ -16,6 +17,8 @@ export function PlaceResults({
   onSelect,
 }: PlaceResultsProps): ReactElement {
   const { t } = useTranslation('map');
+  const noMatchMessage = t('places.noMatch', { query });
+  useAnnouncement(places?.length === 0 ? noMatchMessage : null);
 
   if (!places && error) return <LoadFailure error={error} onRetry={retry} />;
   if (!places) {
@@ -27,26 +30,11 @@ export function PlaceResults({
     );
   }
   if (places.length === 0) {
-    return (
-      <ListRow
-        icon="search"
-        label={t('places.noMatch', { query })}
-        description={t('places.noMatchHint')}
-      />
-    );
+    return <ListRow icon="search" label={noMatchMessage} description={t('places.noMatchHint')} />;
   }
   return (
     <View testID="place-results">
-      {places.map((place) => (
-        <ListRow
-          key={`${place.name}/${place.area}/${place.lat}/${place.lng}`}
-          icon={place.kind === 'city' ? 'map-pin' : 'home'}
-          label={place.name}
-          description={place.area}
-          trailing={null}
-          onPress={() => onSelect(place)}
-        />
-      ))}
+      <PlaceRows places={places} onSelect={onSelect} />
     </View>
   );
 }

@@ -2,44 +2,12 @@ import { sortSearchResults, type ExperienceSummary } from '@cobbletale/domain';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, SheetFrame, SheetTitle, sizes, Text, Touchable } from '@/design-system';
+import { SheetFrame, SheetTitle, sizes } from '@/design-system';
 
-import { MediaPicture } from '../common/MediaPicture';
 import { openExperience } from '../explore/openExperience';
-import { RatingFigure } from '../explore/RatingFigure';
-import { joinFacts, useExperienceFacts } from '../explore/useExperienceFacts';
-
-type MemberRowProps = { experience: ExperienceSummary; onPress: () => void };
-
-function MemberRow({ experience, onPress }: MemberRowProps): ReactElement {
-  const facts = useExperienceFacts(experience, null);
-  return (
-    <Touchable
-      aria-label={facts.accessibilityLabel}
-      className="flex-row items-center gap-3.5 px-gutter py-2"
-      onPress={onPress}
-    >
-      <MediaPicture
-        url={experience.coverUrl}
-        size="small"
-        className="h-[68px] w-[68px] rounded-thumbnail"
-      />
-      <View className="flex-1">
-        <Text variant="label" numberOfLines={2}>
-          {experience.title}
-        </Text>
-        <Text variant="small" tone="secondary">
-          {joinFacts(facts.type, facts.duration, facts.otherLanguage)}
-        </Text>
-        <RatingFigure experience={experience} />
-      </View>
-      <Icon name="chevron-right" tone="muted" />
-    </Touchable>
-  );
-}
+import { ExperienceRow } from './ExperienceRow';
 
 type SameSpotSheetProps = { members: ExperienceSummary[]; onClose: () => void };
 
@@ -51,7 +19,7 @@ export function SameSpotSheet({ members, onClose }: SameSpotSheetProps): ReactEl
 
   function renderMember({ item: experience }: { item: ExperienceSummary }): ReactElement {
     return (
-      <MemberRow
+      <ExperienceRow
         experience={experience}
         onPress={() => {
           onClose();

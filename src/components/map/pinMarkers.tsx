@@ -53,10 +53,16 @@ function CountDisc({ label }: CountDiscProps): ReactElement {
   );
 }
 
+type PinMarkerOptions = {
+  isSelected: boolean;
+  /** Follows a single pin's title in its label. */
+  spokenDistance: string | null;
+  onPress: () => void;
+};
+
 export function createPinMarker(
   group: PinGroup,
-  isSelected: boolean,
-  onPress: () => void,
+  { isSelected, spokenDistance, onPress }: PinMarkerOptions,
 ): MapMarker {
   const { id, position, count } = group;
   const state = isSelected ? 'selected' : 'resting';
@@ -71,7 +77,7 @@ export function createPinMarker(
       width: COVER_SIZES[state],
       height: COVER_SIZES[state] + STEM_HEIGHT,
       anchor: 'bottom',
-      accessibilityLabel: title,
+      accessibilityLabel: spokenDistance ? `${title}, ${spokenDistance}` : title,
     };
   }
 

@@ -24,7 +24,11 @@ export function LocationPrompt({ onFinish }: LocationPromptProps): ReactElement 
   return (
     <>
       <WelcomeHeader />
-      <WelcomePanel title={t('welcome.location.title')} body={t('welcome.location.body')}>
+      <WelcomePanel
+        isAnnounced
+        title={t('welcome.location.title')}
+        body={t('welcome.location.body')}
+      >
         <NearbyIllustration />
       </WelcomePanel>
       <PageFooter className="mt-2">

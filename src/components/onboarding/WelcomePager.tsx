@@ -58,7 +58,11 @@ export function WelcomePager({ onFinish }: WelcomePagerProps): ReactElement {
             className="h-full"
             style={{ width }}
           >
-            <WelcomePanel title={t(`${name}.title`)} body={t(`${name}.body`)}>
+            <WelcomePanel
+              title={t(`${name}.title`)}
+              body={t(`${name}.body`)}
+              isAnnounced={index > 0 && index === currentIndex}
+            >
               <PanelIllustration
                 {...illustration}
                 status={t(`${name}.status`)}

@@ -9,14 +9,22 @@ import { toNativeCoordinate } from './mapCoordinates';
 /** Covers layout and a picture's fade-in. */
 const TRACKING_DURATION_MS = 600;
 
-type PhoneMapMarkerProps = { marker: MapMarker };
+type PhoneMapMarkerProps = {
+  marker: MapMarker;
+  /**
+   * react-native-maps passes `title` to Google's marker, but not `accessibilityLabel`. A title also
+   * opens an info window on a press, so it is set only for a screen reader.
+   */
+  hasTitle: boolean;
+};
 
 /** The map reports presses by `id`, so `onPress` is left out of the comparison. */
 function arePropsEqual(
-  { marker: previous }: PhoneMapMarkerProps,
-  { marker: next }: PhoneMapMarkerProps,
+  { marker: previous, hasTitle: hadTitle }: PhoneMapMarkerProps,
+  { marker: next, hasTitle }: PhoneMapMarkerProps,
 ): boolean {
   return (
+    hadTitle === hasTitle &&
     previous.contentKey === next.contentKey &&
     previous.position.lat === next.position.lat &&
     previous.position.lng === next.position.lng &&
@@ -28,6 +36,7 @@ function arePropsEqual(
 /** A tracked marker is rasterised on every frame, so tracking runs only briefly after a change. */
 export const PhoneMapMarker = memo(function PhoneMapMarker({
   marker,
+  hasTitle,
 }: PhoneMapMarkerProps): ReactElement {
   const markerRef = useRef<NativeMarker>(null);
   const [redrawCount, setRedrawCount] = useState(0);
@@ -56,6 +65,7 @@ export const PhoneMapMarker = memo(function PhoneMapMarker({
       anchor={{ x: 0.5, y: getAnchorY(marker) / marker.height }}
       zIndex={marker.zIndex}
       accessibilityLabel={marker.accessibilityLabel}
+      title={hasTitle ? marker.accessibilityLabel : undefined}
       tracksViewChanges={drawnVersion !== version}
     >
       <RedrawMarkerContext value={requestRedraw}>

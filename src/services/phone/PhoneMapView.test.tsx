@@ -55,6 +55,7 @@ function createMap(overrides: Partial<MapRendererProps>) {
       initialPose={pose}
       targetPose={pose}
       isMotionReduced={false}
+      isScreenReaderEnabled={false}
       isInteractive
       markers={[]}
       lines={[]}
@@ -115,6 +116,17 @@ describe('PhoneMapView', () => {
     expect(marker.onPress).toHaveBeenCalledTimes(1);
     expect(onPress).not.toHaveBeenCalled();
   });
+
+  it.each([
+    [true, 'stop'],
+    [false, undefined],
+  ])(
+    'with isScreenReaderEnabled %s, gives a marker the title %s',
+    (isScreenReaderEnabled, title) => {
+      render(createMap({ markers: [createMarker('stop')], isScreenReaderEnabled }));
+      expect(screen.getByTestId('stop').props.title).toBe(title);
+    },
+  );
 
   it('renders only the marker that moved among 200 stops', () => {
     const createMarkers = (lat: number) => [

@@ -28,6 +28,7 @@ export function PhoneMapView({
   initialPose,
   targetPose,
   isMotionReduced,
+  isScreenReaderEnabled,
   markers,
   lines,
   circles,
@@ -104,7 +105,7 @@ export function PhoneMapView({
         />
       ))}
       {markers.map((marker) => (
-        <PhoneMapMarker key={marker.id} marker={marker} />
+        <PhoneMapMarker key={marker.id} marker={marker} hasTitle={isScreenReaderEnabled} />
       ))}
     </MapView>
   );

@@ -7,11 +7,16 @@ export const explore = {
   search: 'Search walks and museums',
   clearSearch: 'Clear search',
   offline: "You're offline — showing downloads",
+  resultCount_one: '{{count, number}} result',
+  resultCount_other: '{{count, number}} results',
+  manyResults: 'More than {{total, number}} results',
   heading: {
     nearYou: 'Near you',
     inCity: 'In {{city}}',
     bestRated: 'Best rated',
+    results: 'Results',
     downloads: 'On this phone',
+    connecting: 'Still connecting…',
   },
   furtherAway: 'Further away',
   noMatchNearby: 'Nothing nearby matches.',
@@ -22,6 +27,7 @@ export const explore = {
   noMatch: {
     title: 'Nothing matches',
     body: 'Try other words or fewer filters.',
+    textBody: 'Check the spelling, or try other words.',
   },
   noDownloads: {
     title: 'Nothing downloaded',
@@ -29,7 +35,9 @@ export const explore = {
   },
   card: {
     away: '{{distance}} away',
+    rightHere: 'Right here',
     fromCentre: '{{distance}} from centre',
+    inCentre: 'In the centre',
     new: 'New',
     ratingCount: '({{total, number}})',
     rated_one: 'rated {{rating}} in {{count, number}} review',
@@ -62,6 +70,7 @@ export const explore = {
     change: 'Change city',
     search: 'Search a city',
     nearMe: 'Near me',
+    suggestions: 'Cities to explore',
     hintTitle: 'Where to next?',
     hintBody: 'Find a city’s walks and museums, and download them before you go.',
   },

@@ -8,6 +8,8 @@ export const library = {
   itemCount_one: '{{count, number}} item',
   itemCount_other: '{{count, number}} items',
   withdrawn: 'No longer available',
+  finished: 'Finished',
+  noStreetMap: 'Offline, the map shows the route and your position, but no streets.',
   downloaded: {
     heading: 'On this phone',
     emptyTitle: 'Nothing downloaded yet',
@@ -29,7 +31,7 @@ export const library = {
       'Start a tour and stop whenever you like. It waits here, at the very second you left it.',
     continue: 'Continue',
     stop: 'Stop {{number}}',
-    heard: '{{heardCount, number}} of {{stopCount, number}} stops heard',
+    heard: '{{heardCount, number}} of {{stopCount, number}} stops done',
   },
   status: {
     ready: 'Ready offline',
@@ -43,6 +45,7 @@ export const library = {
     unavailable: 'Incomplete and no longer available',
     received: '{{received}} of {{total}}',
     downloading: 'Downloading · {{received}} of {{total}}',
+    percent: '{{value}}%',
   },
   actions: {
     download: 'Download',
@@ -54,6 +57,7 @@ export const library = {
     options: 'Options for {{title}}',
     remove: 'Remove download',
     removeHint: 'Frees the space. Your progress stays.',
+    removeOfflineHint: 'You can’t download it again until you’re back online.',
     removeWithdrawnHint: 'It is no longer listed, so you can’t download it again.',
   },
   diskFull:
@@ -62,5 +66,11 @@ export const library = {
     review: 'Your review wasn’t saved. {{reason}}',
     favourite: 'A favourite wasn’t saved to your account. {{reason}}',
     progress: 'Your progress is saved on this phone only. {{reason}}',
+  },
+  events: {
+    started: 'Downloading {{title}}',
+    finished: '{{title}} is ready offline',
+    walkFinished: 'Downloaded. Offline, its map shows the route but no streets.',
+    interrupted: 'The download of {{title}} was interrupted',
   },
 };

@@ -16,7 +16,9 @@ export const map = {
   showNearest: 'Show nearest',
   places: {
     search: 'Search a city or place',
-    noMatch: 'No place called “{{query}}”',
+    nearby: 'In this area',
+    heading: 'Places',
+    noMatch: 'Nothing found for “{{query}}”',
     noMatchHint: 'Check the spelling, or try the nearest city.',
   },
 };

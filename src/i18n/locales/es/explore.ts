@@ -9,11 +9,16 @@ export const explore: typeof english = {
   search: 'Busca rutas y museos',
   clearSearch: 'Borrar la búsqueda',
   offline: 'Sin conexión: se muestran tus descargas',
+  resultCount_one: '{{count, number}} resultado',
+  resultCount_other: '{{count, number}} resultados',
+  manyResults: 'Más de {{total, number}} resultados',
   heading: {
     nearYou: 'Cerca de ti',
     inCity: 'En {{city}}',
     bestRated: 'Mejor valoradas',
+    results: 'Resultados',
     downloads: 'En este teléfono',
+    connecting: 'Conectando…',
   },
   furtherAway: 'Más lejos',
   noMatchNearby: 'No hay resultados cerca.',
@@ -24,6 +29,7 @@ export const explore: typeof english = {
   noMatch: {
     title: 'Sin resultados',
     body: 'Prueba con otras palabras o menos filtros.',
+    textBody: 'Revisa la ortografía o prueba con otras palabras.',
   },
   noDownloads: {
     title: 'No hay descargas',
@@ -31,7 +37,9 @@ export const explore: typeof english = {
   },
   card: {
     away: 'a {{distance}}',
+    rightHere: 'Aquí mismo',
     fromCentre: 'a {{distance}} del centro',
+    inCentre: 'En el centro',
     new: 'Nueva',
     ratingCount: '({{total, number}})',
     rated_one: 'valorada con {{rating}} en {{count, number}} reseña',
@@ -64,6 +72,7 @@ export const explore: typeof english = {
     change: 'Otra ciudad',
     search: 'Busca una ciudad',
     nearMe: 'Cerca de mí',
+    suggestions: 'Ciudades por descubrir',
     hintTitle: '¿Adónde vas?',
     hintBody: 'Encuentra las rutas y los museos de una ciudad y descárgalos antes de salir.',
   },

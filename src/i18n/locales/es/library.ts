@@ -5,11 +5,13 @@ export const library: typeof english = {
     downloaded: 'Descargas',
     favourites: 'Favoritos',
     progress: 'En curso',
-    creations: 'Mis creaciones',
+    creations: 'Creaciones',
   },
   itemCount_one: '{{count, number}} elemento',
   itemCount_other: '{{count, number}} elementos',
   withdrawn: 'Ya no está disponible',
+  finished: 'Terminada',
+  noStreetMap: 'Sin conexión, el mapa muestra la ruta y tu posición, pero no las calles.',
   downloaded: {
     heading: 'En este teléfono',
     emptyTitle: 'Aún no hay descargas',
@@ -32,7 +34,7 @@ export const library: typeof english = {
       'Empieza una experiencia y para cuando quieras. Te espera aquí, en el mismo segundo.',
     continue: 'Continuar',
     stop: 'Parada {{number}}',
-    heard: '{{heardCount, number}} de {{stopCount, number}} paradas escuchadas',
+    heard: '{{heardCount, number}} de {{stopCount, number}} paradas hechas',
   },
   status: {
     ready: 'Lista sin conexión',
@@ -46,6 +48,7 @@ export const library: typeof english = {
     unavailable: 'Incompleta y ya no disponible',
     received: '{{received}} de {{total}}',
     downloading: 'Descargando · {{received}} de {{total}}',
+    percent: '{{value}} %',
   },
   actions: {
     download: 'Descargar',
@@ -57,6 +60,7 @@ export const library: typeof english = {
     options: 'Opciones de {{title}}',
     remove: 'Eliminar descarga',
     removeHint: 'Libera espacio. Tu progreso se conserva.',
+    removeOfflineHint: 'No podrás volver a descargarla hasta tener conexión.',
     removeWithdrawnHint: 'Se ha retirado, así que no podrás volver a descargarla.',
   },
   diskFull: 'No hay espacio para «{{title}}». Libera {{size}} en el teléfono y toca Reintentar.',
@@ -64,5 +68,11 @@ export const library: typeof english = {
     review: 'Tu reseña no se guardó. {{reason}}',
     favourite: 'Un favorito no se guardó en tu cuenta. {{reason}}',
     progress: 'Tu progreso solo se guardó en este teléfono. {{reason}}',
+  },
+  events: {
+    started: 'Descargando {{title}}',
+    finished: '{{title}} está lista sin conexión',
+    walkFinished: 'Descargada. Sin conexión, su mapa muestra la ruta, pero no las calles.',
+    interrupted: 'Se interrumpió la descarga de {{title}}',
   },
 };

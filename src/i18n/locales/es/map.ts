@@ -18,7 +18,9 @@ export const map: typeof english = {
   showNearest: 'Ver la más cercana',
   places: {
     search: 'Busca una ciudad o un lugar',
-    noMatch: 'Ningún lugar se llama «{{query}}»',
+    nearby: 'En esta zona',
+    heading: 'Lugares',
+    noMatch: 'No encontramos «{{query}}»',
     noMatchHint: 'Revisa la ortografía o prueba con la ciudad más cercana.',
   },
 };

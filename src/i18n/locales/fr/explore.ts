@@ -9,11 +9,16 @@ export const explore: typeof english = {
   search: 'Parcours, musées, lieux…',
   clearSearch: 'Effacer la recherche',
   offline: 'Vous êtes hors ligne — voici vos téléchargements',
+  resultCount_one: '{{count, number}} résultat',
+  resultCount_other: '{{count, number}} résultats',
+  manyResults: 'Plus de {{total, number}} résultats',
   heading: {
     nearYou: 'Près de vous',
     inCity: '{{city}}',
     bestRated: 'Les mieux notées',
+    results: 'Résultats',
     downloads: 'Sur ce téléphone',
+    connecting: 'Connexion…',
   },
   furtherAway: 'Plus loin',
   noMatchNearby: 'Aucun résultat à proximité.',
@@ -24,6 +29,7 @@ export const explore: typeof english = {
   noMatch: {
     title: 'Aucun résultat',
     body: 'Essayez d’autres mots ou moins de filtres.',
+    textBody: 'Vérifiez l’orthographe ou essayez d’autres mots.',
   },
   noDownloads: {
     title: 'Aucun téléchargement',
@@ -31,7 +37,9 @@ export const explore: typeof english = {
   },
   card: {
     away: 'à {{distance}}',
+    rightHere: 'Ici même',
     fromCentre: 'à {{distance}} du centre',
+    inCentre: 'Au centre',
     new: 'Nouveau',
     ratingCount: '({{total, number}})',
     rated_one: 'notée {{rating}} sur {{count, number}} avis',
@@ -64,6 +72,7 @@ export const explore: typeof english = {
     change: 'Autre ville',
     search: 'Rechercher une ville',
     nearMe: 'Près de moi',
+    suggestions: 'Villes à découvrir',
     hintTitle: 'Où partez-vous ?',
     hintBody: 'Trouvez les parcours et les musées d’une ville, et téléchargez-les avant de partir.',
   },

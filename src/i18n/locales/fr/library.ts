@@ -2,14 +2,16 @@ import type { library as english } from '../en/library';
 
 export const library: typeof english = {
   tabs: {
-    downloaded: 'Hors ligne',
+    downloaded: 'Téléchargé',
     favourites: 'Favoris',
     progress: 'En cours',
-    creations: 'Mes créations',
+    creations: 'Créations',
   },
   itemCount_one: '{{count, number}} visite',
   itemCount_other: '{{count, number}} visites',
   withdrawn: 'Plus disponible',
+  finished: 'Terminée',
+  noStreetMap: 'Hors ligne, la carte montre le tracé et votre position, mais pas les rues.',
   downloaded: {
     heading: 'Sur ce téléphone',
     emptyTitle: 'Aucun téléchargement',
@@ -32,7 +34,7 @@ export const library: typeof english = {
       'Commencez une visite et arrêtez-vous à votre guise. Elle vous attend ici, à la seconde près.',
     continue: 'Reprendre',
     stop: 'Étape {{number}}',
-    heard: 'Étapes écoutées : {{heardCount, number}} sur {{stopCount, number}}',
+    heard: 'Étapes terminées : {{heardCount, number}} sur {{stopCount, number}}',
   },
   status: {
     ready: 'Prête hors ligne',
@@ -46,10 +48,11 @@ export const library: typeof english = {
     unavailable: 'Incomplète et plus disponible',
     received: '{{received}} sur {{total}}',
     downloading: 'En cours · {{received}} sur {{total}}',
+    percent: '{{value}} %',
   },
   actions: {
     download: 'Télécharger',
-    downloaded: 'Hors ligne',
+    downloaded: 'Téléchargé',
     waiting: 'En attente',
     update: 'Actualiser',
     updateHint: 'Seuls les changements sont téléchargés. Votre progression est conservée.',
@@ -57,6 +60,7 @@ export const library: typeof english = {
     options: 'Options de {{title}}',
     remove: 'Supprimer le téléchargement',
     removeHint: 'Libère de l’espace. Votre progression est conservée.',
+    removeOfflineHint: 'Sans connexion, vous ne pourrez pas la retélécharger.',
     removeWithdrawnHint: 'Elle a été retirée : vous ne pourrez plus la télécharger.',
   },
   diskFull:
@@ -65,5 +69,11 @@ export const library: typeof english = {
     review: 'Votre avis n’a pas été enregistré. {{reason}}',
     favourite: 'Un favori n’a pas été enregistré dans votre compte. {{reason}}',
     progress: 'Votre progression n’est enregistrée que sur ce téléphone. {{reason}}',
+  },
+  events: {
+    started: 'Téléchargement de {{title}}',
+    finished: '{{title}} est disponible hors ligne',
+    walkFinished: 'Téléchargé. Hors ligne, sa carte montre le tracé, mais pas les rues.',
+    interrupted: 'Le téléchargement de {{title}} a été interrompu',
   },
 };

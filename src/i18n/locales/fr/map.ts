@@ -18,7 +18,9 @@ export const map: typeof english = {
   showNearest: 'Voir la plus proche',
   places: {
     search: 'Rechercher une ville ou un lieu',
-    noMatch: 'Aucun lieu nommé « {{query}} »',
+    nearby: 'Dans cette zone',
+    heading: 'Lieux',
+    noMatch: 'Aucun résultat pour « {{query}} »',
     noMatchHint: 'Vérifiez l’orthographe ou essayez la ville la plus proche.',
   },
 };
