@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { DraftStop } from '../api/drafts';
 import { computeDestination } from '../geo';
-import { findAdvice } from './advice';
+import { findAdvice, findSwappedPosition } from './advice';
 import { createBlankContent, createBlankStop } from './draftEdits';
 
 type StopPlan = Partial<DraftStop> & { northM: number };
@@ -40,6 +40,10 @@ describe('findAdvice', () => {
     ]);
   });
 
+  it('ignores a story that outlasts the walk by a few seconds', () => {
+    expect(findAdvice(createRoute([{ northM: 0, audioSec: 125 }, { northM: 181 }]))).toEqual([]);
+  });
+
   it('reports a radius under 30 m', () => {
     expect(findAdvice(createRoute([{ northM: 0, triggerRadiusM: 29 }, { northM: 200 }]))).toEqual([
       { code: 'radius_small', stopId: 'stop0', radiusM: 29 },
@@ -57,5 +61,20 @@ describe('findAdvice', () => {
     expect(findAdvice({ ...route, type: 'museum_guide' })).toEqual([
       { code: 'transcript_missing', stopId: 'stop0' },
     ]);
+  });
+});
+
+describe('findSwappedPosition', () => {
+  const chicago = { lat: 41.88, lng: -87.63 };
+
+  it('corrects a longitude that was pasted first', () => {
+    expect(findSwappedPosition({ lat: -87.62, lng: 41.89 }, chicago)).toEqual({
+      lat: 41.89,
+      lng: -87.62,
+    });
+  });
+
+  it('returns null when the swap is remote too', () => {
+    expect(findSwappedPosition({ lat: 41.9, lng: 12.5 }, chicago)).toBeNull();
   });
 });

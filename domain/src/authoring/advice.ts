@@ -1,4 +1,4 @@
-import { computeDistanceM, toLatLng } from '../geo';
+import { computeDistanceM, toLatLng, type LatLng } from '../geo';
 import { LIMITS } from '../limits';
 import {
   createGeofences,
@@ -12,6 +12,8 @@ import { simulateArrivalWaitSec, type PinnedStop } from './simulatedWalker';
 /** A pin is remote beyond this multiple of the usual gap between stops, kept within the bounds below. */
 const REMOTE_GAP_FACTOR = 5;
 const REMOTE_DISTANCE_M = { min: 1000, max: 5000 };
+/** A shorter wait is within the difference between two walkers' paces. */
+const MIN_REPORTED_WAIT_SEC = 15;
 
 export type StopAdvice = { stopId: string } & (
   | { code: 'circles_overlap'; otherStopId: string }
@@ -23,6 +25,17 @@ export type StopAdvice = { stopId: string } & (
 
 export function isRadiusSmall(radiusM: number): boolean {
   return radiusM < LIMITS.triggerRadiusM.default;
+}
+
+/** True when no walk would lead from `neighbour` to `position`. */
+export function isPinRemote(position: LatLng, neighbour: LatLng): boolean {
+  return computeDistanceM(position, neighbour) > REMOTE_DISTANCE_M.max;
+}
+
+/** `position` with latitude and longitude exchanged, if that is valid and near `neighbour`. */
+export function findSwappedPosition({ lat, lng }: LatLng, neighbour: LatLng): LatLng | null {
+  const swapped = { lat: lng, lng: lat };
+  return Math.abs(swapped.lat) <= 90 && !isPinRemote(swapped, neighbour) ? swapped : null;
 }
 
 function findOverlaps(geofences: Geofence[]): StopAdvice[] {
@@ -46,7 +59,7 @@ function findLongStories({ stops }: PublishableDraft): StopAdvice[] {
     const nextStop = pinnedStops[index + 1];
     if (!nextStop) return [];
     const waitSec = simulateArrivalWaitSec(stop, nextStop);
-    return waitSec > 0
+    return waitSec >= MIN_REPORTED_WAIT_SEC
       ? { code: 'story_outlasts_walk', stopId: stop.id, otherStopId: nextStop.id, waitSec }
       : [];
   });

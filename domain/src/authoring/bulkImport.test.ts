@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
+import { LIMITS } from '../limits';
+import { countCharacters } from '../text';
 import { applyBulkImport, type BulkImportResult, type ImportedFile } from './bulkImport';
 import { appendStop, createBlankContent } from './draftEdits';
 import { listDraftMedia } from './draftMedia';
@@ -45,6 +47,7 @@ describe('parseFileName', () => {
     'Room 2 - 12 - Astrolabe.mp3',
     'audioguide-12-astrolabe.mp3',
     '12 Astrolabe (1).mp3',
+    '012_FR_Astrolabe.mp3',
     '12_astrolabe_EN_FINAL_v2.mp3',
   ])('reads %j', (name) => {
     expect(parseFileName(name)).toEqual({ number: 12, title: 'Astrolabe' });
@@ -59,6 +62,7 @@ describe('parseFileName', () => {
     ['4 EL JUICIO FINAL.mp3', 4, 'EL JUICIO FINAL'],
     ['4 German V2.mp3', 4, 'German V2'],
     ['Copy of a Roman bust.mp3', null, 'Copy of a Roman bust'],
+    ['4_DE_GAULLE.mp3', 4, 'DE GAULLE'],
     ['4.mp3', 4, ''],
     ['4b.jpg', 4, ''],
     ['1906 Earthquake.mp3', null, '1906 Earthquake'],
@@ -67,6 +71,25 @@ describe('parseFileName', () => {
     ['12-05-2024 Memo.m4a', null, '12-05-2024 Memo'],
   ])('reads %j as number %j and title %j', (name, number, title) => {
     expect(parseFileName(name)).toEqual({ number, title });
+  });
+
+  it('truncates a long title at a word boundary', () => {
+    expect(parseFileName(`4 - ${'Portrait, '.repeat(12)}.mp3`).title).toBe(
+      `${'Portrait, '.repeat(7)}Portrait…`,
+    );
+  });
+
+  it('never returns a title past the limit', () => {
+    fc.assert(
+      fc.property(
+        fc.string({ unit: fc.constantFrom('a', 'é', '🙂', ' '), minLength: 70, maxLength: 200 }),
+        (text) => {
+          expect(countCharacters(parseFileName(`${text}.mp3`).title)).toBeLessThanOrEqual(
+            LIMITS.stopTitle.max,
+          );
+        },
+      ),
+    );
   });
 });
 
@@ -122,14 +145,39 @@ describe('applyBulkImport', () => {
 
   it('skips a master that has an export beside it', () => {
     expect(importNames(['1 Log.flac', '1 Log.mp3']).skipped).toEqual([
-      { name: '1 Log.flac', code: 'stop_has_audio' },
+      { name: '1 Log.flac', code: 'stop_has_audio', number: 1 },
     ]);
   });
 
-  it('makes no second stop with the same number and title', () => {
+  it.each(['01_log.m4a', '1 Log corrected.mp3', 'Log.mp3'])(
+    'offers %j as a replacement for the audio of stop 1',
+    (name) => {
+      const { content } = importNames(['1 Log.mp3']);
+      expect(importNames([name], content).replacements).toEqual([
+        { stopId: content.stops[0]!.id, value: name },
+      ]);
+    },
+  );
+
+  it('does not offer a master as a replacement', () => {
     const { content } = importNames(['1 Log.mp3']);
-    expect(importNames(['01_log.m4a'], content).skipped).toEqual([
-      { name: '01_log.m4a', code: 'stop_has_audio' },
+    expect(importNames(['1 Log.wav'], content).skipped).toMatchObject([{ code: 'stop_has_audio' }]);
+  });
+
+  it('appends a second batch that is numbered from 1 to a route', () => {
+    const { content } = importNames(['1 Log.mp3'], createBlankContent('route', 'en'));
+    expect(listStopLabels(importNames(['1 Oar.mp3'], content))).toEqual(['1 Log', '1 Oar']);
+  });
+
+  it('skips a photo whose number two stops share', () => {
+    expect(importNames(['12 Globe.mp3', '12 Stand.mp3', '12b.jpg']).skipped).toEqual([
+      { name: '12b.jpg', code: 'ambiguous_stop_number', number: 12 },
+    ]);
+  });
+
+  it('reports the number that no stop has', () => {
+    expect(importNames(['1 Log.mp3', '77 case.jpg']).skipped).toEqual([
+      { name: '77 case.jpg', code: 'unknown_stop_number', number: 77 },
     ]);
   });
 
@@ -141,7 +189,7 @@ describe('applyBulkImport', () => {
   it('never replaces an existing script', () => {
     const { content } = importNames(['1 Log.mp3', '1.txt']);
     expect(importNames(['1 Log.txt'], content).skipped).toEqual([
-      { name: '1 Log.txt', code: 'stop_has_script' },
+      { name: '1 Log.txt', code: 'stop_has_script', number: 1 },
     ]);
   });
 
@@ -159,20 +207,20 @@ describe('applyBulkImport', () => {
 
   it('never replaces existing audio', () => {
     const { content } = importNames(['1 New.mp3'], importNames(['1 Old.mp3']).content);
-    expect(listDraftMedia(content)).toEqual(['1 Old.mp3', '1 New.mp3']);
+    expect(listDraftMedia(content)).toEqual(['1 Old.mp3']);
   });
 
   it('skips a sixth photo', () => {
     const photos = [1, 2, 3, 4, 5, 6].map((index) => `1-${index}.jpg`);
     expect(importNames(['1.mp3', ...photos]).skipped).toEqual([
-      { name: '1-6.jpg', code: 'too_many_photos' },
+      { name: '1-6.jpg', code: 'too_many_photos', number: 1 },
     ]);
   });
 
   it('skips audio past the stop limit of a route', () => {
     const names = Array.from({ length: 201 }, (_, index) => `${index + 1}.mp3`);
     expect(importNames(names, createBlankContent('route', 'en')).skipped).toEqual([
-      { name: '201.mp3', code: 'too_many_stops' },
+      { name: '201.mp3', code: 'too_many_stops', number: 201 },
     ]);
   });
 

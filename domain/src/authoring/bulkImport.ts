@@ -6,12 +6,19 @@ import { createBlankStop, fillStopNumbers, updateStop } from './draftEdits';
 import { listCaptionedPhotos, toPhotoFields } from './draftMedia';
 import { hasMasterExtension, inferFileKind } from './fileKinds';
 import { findSeriesPrefixes, parseFileName, type ParsedFileName } from './fileNames';
+import { keepNumberOrder } from './stopOrder';
 
 /** `value` is what the stop stores: a media reference, or the text of a script. */
 export type ImportedFile = { name: string; kind: 'audio' | 'photo' | 'script'; value: string };
 
 type SkipCode =
-  'too_many_stops' | 'too_many_photos' | 'no_matching_stop' | 'stop_has_audio' | 'stop_has_script';
+  | 'too_many_stops'
+  | 'too_many_photos'
+  | 'no_matching_stop'
+  | 'unknown_stop_number'
+  | 'ambiguous_stop_number'
+  | 'stop_has_audio'
+  | 'stop_has_script';
 type ParsedFile = ImportedFile & ParsedFileName;
 
 type BulkImportOptions = {
@@ -24,7 +31,10 @@ export type BulkImportResult = {
   content: DraftContent;
   /** The new stops as their file names describe them, before free numbers are assigned. */
   newStops: DraftStopContent[];
-  skipped: { name: string; code: SkipCode }[];
+  /** Audio for stops that already have some. It is not applied, because the creator decides. */
+  replacements: { stopId: string; value: string }[];
+  /** `number` is the stop number in the file's name. */
+  skipped: { name: string; code: SkipCode; number?: number }[];
 };
 
 const SORT_KEY_DIGIT_COUNT = 12;
@@ -49,35 +59,52 @@ function parseInImportOrder(
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
 }
 
-/** By number, else by position on a route; a file without a number matches by title. */
-function findMatchingStop(
-  { type, stops }: DraftContent,
-  { number, title }: ParsedFile,
-): DraftStopContent | undefined {
-  const foldedTitle = foldText(title);
-  const hasSameTitle = (stop: DraftStopContent): boolean => foldText(stop.title) === foldedTitle;
-  if (number === null) return stops.find(hasSameTitle);
-  const numberedStops = stops.filter((stop) => stop.number === number);
-  const stopAtPosition = type === 'museum_guide' ? undefined : stops[number - 1];
-  const unnumberedStop = stopAtPosition?.number === null ? stopAtPosition : undefined;
-  return numberedStops.findLast(hasSameTitle) ?? numberedStops.at(-1) ?? unnumberedStop;
+function hasSameTitle(first: { title: string }, second: { title: string }): boolean {
+  return foldText(first.title) === foldText(second.title);
 }
 
-/** True when a stop of `initialContent`, or an export among `files`, already gives this story its audio. */
-function isRedundantAudio(
-  file: ParsedFile,
-  files: readonly ParsedFile[],
-  initialContent: DraftContent,
-): boolean {
-  const isSameStory = ({ number, title }: ParsedFileName): boolean =>
-    number === file.number && foldText(title) === foldText(file.title);
-  const isExport = (other: ParsedFile): boolean =>
-    other.kind === 'audio' && !hasMasterExtension(other.name) && isSameStory(other);
+/** By number, else by position on a route. The title decides among equal numbers, or without one. */
+function listMatchingStops({ type, stops }: DraftContent, file: ParsedFile): DraftStopContent[] {
+  const { number } = file;
+  const candidates = number === null ? stops : stops.filter((stop) => stop.number === number);
+  const titledStop = candidates.find((stop) => file.title !== '' && hasSameTitle(stop, file));
+  if (titledStop) return [titledStop];
+  if (number === null) return [];
+  if (candidates.length > 0 || type === 'museum_guide') return candidates;
+  const stopAtPosition = stops[number - 1];
+  return stopAtPosition?.number === null ? [stopAtPosition] : [];
+}
 
-  if (file.kind !== 'audio') return false;
-  if (hasMasterExtension(file.name) && files.some(isExport)) return true;
-  if (file.number === null || file.title === '') return false;
-  return initialContent.stops.some((stop) => stop.audioUrl !== null && isSameStory(stop));
+function findOnlyMatch(content: DraftContent, file: ParsedFile): DraftStopContent | SkipCode {
+  const [match, otherMatch] = listMatchingStops(content, file);
+  if (!match) return file.number === null ? 'no_matching_stop' : 'unknown_stop_number';
+  return otherMatch ? 'ambiguous_stop_number' : match;
+}
+
+/** True for a master, such as a WAV file, whose export is among `files`. */
+function isExportedMaster(file: ParsedFile, files: readonly ParsedFile[]): boolean {
+  const isExport = (other: ParsedFile): boolean =>
+    other.kind === 'audio' &&
+    !hasMasterExtension(other.name) &&
+    other.number === file.number &&
+    hasSameTitle(other, file);
+  return hasMasterExtension(file.name) && files.some(isExport);
+}
+
+/**
+ * The stop whose audio `file` is another version of, the reason to skip `file`, or null when it is
+ * new. A route's file numbers only give an order, so there the title must match too.
+ */
+function findAudioConflict(
+  content: DraftContent,
+  file: ParsedFile,
+): DraftStopContent | SkipCode | null {
+  if (file.kind !== 'audio') return null;
+  const matches = listMatchingStops(content, file).filter(
+    (stop) => content.type === 'museum_guide' || hasSameTitle(stop, file),
+  );
+  if (matches.length === 0 || matches.some((stop) => stop.audioUrl === null)) return null;
+  return hasMasterExtension(file.name) ? 'stop_has_audio' : findOnlyMatch(content, file);
 }
 
 function addAudio(
@@ -86,8 +113,8 @@ function addAudio(
   createId: () => string,
 ): DraftContent | SkipCode {
   const { number, title, value: audioUrl } = file;
-  const match = findMatchingStop(content, file);
-  if (match?.audioUrl === null) {
+  const match = listMatchingStops(content, file).find((stop) => stop.audioUrl === null);
+  if (match) {
     return updateStop(content, match.id, { audioUrl, title: match.title || title });
   }
   if (content.stops.length >= getMaxStopCount(content.type)) return 'too_many_stops';
@@ -96,32 +123,22 @@ function addAudio(
 }
 
 function addPhoto(content: DraftContent, file: ParsedFile): DraftContent | SkipCode {
-  const match = findMatchingStop(content, file);
-  if (!match) return 'no_matching_stop';
+  const match = findOnlyMatch(content, file);
+  if (typeof match === 'string') return match;
   if (match.photoUrls.length >= LIMITS.photosPerStop.max) return 'too_many_photos';
   const photos = [...listCaptionedPhotos(match), { reference: file.value, caption: '' }];
   return updateStop(content, match.id, toPhotoFields(photos));
 }
 
 function addScript(content: DraftContent, file: ParsedFile): DraftContent | SkipCode {
-  const match = findMatchingStop(content, file);
-  if (!match) return 'no_matching_stop';
+  const match = findOnlyMatch(content, file);
+  if (typeof match === 'string') return match;
   const existingText = match.text.trim();
   if (existingText !== '' && existingText !== file.value) return 'stop_has_script';
   return updateStop(content, match.id, { text: file.value });
 }
 
 const ADD_BY_KIND = { audio: addAudio, photo: addPhoto, script: addScript };
-
-function sortByNumber(stops: readonly DraftStopContent[]): DraftStopContent[] {
-  return [...stops].sort((first, second) => (first.number ?? 0) - (second.number ?? 0));
-}
-
-function isGuideInNumberOrder({ type, stops }: DraftContent): boolean {
-  return (
-    type === 'museum_guide' && sortByNumber(stops).every((stop, index) => stop === stops[index])
-  );
-}
 
 /**
  * Makes a stop of each audio file, and joins each photo and script to its stop. Audio fills a
@@ -134,17 +151,33 @@ export function applyBulkImport(
 ): BulkImportResult {
   const parsedFiles = parseInImportOrder(files, earlierNames);
   const skipped: BulkImportResult['skipped'] = [];
+  const replacements: BulkImportResult['replacements'] = [];
   let content = initialContent;
-  for (const file of parsedFiles) {
-    const result = isRedundantAudio(file, parsedFiles, initialContent)
-      ? 'stop_has_audio'
-      : ADD_BY_KIND[file.kind](content, file, createId);
-    if (typeof result === 'string') skipped.push({ name: file.name, code: result });
-    else content = result;
+
+  /** Returns the reason when `file` is skipped. */
+  function applyFile(file: ParsedFile): SkipCode | null {
+    if (isExportedMaster(file, parsedFiles)) return 'stop_has_audio';
+    const conflict = findAudioConflict(initialContent, file);
+    if (typeof conflict === 'string') return conflict;
+    if (conflict) {
+      if (replacements.some(({ stopId }) => stopId === conflict.id)) return 'stop_has_audio';
+      replacements.push({ stopId: conflict.id, value: file.value });
+      return null;
+    }
+    const result = ADD_BY_KIND[file.kind](content, file, createId);
+    if (typeof result === 'string') return result;
+    content = result;
+    return null;
   }
-  const newStops = content.stops.slice(initialContent.stops.length);
-  content = fillStopNumbers(content);
-  if (isGuideInNumberOrder(initialContent))
-    content = { ...content, stops: sortByNumber(content.stops) };
-  return { content, newStops, skipped };
+
+  for (const file of parsedFiles) {
+    const code = applyFile(file);
+    if (code) skipped.push({ name: file.name, code, number: file.number ?? undefined });
+  }
+  return {
+    content: keepNumberOrder(initialContent, fillStopNumbers(content)),
+    newStops: content.stops.slice(initialContent.stops.length),
+    replacements,
+    skipped,
+  };
 }

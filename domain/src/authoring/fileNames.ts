@@ -1,3 +1,5 @@
+import { LIMITS } from '../limits';
+
 export type ParsedFileName = { number: number | null; title: string };
 
 /** Also matches the doubled extension that Windows leaves when it hides extensions. */
@@ -5,6 +7,7 @@ const EXTENSIONS = /(\.(mp3|m4a|aac|wav|jpe?g|png|txt))?\.[a-z][a-z\d]{1,3}$/i;
 const COPY_PREFIX = /^(copy of|copia de|copie de) (?=\S*\d)/i;
 /** `_FINAL`, ` v2`, `_EN` and ` (1)`, but not the end of `Cup final` or `German V2`. */
 const WORKING_SUFFIXES = /([\s_-]+(FINAL|v\d{1,2})|_(V\d{1,2}|EN|ES|FR|DE|IT)| \(\d\))+$/;
+const LANGUAGE_PREFIX = /^(EN|ES|FR|DE|IT)_/;
 const NUMBER_LABEL =
   /^(?:(?:stop|track|parada|pista|[ée]tape|piste|audiogu(?:ide|[ií]a)|n[or°º]?)[\s._-]*|[#([])(?=\d)/i;
 const ROOM_LABEL = /^(?:room|gallery|sala|salle)[\s_]*\d+[\s_–-]+(?=\d{1,3}(?![\p{L}\d]))/iu;
@@ -12,6 +15,7 @@ const LEADING_DATE = /^\d{1,2}[-._]\d{1,2}[-._]\d{2,4}(?!\d)/;
 /** Accepts `12`, `012`, `12b` and `12Astrolabe`, but not `1906`, `18th` or `3D`. */
 const LEADING_NUMBER = /^0*(\d{1,3})(?:[a-d]?(?![\p{L}\d])|(?=\p{Lu}\p{Ll}|\p{Lo}))/u;
 const LEADING_SEPARATORS = /^[\s._:,)\]–—-]+/;
+const TRAILING_SEPARATORS = /[\s.:;,–—-]+$/;
 const TEXT_BEFORE_NUMBER = /^\D+(?=\d)/;
 const MIN_SERIES_LENGTH = 3;
 
@@ -26,17 +30,29 @@ export function getFileStem(fileName: string): string {
     .replace(COPY_PREFIX, '');
 }
 
-/** In a name written in capitals, such as `EL JUICIO FINAL`, a suffix is part of the title. */
-function removeWorkingSuffixes(text: string): string {
-  const shortenedText = text.replace(WORKING_SUFFIXES, '');
+/** In a name written in capitals, such as `EL JUICIO FINAL`, a mark is part of the title. */
+function removeWorkingMarks(text: string): string {
+  const shortenedText = text.replace(WORKING_SUFFIXES, '').replace(LANGUAGE_PREFIX, '');
   return shortenedText === shortenedText.toUpperCase() ? text : shortenedText;
 }
 
+/** Truncates `title` to the limit of a stop title, at a word boundary if it has one. */
+function truncateTitle(title: string): string {
+  const characters = Array.from(title);
+  const { max } = LIMITS.stopTitle;
+  if (characters.length <= max) return title;
+  const spaceIndex = characters.lastIndexOf(' ', max - 1);
+  const keptText = characters.slice(0, spaceIndex === -1 ? max - 1 : spaceIndex).join('');
+  return `${keptText.replace(TRAILING_SEPARATORS, '')}…`;
+}
+
 function toTitle(rawText: string): string {
-  const text = removeWorkingSuffixes(rawText);
+  const text = removeWorkingMarks(rawText);
   const isSlug = !/[\s_]/.test(text) && text === text.toLowerCase();
   const title = text.replace(isSlug ? /-+/g : /[\s_]+/g, ' ').trim();
-  return title === title.toLowerCase() ? title.charAt(0).toUpperCase() + title.slice(1) : title;
+  return truncateTitle(
+    title === title.toLowerCase() ? title.charAt(0).toUpperCase() + title.slice(1) : title,
+  );
 }
 
 function parseStem(stem: string): ParsedFileName {

@@ -7,4 +7,6 @@ export * from './draftMedia';
 export * from './fileKinds';
 export * from './fileNames';
 export * from './pinFix';
+export * from './quizGaps';
+export * from './stopOrder';
 export * from './textFaults';
