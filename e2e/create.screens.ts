@@ -148,6 +148,32 @@ test('importing a museum guide', async ({ page }) => {
   await captureScreen(page, 'create-refusals');
 });
 
+test('correcting a long guide', async ({ page }) => {
+  const account = await createAccount();
+  const stops = Array.from({ length: 14 }, (_, index) => ({
+    title: index % 2 === 0 ? 'Chip log and sandglass' : 'Astrolabe',
+    number: index === 1 ? 41 : index + 1,
+    text: index < 2 ? SCRIPT : '',
+  }));
+  const { id } = await saveDraft(account, stops, {
+    type: 'museum_guide',
+    title: 'Finding the Way',
+  });
+  await openApp(page, `/create/${id}/stops`, { account });
+  await expect(getText(page, 'Sort by number')).toBeVisible();
+  await captureScreen(page, 'create-stops-long');
+  await captureSubpage(page, /^1\. Chip log/, 'museum-stop');
+  await getButton(page, 'Add or import stops').click();
+  await chooseFiles(page, /^Import many files “/, [createFile('3 corrected.mp3', AUDIO_PATH)]);
+  await expect(getButton(page, 'Replace')).toBeVisible();
+  await captureScreen(page, 'create-replace-audio');
+  await getButton(page, 'Replace').click();
+  await getButton(page, 'Next: preview').click();
+  await getButton(page, 'Publish').click();
+  await expect(getText(page, 'Your guide is live')).toBeVisible();
+  await captureScreen(page, 'create-published');
+});
+
 test('my creations', async ({ page }) => {
   const account = await createAccount();
   const moderator = await signInAccount(TEST_LOGINS.moderator);
@@ -171,6 +197,9 @@ test('my creations', async ({ page }) => {
   await getButton(page, `Options for ${title}`).click();
   await captureScreen(page, 'create-creation-menu');
   await captureSubpage(page, /^Listening counts/, 'counts');
+  await openApp(page, `/create/${hidden.id}/preview`);
+  await expect(getText(page, /not publish while it is hidden/)).toBeVisible();
+  await captureScreen(page, 'create-preview-hidden');
 });
 
 test('as a guest', async ({ page }) => {
@@ -211,7 +240,7 @@ for (const language of ['es', 'fr'] as const) {
     };
     for (const [name, path] of Object.entries(paths)) {
       await openApp(page, `/create/${id}/${path}`, { account, settings: { language } });
-      await expect(getText(page, /^(Guardado|Enregistré)$/)).toBeVisible();
+      await expect(getText(page, /^(Guardado|Sauvegardé)$/)).toBeVisible();
       await captureScreen(page, `create-${name}-${language}`);
     }
     await getButton(page, /^(Grabar|Enregistrer)$/).click();

@@ -26,7 +26,7 @@ export function getOpenDraftId(page: Page) {
 
 export async function chooseFiles(
   page: Page,
-  buttonName: string,
+  buttonName: string | RegExp,
   files: { name: string; mimeType: string; buffer: Buffer }[],
 ) {
   const chooser = page.waitForEvent('filechooser');

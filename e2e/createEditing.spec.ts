@@ -32,7 +32,7 @@ async function fillAndReload(page: Page, textByField: Record<string, string>) {
 
 async function expectStopOrder(page: Page, titles: string[]) {
   for (const [index, title] of titles.entries())
-    await expect(getText(page, `${index + 1}. ${title}`)).toBeVisible();
+    await expect(getButton(page, new RegExp(`^${index + 1}\\. ${title},`))).toBeVisible();
 }
 
 test('a tour made offline survives a reload at every step, and publishes on reconnecting', async ({
@@ -90,7 +90,7 @@ test('a tour made offline survives a reload at every step, and publishes on reco
   await expect(getButton(page, 'Retry')).toBeVisible();
   await reconnectApi();
   await getButton(page, 'Publish').click();
-  await expect(getText(page, 'Published')).toBeVisible();
+  await expect(getText(page, 'Your tour is live')).toBeVisible();
 
   const { stops } = await fetchExperience(id);
   expect(stops).toMatchObject([
@@ -151,8 +151,42 @@ test('a bulk import keeps the good files and lists the refused ones', async ({ p
     ]);
   await getButton(page, 'See why').click();
   await expect(page.getByRole('dialog')).toContainText(
-    /40\.webp.*No stop matches.*Sextant\.mp3.*WAV.*Export it as MP3 or AAC/,
+    /40\.webp.*There is no stop 40.*Sextant\.mp3.*WAV.*Export it as MP3 or AAC/,
   );
+});
+
+test('“Next stop” leads through a long guide, and the list returns to the last one opened', async ({
+  page,
+}) => {
+  const account = await createAccount({ isVerified: false });
+  const stops = Array.from({ length: 40 }, (_, index) => ({ title: 'Loom', number: index + 1 }));
+  const { id } = await saveDraft(account, stops, { type: 'museum_guide' });
+  await openApp(page, `/create/${id}/stops`, { account });
+  await getButton(page, /^1\. Loom/).click();
+
+  await getButton(page, 'Next stop').click();
+  await expect(getField(page, 'Stop number')).toHaveValue('2');
+  await getField(page, 'Stop number').fill('41');
+  await getButton(page, 'Done').click();
+
+  await expect(getButton(page, /^41\. Loom/)).toBeInViewport();
+  await expect(getButton(page, /^40\. Loom/)).toBeInViewport();
+});
+
+test('a pin pasted longitude first is swapped, and the move is undone', async ({ page }) => {
+  const account = await createAccount({ isVerified: false });
+  const { id, stops } = await saveDraft(account, [
+    { lat: 41.88, lng: -87.63 },
+    { lat: 41.882, lng: -87.63 },
+  ]);
+  await openApp(page, `/create/${id}/stop/${stops[1]!.id}/pin`, { account });
+
+  await getField(page, 'Coordinates').fill('-87.6277, 41.8854');
+  await getButton(page, 'Swap').click();
+  await expect(getField(page, 'Coordinates')).toHaveValue('41.885400, -87.627700');
+
+  await getButton(page, 'Undo').click();
+  await expect(getField(page, 'Coordinates')).toHaveValue('41.882000, -87.630000');
 });
 
 test('stops are reordered by dragging and by menu, and a deletion is undone', async ({ page }) => {

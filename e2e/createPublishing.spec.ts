@@ -68,9 +68,8 @@ test('acceptance 3: a route with a recorded and an imported stop appears in Expl
   await getButton(page, 'Listen').click();
   await expectAudioToAdvance(page);
   await getButton(page, 'Keep').click();
-  await getButton(page, 'Done').click();
 
-  await getButton(page, 'Add a stop').click();
+  await getButton(page, 'Next stop').click();
   await getButton(page, /^On the map/).click();
   await getField(page, 'Coordinates').fill('42.878° S, 147.1° E');
   await getButton(page, 'Done').click();
@@ -79,6 +78,8 @@ test('acceptance 3: a route with a recorded and an imported stop appears in Expl
   await getButton(page, 'Done').click();
   await getButton(page, 'Next: preview').click();
   await getButton(page, 'Publish').click();
+  await expect(getText(page, 'Your walk is live')).toBeVisible();
+  await getButton(page, 'Close').click();
   await expect(getButton(page, new RegExp(`^${title}.*Published`))).toBeVisible();
 
   // 0.005° along a meridian of a sphere with a radius of 6,371 km is 556 m.
@@ -175,6 +176,8 @@ test('an owner unpublishes, publishes again and deletes', async ({ page }) => {
   await expect(fetchExperience(id)).rejects.toMatchObject({ status: 404 });
 
   await chooseAndConfirm('Publish');
+  await expect(getText(page, 'Your walk is live')).toBeVisible();
+  await getButton(page, 'Close').click();
   await expect(getText(page, 'Published')).toBeVisible();
   expect((await fetchExperience(id)).version).toBe(1);
 

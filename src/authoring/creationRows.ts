@@ -9,7 +9,7 @@ import {
   type LocalDraft,
 } from './localDraft';
 
-export type CreationRow = Omit<Creation, 'coverUrl' | 'revision'> & {
+export type CreationRow = Omit<Creation, 'coverUrl' | 'revision' | 'labelChanges'> & {
   cover: DraftMedia | null;
   hasLocalChanges: boolean;
 };
@@ -17,6 +17,8 @@ export type CreationRow = Omit<Creation, 'coverUrl' | 'revision'> & {
 const NEVER_PUBLISHED = {
   status: 'draft',
   hiddenReason: null,
+  hiddenNote: '',
+  hasOpenAppeal: false,
   official: false,
   ratingAvg: 0,
   ratingCount: 0,

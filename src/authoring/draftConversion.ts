@@ -74,16 +74,22 @@ export function toRehearsalExperience(
   draft: LocalDraft,
   owner: User,
   getUri: (media: DraftMedia | null) => string | null,
+  fallbackTitle: string,
 ): Experience {
   const content = mapDraftMedia(draft.content, (mediaId) => getUri(findMedia(draft, mediaId)));
   const measuredStops = toMeasuredDraft(draft).stops;
   const stops = content.stops
-    .map((stop, index) => ({ ...stop, audioSec: measuredStops[index]?.audioSec ?? null }))
+    .map((stop, index) => ({
+      ...stop,
+      title: stop.title.trim() || fallbackTitle,
+      audioSec: measuredStops[index]?.audioSec ?? null,
+    }))
     .filter((stop) => stop.audioUrl !== null)
     .filter((stop) => (content.type === 'museum_guide' ? stop.number : stop.lat) !== null);
   return {
     ...toPublishedContent({ ...content, id: draft.id, stops }),
     id: draft.id,
+    title: content.title.trim() || fallbackTitle,
     ownerId: owner.id,
     institutionId: null,
     creatorName: owner.displayName,

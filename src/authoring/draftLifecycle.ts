@@ -13,12 +13,15 @@ import type { SessionStore } from '@/store/sessionStore';
 import { copyAsNewDraft, fromServerDraft } from './draftConversion';
 import type { DraftStore } from './draftStore';
 import { isRefusal, type DraftSync } from './draftSync';
-import { createLocalDraft, hasLocalChanges, isUntouched } from './localDraft';
+import { createLocalDraft, hasLocalChanges, isUntouched, type LocalDraft } from './localDraft';
 import { releasePublishedFiles, removeDraftFiles } from './mediaFiles';
 import type { SyncScheduler } from './syncScheduler';
 
 /** `needs_review`: the draft changed on its way to the server, as when a file was refused. */
-type PublishOutcome = 'published' | 'needs_review';
+type SubmissionOutcome = 'submitted' | 'needs_review';
+
+/** Makes the request that needs `syncedDraft` to be on the server. */
+type Submission = (syncedDraft: LocalDraft) => Promise<unknown>;
 
 /** The asynchronous methods reject with the API's errors. */
 export type DraftLifecycle = {
@@ -26,7 +29,9 @@ export type DraftLifecycle = {
   createDraft: (type: ExperienceType, language: string, fields?: Partial<DraftContent>) => string;
   /** Brings the server's version to the phone, unless the phone has changes of its own. */
   refreshDraft: (draftId: string) => Promise<void>;
-  publish: (draftId: string) => Promise<PublishOutcome>;
+  publish: (draftId: string) => Promise<SubmissionOutcome>;
+  /** Asks the moderators to review the current draft of a hidden experience. */
+  appeal: (draftId: string, message: string) => Promise<SubmissionOutcome>;
   unpublish: (draftId: string) => Promise<void>;
   deleteCreation: (draftId: string) => Promise<void>;
   /** Moves a draft that another device deleted to a new id. Resolves to whether that was stored. */
@@ -65,28 +70,31 @@ export function createDraftLifecycle({
     if (isSameUser && !drafts.find(id)) await drafts.put(fromServerDraft(serverDraft));
   }
 
-  async function publishDraft(
-    id: string,
-    reviewedContent: DraftContent | undefined,
-    signal: AbortSignal,
-  ): Promise<PublishOutcome> {
-    await sync.push(id, signal);
-    const draft = drafts.find(id);
-    if (!draft || hasLocalChanges(draft) || draft.content !== reviewedContent)
-      return 'needs_review';
-    try {
-      await api.call(endpoints.publishExperience, {
-        params: { id },
-        body: { revision: draft.revision },
-      });
-    } catch (error) {
-      if (isRefusal(error, 'revision_conflict') || isRefusal(error, 'not_found'))
-        await sync.pull(id);
-      throw error;
-    }
+  /** Syncs the draft, and runs `submission` unless that changed its content. */
+  function submitDraft(id: string, submission: Submission): Promise<SubmissionOutcome> {
+    const reviewedContent = drafts.find(id)?.content;
+    return scheduler.enqueue(id, async (signal) => {
+      await sync.push(id, signal);
+      const draft = drafts.find(id);
+      if (!draft || hasLocalChanges(draft) || draft.content !== reviewedContent)
+        return 'needs_review';
+      try {
+        await submission(draft);
+      } catch (error) {
+        if (isRefusal(error, 'revision_conflict') || isRefusal(error, 'not_found'))
+          await sync.pull(id);
+        throw error;
+      }
+      await onStatusChange();
+      return 'submitted';
+    });
+  }
+
+  async function publishSyncedDraft(draft: LocalDraft): Promise<void> {
+    const { id, revision } = draft;
+    await api.call(endpoints.publishExperience, { params: { id }, body: { revision } });
     await drafts.update(id, (current) => ({ ...current, refusals: [] }));
-    await Promise.all([releasePublishedFiles({ drafts, files }, draft), onStatusChange()]);
-    return 'published';
+    await releasePublishedFiles({ drafts, files }, draft);
   }
 
   async function deleteEverywhere(id: string): Promise<void> {
@@ -115,10 +123,11 @@ export function createDraftLifecycle({
       if (!draft) await downloadDraft(draftId);
       else if (draft.revision > 0) await scheduler.enqueue(draftId, () => sync.pull(draftId));
     },
-    publish(draftId) {
-      const content = drafts.find(draftId)?.content;
-      return scheduler.enqueue(draftId, (signal) => publishDraft(draftId, content, signal));
-    },
+    publish: (draftId) => submitDraft(draftId, publishSyncedDraft),
+    appeal: (draftId, message) =>
+      submitDraft(draftId, ({ id, revision }) =>
+        api.call(endpoints.appealExperience, { params: { id }, body: { revision, message } }),
+      ),
     async unpublish(id) {
       await api.call(endpoints.unpublishExperience, { params: { id } });
       await onStatusChange();

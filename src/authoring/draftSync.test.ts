@@ -196,7 +196,7 @@ describe('publishing', () => {
   it('uploads what is waiting, then releases the phone’s copies', async () => {
     const { phone, server, id } = await launchWithDraft();
     await phone.importAudio(id, 'story.mp3');
-    expect(await phone.publish(id)).toBe('published');
+    expect(await phone.publish(id)).toBe('submitted');
     expect([...server.fileByUrl.values()]).toEqual(['picked/story.mp3']);
     expect(phone.listMediaFiles()).toEqual([]);
   });

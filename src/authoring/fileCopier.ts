@@ -22,7 +22,7 @@ const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** A temporary file from a picker, which may not know its size or type. */
 export type PickedFile = { uri: string; name: string; size?: number; mimeType?: string };
-type PickedMedia = PickedFile & Pick<DraftMedia, 'kind'>;
+type PickedMedia = PickedFile & Pick<DraftMedia, 'kind'> & Pick<FileRefusal, 'stopId'>;
 
 /** Brings picked files onto the phone. Those that fail are listed in the draft's `refusals`. */
 type FileCopier = {
@@ -34,7 +34,7 @@ export type FileCopierOptions = { drafts: DraftStore; files: FileStore; session:
 
 function findScriptFault(text: string): string | null {
   if (text === '') return 'file_empty';
-  if (text.includes(REPLACEMENT_CHARACTER)) return 'script_unreadable';
+  if (text.includes(REPLACEMENT_CHARACTER)) return 'script_not_utf8';
   return countCharacters(text) > LIMITS.stopText.max ? 'script_too_large' : null;
 }
 
@@ -107,7 +107,7 @@ export function createFileCopier({ drafts, files, session }: FileCopierOptions):
       for (const { file, media } of copies) {
         const code = await copyFile(file, file.kind, media.path);
         if (code === null) copied.push(media);
-        else refusals.push({ name: file.name, code });
+        else refusals.push({ name: file.name, code, stopId: file.stopId });
       }
       recordRefusals(draftId, refusals);
       return copied;

@@ -3,6 +3,7 @@ import {
   experienceTypeSchema,
   listDraftMedia,
   type DraftContent,
+  type DraftStopContent,
 } from '@cobbletale/domain';
 import { z } from 'zod';
 
@@ -70,8 +71,13 @@ const fileRefusalSchema = z.object({
   format: z.string().optional(),
   /** The stop that the file was the audio of. */
   stopId: z.string().optional(),
+  /** The stop number in the file's name. */
+  number: z.number().optional(),
 });
 export type FileRefusal = z.infer<typeof fileRefusalSchema>;
+
+const impreciseFixSchema = z.object({ lat: z.number(), lng: z.number(), accuracyM: z.number() });
+type ImpreciseFix = z.infer<typeof impreciseFixSchema>;
 
 export const localDraftSchema = z.object({
   id: z.string(),
@@ -81,6 +87,8 @@ export const localDraftSchema = z.object({
   /** By stop id, the media id of a recording that is neither kept nor discarded yet. */
   takes: z.record(z.string(), z.string()),
   refusals: z.array(fileRefusalSchema),
+  /** The fixes that the creator accepted for a pin despite their poor accuracy. */
+  impreciseFixes: z.array(impreciseFixSchema).default([]),
   /** The server revision that `content` is based on; 0 before the first save. */
   revision: z.number(),
   /** True when the server lacks a change to `content`. */
@@ -98,6 +106,7 @@ export function createLocalDraft(id: string, content: DraftContent): LocalDraft 
     media: {},
     takes: {},
     refusals: [],
+    impreciseFixes: [],
     revision: 0,
     isDirty: false,
     pendingWriteId: null,
@@ -149,6 +158,18 @@ export function listPendingUploads(draft: LocalDraft): DraftMedia[] {
 /** True for a file that the server has not judged, except a finished recording, whose length is known. */
 export function isUnchecked({ url, audioSec }: DraftMedia): boolean {
   return url === null && audioSec === null;
+}
+
+export function addImpreciseFix(draft: LocalDraft, fix: ImpreciseFix): LocalDraft {
+  return { ...draft, impreciseFixes: [...draft.impreciseFixes, fix] };
+}
+
+/** The imprecise fix that the pin of `stop` is still on, if any. */
+export function findImpreciseFix(
+  draft: LocalDraft,
+  stop: DraftStopContent,
+): ImpreciseFix | undefined {
+  return draft.impreciseFixes.find(({ lat, lng }) => lat === stop.lat && lng === stop.lng);
 }
 
 export function hasLocalChanges(draft: LocalDraft): boolean {

@@ -1,6 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import type { PickedFile } from './fileCopier';
+import { listAttachedMedia } from './localDraft';
 import { launchPhone, launchWithDraft, pickFile, waitForSync } from './test/testPhone';
 
 beforeEach(() => void vi.useFakeTimers());
@@ -46,6 +47,19 @@ describe('importing many files', () => {
     expect(summary.autoNumberedCount).toBe(1);
   });
 
+  it('counts only the refusals of the latest import', async () => {
+    const { phone, id } = await importIntoNewGuide([pickFile('7.jpg')]);
+    const summary = await phone.importer.importAsStops(id, [pickFile('8.jpg'), pickFile('1.docx')]);
+    expect(summary.refusedCount).toBe(2);
+  });
+
+  it('replaces audio once the creator accepts', async () => {
+    const { phone, id } = await importIntoNewGuide([pickFile('1 Log.mp3')]);
+    const { replacements } = await phone.importer.importAsStops(id, [pickFile('1 Log new.mp3')]);
+    await phone.importer.replaceAudio(id, replacements);
+    expect(listAttachedMedia(phone.getDraft(id))).toMatchObject([{ name: '1 Log new.mp3' }]);
+  });
+
   it('reports one upload progress for all files', async () => {
     const { phone, id } = await importIntoNewGuide([pickFile('1.mp3'), pickFile('2.mp3')]);
     const listener = vi.fn();
@@ -68,7 +82,7 @@ describe('importing scripts', () => {
   });
 
   it.each([
-    ['script_unreadable', 'Caf\uFFFD'],
+    ['script_not_utf8', 'Caf\uFFFD'],
     ['script_too_large', 'x'.repeat(5001)],
     ['file_empty', ' \n'],
   ])('refuses with %s', async (code, text) => {

@@ -9,6 +9,7 @@ import { createId } from '@/services/ids';
 
 import { createFileCopier, type FileCopierOptions, type PickedFile } from './fileCopier';
 import {
+  findMedia,
   listAttachedMedia,
   putMedia,
   setContent,
@@ -17,12 +18,19 @@ import {
 } from './localDraft';
 import { addRefusals, attachMedia, removeRefusals, type MediaSlot } from './mediaEdits';
 
+/** A copied audio file for a stop that already has audio. */
+export type AudioReplacement = { stopId: string; media: DraftMedia };
+
 export type ImportSummary = {
   newStopCount: number;
   /** New museum stops that got a free number, because their file's name holds none. */
   autoNumberedCount: number;
   /** Files that were left out, because the draft already holds them. */
   duplicateCount: number;
+  /** Files that the phone refused. The server's refusals come later, on upload. */
+  refusedCount: number;
+  /** Not applied until they are passed to `replaceAudio`. */
+  replacements: AudioReplacement[];
 };
 
 /** Copies files into a draft. Files that cannot be added are listed in the draft's `refusals`. */
@@ -30,6 +38,7 @@ export type MediaImporter = {
   importIntoSlot: (draftId: string, slot: MediaSlot, pickedFiles: PickedFile[]) => Promise<void>;
   /** Makes stops of audio files, and joins photos and scripts to them by file name. */
   importAsStops: (draftId: string, pickedFiles: PickedFile[]) => Promise<ImportSummary>;
+  replaceAudio: (draftId: string, replacements: AudioReplacement[]) => Promise<void>;
 };
 
 function selectFiles<Kind extends FileKind>(
@@ -74,10 +83,11 @@ export function createMediaImporter(options: FileCopierOptions): MediaImporter {
   return {
     async importIntoSlot(draftId, slot, pickedFiles) {
       const kind = slot.kind === 'audio' ? 'audio' : 'photo';
+      const stopId = slot.kind === 'audio' ? slot.stopId : undefined;
       clearEarlierRefusals(draftId, pickedFiles);
       const copied = await copier.copyMedia(
         draftId,
-        pickedFiles.map((file) => ({ ...file, kind })),
+        pickedFiles.map((file) => ({ ...file, kind, stopId })),
       );
       await drafts.update(draftId, (draft) =>
         copied.reduce((result, media) => attachMedia(result, slot, media), draft),
@@ -87,6 +97,7 @@ export function createMediaImporter(options: FileCopierOptions): MediaImporter {
       const newFiles = omitAttachedFiles(drafts.find(draftId), pickedFiles);
       const duplicateCount = pickedFiles.length - newFiles.length;
       clearEarlierRefusals(draftId, newFiles);
+      const earlierRefusals = new Set(drafts.find(draftId)?.refusals);
       const copiedMedia = await copier.copyMedia(draftId, [
         ...selectFiles(newFiles, 'audio'),
         ...selectFiles(newFiles, 'photo'),
@@ -98,22 +109,44 @@ export function createMediaImporter(options: FileCopierOptions): MediaImporter {
       }));
 
       const draft = drafts.find(draftId);
-      if (!draft) return { newStopCount: 0, autoNumberedCount: 0, duplicateCount };
+      if (!draft)
+        return {
+          newStopCount: 0,
+          autoNumberedCount: 0,
+          duplicateCount,
+          refusedCount: 0,
+          replacements: [],
+        };
       const mediaFiles = copiedMedia.map(({ id, name, kind }) => ({ name, kind, value: id }));
       const result = applyBulkImport(draft.content, [...mediaFiles, ...scripts], {
         createId,
         earlierNames: listAttachedMedia(draft).map(({ name }) => name),
       });
-      await drafts.put(
-        addRefusals(storeImportResult(draft, copiedMedia, result), documentRefusals),
+      const nextDraft = addRefusals(
+        storeImportResult(draft, copiedMedia, result),
+        documentRefusals,
       );
+      await drafts.put(nextDraft);
 
       const unnumberedCount = result.newStops.filter(({ number }) => number === null).length;
       return {
         newStopCount: result.newStops.length,
         autoNumberedCount: draft.content.type === 'museum_guide' ? unnumberedCount : 0,
         duplicateCount,
+        refusedCount: nextDraft.refusals.filter((refusal) => !earlierRefusals.has(refusal)).length,
+        replacements: result.replacements.flatMap(({ stopId, value }) => {
+          const media = findMedia(nextDraft, value);
+          return media ? { stopId, media } : [];
+        }),
       };
+    },
+    replaceAudio(draftId, replacements) {
+      return drafts.update(draftId, (draft) =>
+        replacements.reduce(
+          (result, { stopId, media }) => attachMedia(result, { kind: 'audio', stopId }, media),
+          draft,
+        ),
+      );
     },
   };
 }

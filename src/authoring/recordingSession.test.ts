@@ -29,6 +29,16 @@ describe('a recording session', () => {
   });
 
   it.each([
+    [7.6, 8],
+    [4.6, 4],
+  ])('measures a take of %d s as %d s', async (durationSec, expectedSec) => {
+    const { phone, id } = await launchAndRecord();
+    phone.recorder.status.durationSec = durationSec;
+    await phone.recording.finish();
+    expect(findTake(phone.getDraft(id))?.audioSec).toBe(expectedSec);
+  });
+
+  it.each([
     ['limit_reached', { durationSec: 1199.05 }, 1199],
     ['interrupted', { isCapturing: false }, 42],
   ])('stops itself and keeps the take: %s', async (code, change, expectedSec) => {

@@ -1,13 +1,14 @@
-import { putTake, updateMedia } from './mediaEdits';
-import { createDraftMedia } from './localDraft';
-import type { DraftStore } from './draftStore';
-import { createId } from '@/services/ids';
 import { LIMITS } from '@cobbletale/domain';
 import { createStore } from 'zustand/vanilla';
 
 import type { FileStore } from '@/services/files';
+import { createId } from '@/services/ids';
 import type { ActiveRecording, RecorderService } from '@/services/recorder';
 import type { ReadonlyStore } from '@/store/readonlyStore';
+
+import type { DraftStore } from './draftStore';
+import { createDraftMedia } from './localDraft';
+import { putTake, updateMedia } from './mediaEdits';
 
 export const LEVEL_HISTORY_LENGTH = 44;
 const POLL_INTERVAL_MS = 100;
@@ -48,6 +49,11 @@ type RecordingSessionOptions = {
   drafts: DraftStore;
 };
 
+/** Rounds as the server does, except that a take under the minimum never rounds up to it. */
+function roundTakeSec(durationSec: number): number {
+  return durationSec < LIMITS.audioSec.min ? Math.floor(durationSec) : Math.round(durationSec);
+}
+
 export function createRecordingSession({
   recorder,
   files,
@@ -78,7 +84,7 @@ export function createRecordingSession({
     clearInterval(timer);
     store.setState({ phase: 'saving' });
     // Stopping resets the duration.
-    const audioSec = Math.floor(recording.getStatus().durationSec);
+    const audioSec = roundTakeSec(recording.getStatus().durationSec);
     try {
       await recording.stop();
     } catch {

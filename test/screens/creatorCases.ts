@@ -16,6 +16,13 @@ export const CREATOR_CASES: ScreenCase[] = [
     params: { tab: 'creations' },
     expectedTexts: ['Made by you', walk.title],
   },
+  {
+    route: '(tabs)/library',
+    state: 'just published',
+    login: 'creator',
+    params: { tab: 'creations', publishedId: walk.id },
+    expectedTexts: ['Your walk is live'],
+  },
   { route: 'create/index', state: 'a guest', expectedTexts: ['Sign in to create'] },
   { route: 'create/index', login: 'creator', expectedTexts: ['What will you make?'] },
   {
@@ -33,7 +40,7 @@ export const CREATOR_CASES: ScreenCase[] = [
     expectedTexts: [/^Mark the entrance/],
     expectedTestIds: ['native-marker'],
   },
-  { ...walkEditor, route: 'create/[id]/stops', expectedTexts: [`1. ${walk.stops[0]!.title}`] },
+  { ...walkEditor, route: 'create/[id]/stops', expectedTexts: [walk.stops[0]!.title] },
   {
     ...walkEditor,
     route: 'create/[id]/map',

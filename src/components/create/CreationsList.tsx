@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -22,6 +22,7 @@ import { useSession } from '@/hooks/useSession';
 import { CreationListRow } from './creations/CreationListRow';
 import { CreationMenu } from './creations/CreationMenu';
 import { HiddenNotice } from './creations/HiddenNotice';
+import { PublishedSheet } from './creations/PublishedSheet';
 import { useCreations } from './creations/useCreations';
 
 function NoCreations(): ReactElement {
@@ -39,6 +40,9 @@ function OwnCreations(): ReactElement {
   const bottomClearance = useTabBarClearance();
   const [menuRowId, setMenuRowId] = useState<string | null>(null);
   const menuRow = rows.find(({ id }) => id === menuRowId);
+  const { publishedId } = useLocalSearchParams<{ publishedId?: string }>();
+  const publishedRow = rows.find(({ id, status }) => id === publishedId && status === 'published');
+  const isFocused = useIsFocused();
 
   // The menu is in a portal, so it would cover a screen that a toast or a link opens.
   useFocusEffect(useCallback(() => (): void => setMenuRowId(null), []));
@@ -59,7 +63,7 @@ function OwnCreations(): ReactElement {
             />
           }
         />
-        {row.hiddenReason && <HiddenNotice reason={row.hiddenReason} />}
+        <HiddenNotice creation={row} />
       </View>
     );
   }
@@ -94,6 +98,12 @@ function OwnCreations(): ReactElement {
         contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: bottomClearance }}
       />
       {menuRow && <CreationMenu row={menuRow} onClose={() => setMenuRowId(null)} />}
+      {publishedRow && isFocused && (
+        <PublishedSheet
+          row={publishedRow}
+          onClose={() => router.setParams({ publishedId: undefined })}
+        />
+      )}
     </>
   );
 }

@@ -1,37 +1,27 @@
-import { EXPERIENCE_TYPES, getInstitutionFields, type ExperienceType } from '@cobbletale/domain';
-import { router, useNavigation } from 'expo-router';
+import { EXPERIENCE_TYPES } from '@cobbletale/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useInstitutionRequest } from '@/components/account/useInstitutionRequest';
 import { navigateBack } from '@/components/navigation/navigateBack';
 import { Icon, ListRow, Page, PageBody, SectionHeading, Text, TitleBar } from '@/design-system';
-import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 
 import { CreationListRow } from './creations/CreationListRow';
 import { useCreations } from './creations/useCreations';
-import { getDraftHref, MY_CREATIONS_HREF } from './editorRoutes';
+import { MY_CREATIONS_HREF } from './editorRoutes';
 import { GuestPrompt } from './GuestPrompt';
 import { TypeCard } from './TypeCard';
+import { useDraftStarter } from './useDraftStarter';
 
 const RECENT_DRAFT_COUNT = 2;
 
 function StartOptions(): ReactElement {
-  const { t, i18n } = useTranslation(['create', 'library']);
-  const { authoring } = useRuntime();
-  const navigation = useNavigation();
-  const institution = useInstitutionRequest().request;
+  const { t } = useTranslation(['create', 'library']);
+  const startDraft = useDraftStarter();
   const { rows } = useCreations();
   const recentDrafts = rows.filter(({ status }) => status === 'draft').slice(0, RECENT_DRAFT_COUNT);
-
-  function startDraft(type: ExperienceType): void {
-    // A second tap would replace the draft that the first one opened.
-    if (!navigation.isFocused()) return;
-    const id = authoring.createDraft(type, i18n.language, getInstitutionFields(type, institution));
-    router.push(getDraftHref(id, 'details'));
-  }
 
   return (
     <>

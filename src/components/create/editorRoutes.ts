@@ -1,3 +1,4 @@
+import type { TextFault } from '@cobbletale/domain';
 import type { Href } from 'expo-router';
 
 const DRAFT_PATHS = {
@@ -23,12 +24,29 @@ export type StopPage = keyof typeof STOP_PATHS;
 
 export const MY_CREATIONS_HREF: Href = { pathname: '/library', params: { tab: 'creations' } };
 
-export function getDraftHref(id: string, page: keyof typeof DRAFT_PATHS): Href {
-  return { pathname: DRAFT_PATHS[page], params: { id } };
+/** What a page opens on: the text field to focus, or the index of the photo to show. */
+export type PageTarget = { field?: TextFault['field']; photoIndex?: string };
+
+/** My creations, under the sheet that announces the publication of `publishedId`. */
+export function getPublishedHref(publishedId: string): Href {
+  return { pathname: '/library', params: { tab: 'creations', publishedId } };
 }
 
-export function getStopHref(id: string, stopId: string, page: StopPage = 'editor'): Href {
-  return { pathname: STOP_PATHS[page], params: { id, stopId } };
+export function getDraftHref(
+  id: string,
+  page: keyof typeof DRAFT_PATHS,
+  target?: PageTarget,
+): Href {
+  return { pathname: DRAFT_PATHS[page], params: { id, ...target } };
+}
+
+export function getStopHref(
+  id: string,
+  stopId: string,
+  page: StopPage = 'editor',
+  target?: PageTarget,
+): Href {
+  return { pathname: STOP_PATHS[page], params: { id, stopId, ...target } };
 }
 
 /** The page that normally opens the editor page at `pathname`. */

@@ -16,11 +16,12 @@ import { pickAudioFile } from '../editor/pickers';
 import { useEditorBack } from '../editor/useEditorBack';
 import { AudioPreview } from './AudioPreview';
 
-type AudioDockProps = Pick<StopScreenProps, 'draft' | 'stop'>;
-type TakeReviewProps = AudioDockProps & { take: DraftMedia; onRecord: () => void };
+type StopProps = Pick<StopScreenProps, 'draft' | 'stop'>;
+type AudioDockProps = StopProps & { nextStopButton: ReactElement };
+type TakeReviewProps = StopProps & { take: DraftMedia; onRecord: () => void };
 
 function TakeReview({ draft, stop, take, onRecord }: TakeReviewProps): ReactElement {
-  const { t } = useTranslation(['create', 'errors']);
+  const { t } = useTranslation('create');
   const { drafts, recording } = useRuntime().authoring;
   // A take that was never stopped has no length, and the server judges it.
   const isTooShort = take.audioSec !== null && take.audioSec < LIMITS.audioSec.min;
@@ -51,7 +52,7 @@ function TakeReview({ draft, stop, take, onRecord }: TakeReviewProps): ReactElem
         label={t(isUnchecked(take) ? 'audio.recoveredTake' : 'audio.newTake')}
         tone="accent"
       />
-      {isTooShort && <FormError message={t('errors:codes.audio_too_short')} />}
+      {isTooShort && <FormError message={t('audio.takeTooShort')} />}
       {!isTooShort && stop.audioUrl !== null && (
         <Text variant="small" tone="secondary">
           {t('audio.replaces')}
@@ -76,7 +77,7 @@ function TakeReview({ draft, stop, take, onRecord }: TakeReviewProps): ReactElem
 }
 
 /** A stop's audio while nothing is being recorded. */
-export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
+export function AudioDock({ draft, stop, nextStopButton }: AudioDockProps): ReactElement {
   const { t } = useTranslation(['create', 'common']);
   const navigateBack = useEditorBack();
   const { importer, recording } = useRuntime().authoring;
@@ -136,7 +137,20 @@ export function AudioDock({ draft, stop }: AudioDockProps): ReactElement {
         <RoundButton icon="upload" label={t('audio.importAnother')} onPress={importAudio} />
         <RoundButton icon="mic" label={t('audio.recordAgain')} onPress={startRecording} />
       </AudioPreview>
-      <GuardedButton label={t('common:done')} onPress={navigateBack} />
+      {isUnchecked(audio) && (
+        <Text variant="caption" tone="muted" className="-mt-1">
+          {t('notCheckedHint')}
+        </Text>
+      )}
+      <View className="flex-row gap-2.5">
+        <GuardedButton
+          label={t('common:done')}
+          variant="secondary"
+          className="grow"
+          onPress={navigateBack}
+        />
+        {nextStopButton}
+      </View>
     </>
   );
 }

@@ -22,7 +22,7 @@ export function AudioPreview({ media, label, tone, children }: AudioPreviewProps
   const player = useAudioPlayer(getMediaUri(services.files, media), { updateInterval: 200 });
   const { playing, currentTime, duration, error } = useAudioPlayerStatus(player);
   const isFocused = useIsFocused();
-  const lengthSec = media.audioSec ?? (duration || 0);
+  const lengthSec = media.audioSec ?? Math.round(duration || 0);
 
   useEffect(() => {
     if (!isFocused) player.pause();
@@ -48,16 +48,18 @@ export function AudioPreview({ media, label, tone, children }: AudioPreviewProps
         label={t(playing ? 'audio.pause' : 'audio.listen')}
         onPress={togglePlayback}
       />
-      <View className="mx-1 flex-1 gap-1.5">
-        <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="smallStrong" tone={error ? 'danger' : tone} className="shrink">
-            {error ? t('audio.unplayable') : label}
-          </Text>
-          <Text variant="small" tone="secondary">
+      <View className="mx-1 flex-1">
+        <Text variant="smallStrong" tone={error ? 'danger' : tone}>
+          {error ? t('audio.unplayable') : label}
+        </Text>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <ProgressBar fraction={currentTime / lengthSec} />
+          </View>
+          <Text variant="small" tone="secondary" style={{ fontVariant: ['tabular-nums'] }}>
             {formatClock(playing ? currentTime : lengthSec)}
           </Text>
         </View>
-        <ProgressBar fraction={currentTime / lengthSec} />
       </View>
       {children}
     </View>

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CreationRow } from '@/authoring/creationRows';
+import { getPrintKitHref } from '@/components/share/printKitHref';
 import { useShareExperience } from '@/components/share/useShareExperience';
 import { ConfirmSheet, ListRow, Sheet, showToast } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -15,7 +16,7 @@ type Withdrawal = 'unpublish' | 'delete';
 type CreationMenuProps = { row: CreationRow; onClose: () => void };
 
 export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement {
-  const { t } = useTranslation(['create', 'share']);
+  const { t } = useTranslation(['create', 'share', 'counts']);
   const { authoring, listening } = useRuntime();
   const shareExperience = useShareExperience();
   const [requestedWithdrawal, setRequestedWithdrawal] = useState<Withdrawal | null>(null);
@@ -46,10 +47,13 @@ export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement 
   }
 
   if (requestedWithdrawal) {
+    const sentences = [t(`creations.${requestedWithdrawal}.body`, { title })];
+    if (row.type === 'museum_guide' && row.version > 0)
+      sentences.push(t(`creations.${requestedWithdrawal}.labels`));
     return (
       <ConfirmSheet
         title={t(`creations.${requestedWithdrawal}.question`)}
-        description={t(`creations.${requestedWithdrawal}.body`, { title })}
+        description={sentences.join('\n\n')}
         confirmLabel={t(`creations.${requestedWithdrawal}.action`)}
         isDestructive={requestedWithdrawal === 'delete'}
         isBusy={withdrawal.isPending}
@@ -81,7 +85,7 @@ export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement 
           />
           <ListRow
             icon="bar-chart-2"
-            label={t('counts.title')}
+            label={t('counts:title')}
             onPress={() => openScreen(getDraftHref(id, 'counts'))}
           />
         </>
@@ -97,7 +101,7 @@ export function CreationMenu({ row, onClose }: CreationMenuProps): ReactElement 
           <ListRow
             icon="printer"
             label={t('share:print.title')}
-            onPress={() => openScreen({ pathname: '/experience/[id]/print', params: { id } })}
+            onPress={() => openScreen(getPrintKitHref(id))}
           />
           <ListRow
             icon="archive"

@@ -1,11 +1,5 @@
-import {
-  canMarkOfficial,
-  EXPERIENCE_TYPES,
-  fillStopNumbers,
-  LIMITS,
-  type DraftContent,
-} from '@cobbletale/domain';
-import { router } from 'expo-router';
+import { EXPERIENCE_TYPES, fillStopNumbers, LIMITS, type DraftContent } from '@cobbletale/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,20 +8,19 @@ import { GuardedButton } from '@/components/common/GuardedButton';
 import { TYPE_ICONS } from '@/components/common/typeIcons';
 import { ChoiceRow, ListRow, Page, PageBody, SectionHeading, TextField } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
-import { useSession } from '@/hooks/useSession';
 import { formatLanguageName } from '@/i18n/formatters';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { EditorFooter } from '../editor/EditorFooter';
 import { StepHeader } from '../editor/StepHeader';
-import { getDraftHref } from '../editorRoutes';
+import { getDraftHref, type PageTarget } from '../editorRoutes';
 import { CoverPicker } from './CoverPicker';
 import { OfficialSwitch } from './OfficialSwitch';
 
 export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation(['create', 'common']);
   const { authoring } = useRuntime();
-  const { user } = useSession();
+  const { field: targetField } = useLocalSearchParams<PageTarget>();
   const { id, content } = draft;
   const isMuseumGuide = content.type === 'museum_guide';
 
@@ -42,6 +35,7 @@ export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
         <CoverPicker draft={draft} />
         <TextField
           label={t('fields.title')}
+          autoFocus={targetField === 'title'}
           value={content.title}
           characterLimit={LIMITS.title.max}
           onChangeText={(title) => changeFields({ title })}
@@ -50,6 +44,7 @@ export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
           multiline
           label={t('fields.description')}
           placeholder={t('details.descriptionPlaceholder')}
+          autoFocus={targetField === 'description'}
           value={content.description}
           characterLimit={LIMITS.description.max}
           onChangeText={(description) => changeFields({ description })}
@@ -57,6 +52,7 @@ export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
         <TextField
           label={t('fields.city')}
           autoCapitalize="words"
+          autoFocus={targetField === 'city'}
           value={content.city}
           characterLimit={LIMITS.placeName.max}
           onChangeText={(city) => changeFields({ city })}
@@ -66,6 +62,7 @@ export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
             label={t('fields.venue')}
             placeholder={t('details.venuePlaceholder')}
             autoCapitalize="words"
+            autoFocus={targetField === 'venue'}
             value={content.venue}
             characterLimit={LIMITS.placeName.max}
             onChangeText={(venue) => changeFields({ venue })}
@@ -86,12 +83,10 @@ export function DetailsStepScreen({ draft }: DraftScreenProps): ReactElement {
             value={formatLanguageName(content.language)}
             onPress={() => router.push(getDraftHref(id, 'language'))}
           />
-          {(canMarkOfficial(user) || content.official) && (
-            <OfficialSwitch
-              isOn={content.official}
-              onChange={(official) => changeFields({ official })}
-            />
-          )}
+          <OfficialSwitch
+            isOn={content.official}
+            onChange={(official) => changeFields({ official })}
+          />
         </View>
         <SectionHeading title={t('details.type')} />
         <View role="radiogroup" aria-label={t('details.type')} className="-mt-3 gap-1">

@@ -31,7 +31,7 @@ function listMatchingCodes(query: string, selectedCode: string): string[] {
 }
 
 export function SpokenLanguageScreen({ draft }: DraftScreenProps): ReactElement {
-  const { t } = useTranslation('create');
+  const { t, i18n } = useTranslation('create');
   const navigateBack = useEditorBack();
   const { authoring } = useRuntime();
   const insets = useSafeAreaInsets();
@@ -66,7 +66,7 @@ export function SpokenLanguageScreen({ draft }: DraftScreenProps): ReactElement 
           renderItem={({ item: code }) => (
             <ChoiceRow
               label={formatLanguageName(code)}
-              description={languageCodes.getName(code)}
+              description={i18n.language === 'en' ? languageCodes.getName(code) : undefined}
               isSelected={code === selectedCode}
               onPress={() => selectLanguage(code)}
             />

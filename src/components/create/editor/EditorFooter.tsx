@@ -17,7 +17,7 @@ function subscribeToKeyboard(listener: () => void): () => void {
 }
 
 type EditorFooterProps = DraftScreenProps & {
-  /** `steps` adds the offline upload queue to the notices of `stop`; `recording` shows none. */
+  /** `steps` adds earlier refusals and the offline upload queue to the notices of `stop`; `recording` shows none. */
   context?: 'steps' | 'stop' | 'recording';
   className?: string;
   children: ReactNode;
@@ -27,7 +27,7 @@ type EditorFooterProps = DraftScreenProps & {
 export function EditorFooter({
   draft,
   context = 'steps',
-  className,
+  className = 'border-t border-line',
   children,
 }: EditorFooterProps): ReactElement {
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
@@ -36,7 +36,7 @@ export function EditorFooter({
       {context !== 'recording' && (
         <>
           <SyncNotice draft={draft} />
-          <RefusalNotice draft={draft} />
+          <RefusalNotice draft={draft} isShownInitially={context === 'steps'} />
           <UploadNotice draft={draft} isShownOffline={context === 'steps'} />
         </>
       )}

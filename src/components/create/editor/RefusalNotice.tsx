@@ -7,33 +7,55 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { describeErrorCode } from '@/i18n/errorMessages';
 
 import type { DraftScreenProps } from './DraftGate';
+import { NoticeRow } from './NoticeRow';
+import { formatStopReference } from './stopLabels';
 
 const EDITOR_CODES = [
   'not_audio',
   'not_photo',
   'copy_failed',
   'no_matching_stop',
+  'unknown_stop_number',
+  'ambiguous_stop_number',
   'too_many_photos',
   'too_many_stops',
   'stop_has_audio',
   'stop_has_script',
   'script_unreadable',
+  'script_not_utf8',
   'script_too_large',
 ] as const;
 
+type RefusalNoticeProps = DraftScreenProps & {
+  /** When false, the notice appears only once a file is refused while it is mounted. */
+  isShownInitially: boolean;
+};
+
 /** Lists the files that were not added, until the creator dismisses them. */
-export function RefusalNotice({ draft }: DraftScreenProps): ReactElement | null {
+export function RefusalNotice({
+  draft,
+  isShownInitially,
+}: RefusalNoticeProps): ReactElement | null {
   const { t } = useTranslation('create');
   const { drafts } = useRuntime().authoring;
   const [isListOpen, setIsListOpen] = useState(false);
   const [firstRefusal] = draft.refusals;
-  if (!firstRefusal) return null;
+  const [initialRefusals] = useState(draft.refusals);
+  const isShown =
+    isShownInitially || draft.refusals.some((refusal) => !initialRefusals.includes(refusal));
+  if (!firstRefusal || !isShown) return null;
 
   const title = t('refusals.title', { count: draft.refusals.length });
 
-  function describeRefusal({ code, format }: FileRefusal): string {
+  function describeRefusal({ code, format, number, stopId }: FileRefusal): string {
     const editorCode = EDITOR_CODES.find((candidate) => candidate === code);
-    return editorCode ? t(`refusals.codes.${editorCode}`) : describeErrorCode(code, format);
+    const cause = editorCode
+      ? t(`refusals.codes.${editorCode}`, { number })
+      : describeErrorCode(code, format);
+    const stop = draft.content.stops.find(({ id }) => id === stopId);
+    if (!stop) return cause;
+    const outcome = stop.audioUrl === null ? cause : `${cause} ${t('refusals.audioKept')}`;
+    return `${formatStopReference(draft.content, stop.id)}\n${outcome}`;
   }
 
   function dismissRefusals(): void {
@@ -62,18 +84,11 @@ export function RefusalNotice({ draft }: DraftScreenProps): ReactElement | null 
   }
   return (
     <>
-      <Banner
+      <NoticeRow
         icon="alert-circle"
         tone="danger"
-        title={title}
-        action={
-          <Button
-            label={t('refusals.show')}
-            size="small"
-            variant="outline"
-            onPress={() => setIsListOpen(true)}
-          />
-        }
+        message={title}
+        action={{ label: t('refusals.show'), onPress: () => setIsListOpen(true) }}
       />
       {isListOpen && (
         <Sheet title={title} onClose={() => setIsListOpen(false)}>

@@ -1,16 +1,34 @@
+import { findTextFaults } from '@cobbletale/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { Banner, Button, showToast } from '@/design-system';
+import { showToast } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 import { describeError } from '@/i18n/errorMessages';
 
 import { MY_CREATIONS_HREF } from '../editorRoutes';
+import { describeTextFault } from '../preview/checkRows';
 import { ConflictSheet } from './ConflictSheet';
 import type { DraftScreenProps } from './DraftGate';
+import { NoticeRow } from './NoticeRow';
+
+/** Names the first text that the server refuses. */
+function InvalidTextNotice({ draft }: DraftScreenProps): ReactElement {
+  const { t } = useTranslation('create');
+  const [fault] = findTextFaults(draft.content);
+  if (!fault) return <NoticeRow icon="cloud-off" message={t('sync.phoneOnly')} />;
+  const { title, description, fixHref } = describeTextFault(draft, fault);
+  return (
+    <NoticeRow
+      icon="cloud-off"
+      message={t('sync.invalidText', { text: title, cure: description })}
+      action={{ label: t('preview.fix'), onPress: () => router.navigate(fixHref) }}
+    />
+  );
+}
 
 /** Says why the draft does not reach the server, and what resolves it. */
 export function SyncNotice({ draft }: DraftScreenProps): ReactElement | null {
@@ -30,12 +48,10 @@ export function SyncNotice({ draft }: DraftScreenProps): ReactElement | null {
 
   if (isExpired) {
     return (
-      <Banner
+      <NoticeRow
         icon="lock"
-        title={t('sync.phoneOnly')}
-        action={
-          <Button label={t('sync.signIn')} size="small" onPress={() => router.push('/sign-in')} />
-        }
+        message={t('sync.phoneOnly')}
+        action={{ label: t('sync.signIn'), onPress: () => router.push('/sign-in') }}
       />
     );
   }
@@ -43,39 +59,29 @@ export function SyncNotice({ draft }: DraftScreenProps): ReactElement | null {
     case undefined:
       return null;
     case 'refused':
+      if (problem.error.code === 'invalid_input') return <InvalidTextNotice draft={draft} />;
       return (
-        <Banner
+        <NoticeRow
           icon="cloud-off"
-          title={t('sync.phoneOnly')}
-          description={
-            problem.error.code === 'invalid_input'
-              ? t('sync.invalidText')
-              : describeError(problem.error)
-          }
+          message={`${t('sync.phoneOnly')}. ${describeError(problem.error)}`}
         />
       );
     case 'deleted':
       return (
-        <Banner
+        <NoticeRow
           icon="trash-2"
           tone="danger"
-          title={t('sync.deleted')}
-          action={<Button label={t('sync.recreate')} size="small" onPress={keepDeletedDraft} />}
+          message={t('sync.deleted')}
+          action={{ label: t('sync.recreate'), onPress: keepDeletedDraft }}
         />
       );
     case 'conflict':
       return (
         <>
-          <Banner
+          <NoticeRow
             icon="git-branch"
-            title={t('sync.conflict')}
-            action={
-              <Button
-                label={t('conflict.choose')}
-                size="small"
-                onPress={() => setIsChoosing(true)}
-              />
-            }
+            message={t('sync.conflict')}
+            action={{ label: t('conflict.choose'), onPress: () => setIsChoosing(true) }}
           />
           {isChoosing && (
             <ConflictSheet

@@ -1,27 +1,48 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ApiError } from '@/api/apiError';
-import { listPendingUploads } from '@/authoring/localDraft';
-import { Button, Icon, ProgressBar, Text } from '@/design-system';
+import {
+  isUnchecked,
+  listPendingUploads,
+  type DraftMedia,
+  type LocalDraft,
+} from '@/authoring/localDraft';
+import { ProgressBar, Text } from '@/design-system';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/i18n/errorMessages';
 
 import type { DraftScreenProps } from './DraftGate';
+import { NoticeRow } from './NoticeRow';
 
 type UploadNoticeProps = DraftScreenProps & { isShownOffline: boolean };
+
+/** True for the files that the steps label "Not checked yet": imported audio and the cover. */
+function isMarkedUnchecked({ content }: LocalDraft, media: DraftMedia): boolean {
+  return isUnchecked(media) && (media.kind === 'audio' || media.id === content.coverUrl);
+}
 
 export function UploadNotice({ draft, isShownOffline }: UploadNoticeProps): ReactElement | null {
   const { t } = useTranslation(['create', 'common']);
   const { authoring } = useRuntime();
   const upload = useStore(authoring.uploader, (uploads) => uploads[draft.id]);
   const isOnline = useIsOnline();
+  const [uploadAtFocus, setUploadAtFocus] = useState(upload);
+  useFocusEffect(
+    useCallback(
+      () => setUploadAtFocus(authoring.uploader.getState()[draft.id]),
+      [authoring, draft.id],
+    ),
+  );
+
   const isShown = isOnline ? upload !== undefined : isShownOffline;
   if (!isShown) return null;
-  const count = listPendingUploads(draft).length;
+  const pendingUploads = listPendingUploads(draft);
+  const count = pendingUploads.length;
   if (count === 0) return null;
 
   if (upload?.kind === 'uploading') {
@@ -36,19 +57,28 @@ export function UploadNotice({ draft, isShownOffline }: UploadNoticeProps): Reac
     );
   }
 
-  const refusal = upload?.error instanceof ApiError ? describeError(upload.error) : null;
-  return (
-    <View className="flex-row items-center gap-3">
-      <Icon name="cloud-off" tone={isOnline ? 'danger' : 'secondary'} />
-      <Text role="status" variant="small" tone="secondary" className="flex-1">
-        {isOnline ? (refusal ?? t('uploads.failed', { count })) : t('uploads.waiting', { count })}
-      </Text>
-      <Button
-        label={t('common:retry')}
-        variant="outline"
-        size="small"
-        onPress={() => authoring.retrySync(draft.id)}
+  const retryAction = {
+    label: t('common:retry'),
+    onPress: () => authoring.retrySync(draft.id),
+  };
+  if (!isOnline) {
+    const sentences = [t('uploads.waiting', { count })];
+    if (pendingUploads.some((media) => isMarkedUnchecked(draft, media)))
+      sentences.push(t('notCheckedHint'));
+    // Offline, an earlier failure is only a file that waits for the connection.
+    const hasJustFailed = upload !== undefined && upload !== uploadAtFocus;
+    return (
+      <NoticeRow
+        icon="cloud-off"
+        tone="secondary"
+        message={sentences.join(' ')}
+        action={hasJustFailed ? retryAction : null}
       />
-    </View>
-  );
+    );
+  }
+  const message =
+    upload?.error instanceof ApiError
+      ? describeError(upload.error)
+      : t('uploads.failed', { count });
+  return <NoticeRow icon="cloud-off" tone="danger" message={message} action={retryAction} />;
 }

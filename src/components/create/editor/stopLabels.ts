@@ -1,9 +1,14 @@
-import { countCharacters, LIMITS, type DraftContent } from '@cobbletale/domain';
+import { countCharacters, LIMITS, type DraftContent, type TextFault } from '@cobbletale/domain';
 import { t } from 'i18next';
 
-/** `Stop 4`: by its label number in a museum, and by its position on a route. */
-export function formatStopOrdinal({ type, stops }: DraftContent, stopIndex: number): string {
-  const number = type === 'museum_guide' ? stops[stopIndex]?.number : stopIndex + 1;
+/** A stop's label number in a museum, and its one-based position on a route. */
+export function getStopNumber({ type, stops }: DraftContent, stopIndex: number): number | null {
+  return type === 'museum_guide' ? (stops[stopIndex]?.number ?? null) : stopIndex + 1;
+}
+
+/** `Stop 4`. */
+export function formatStopOrdinal(content: DraftContent, stopIndex: number): string {
+  const number = getStopNumber(content, stopIndex);
   return typeof number === 'number'
     ? t('create:stop.ordinal', { number })
     : t('create:stop.unnumbered');
@@ -14,4 +19,17 @@ export function formatStopName(content: DraftContent, stopIndex: number): string
   const title = content.stops[stopIndex]?.title.trim() ?? '';
   const isValid = title !== '' && countCharacters(title) <= LIMITS.stopTitle.max;
   return isValid ? t('create:stop.quotedTitle', { title }) : formatStopOrdinal(content, stopIndex);
+}
+
+/** `Stop 4 · The Crane`. */
+export function formatStopReference(content: DraftContent, stopId: string): string {
+  const stopIndex = content.stops.findIndex(({ id }) => id === stopId);
+  const title = content.stops[stopIndex]?.title.trim();
+  return [formatStopOrdinal(content, stopIndex), title].filter(Boolean).join(' · ');
+}
+
+export function formatFieldName({ type }: DraftContent, field: TextFault['field']): string {
+  return type === 'museum_guide' && (field === 'text' || field === 'directions')
+    ? t(`create:museumFields.${field}`)
+    : t(`create:fields.${field}`);
 }

@@ -12,9 +12,9 @@ const CITY_ZOOM = 13;
 const CITY_RADIUS_M = 30_000;
 
 /** Where a map with no pins starts: at the creator, unless they are away from the draft's `city`. */
-export function useInitialCamera(city: string): MapCamera {
+export function useInitialCamera(city: string, livePosition: LatLng | undefined): MapCamera {
   const { api, position } = useRuntime();
-  const userPosition = useStore(position, (state) => state.position);
+  const userPosition = useStore(position, (state) => livePosition ?? state.position);
   const { data: places } = useQuery({
     ...getPlacesOptions(api, city.trim()),
     enabled: city.trim() !== '',

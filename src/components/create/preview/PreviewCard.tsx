@@ -8,14 +8,16 @@ import { View } from 'react-native';
 import { toMeasuredDraft, toRehearsalExperience } from '@/authoring/draftConversion';
 import { findMedia } from '@/authoring/localDraft';
 import { getMediaUri } from '@/authoring/mediaFiles';
-import { Button, showToast, Text, useIsCompact } from '@/design-system';
+import { Badge, Button, showToast, Text, useIsCompact } from '@/design-system';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 import { useTourLauncher } from '@/hooks/useTourLauncher';
+import { formatLanguageName } from '@/i18n/formatters';
 
 import { DraftPicture } from '../DraftPicture';
 import type { DraftScreenProps } from '../editor/DraftGate';
+import { formatStopName } from '../editor/stopLabels';
 import { estimateAudioLengths } from './audioLengths';
 
 export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
@@ -45,14 +47,22 @@ export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
     // The Player cannot seek in a story of unknown length.
     const estimatedDraft = await estimateAudioLengths(services.files, draft);
     if (!user || !navigation.isFocused()) return;
-    const experience = toRehearsalExperience(estimatedDraft, user, (media) =>
-      getMediaUri(services.files, media),
+    const experience = toRehearsalExperience(
+      estimatedDraft,
+      user,
+      (media) => getMediaUri(services.files, media),
+      t('untitled'),
     );
     if (experience.stops.length === 0)
       return showToast(t('preview.nothingToTry'), { tone: 'info' });
-    const omittedCount = stopCount - experience.stops.length;
-    if (omittedCount > 0)
-      showToast(t('preview.omitted', { count: omittedCount }), { tone: 'info' });
+    const rehearsedIds = new Set(experience.stops.map(({ id }) => id));
+    const omittedIndex = draft.content.stops.findIndex(({ id }) => !rehearsedIds.has(id));
+    if (omittedIndex !== -1) {
+      const name = formatStopName(draft.content, omittedIndex);
+      showToast(t('preview.omitted', { name, count: stopCount - rehearsedIds.size }), {
+        tone: 'info',
+      });
+    }
     launchTour(experience, { mode: 'rehearsal' });
   }
 
@@ -81,6 +91,12 @@ export function PreviewCard({ draft }: DraftScreenProps): ReactElement {
         <Text variant="small" tone="secondary">
           {facts.join(' · ')}
         </Text>
+        <View className="mt-2 flex-row flex-wrap gap-2">
+          <Badge icon="globe" label={formatLanguageName(draft.content.language)} />
+          {draft.content.official && (
+            <Badge icon="check-circle" tone="info" label={t('common:official')} />
+          )}
+        </View>
       </View>
     </View>
   );

@@ -1,13 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { VerifyBanner } from '@/components/auth/VerifyBanner';
 import { Button, ListRow, SectionHeading } from '@/design-system';
 
 import type { CheckResult, Finding } from './checkRows';
 
 export type PreviewItem =
-  Finding | CheckResult | { kind: 'heading'; title: string; detail: string };
+  | Finding
+  | CheckResult
+  | { kind: 'heading'; title: string; detail: string }
+  | { kind: 'unverified' };
 
 type PreviewRowProps = { item: PreviewItem };
 
@@ -20,9 +25,11 @@ export function PreviewRow({ item }: PreviewRowProps): ReactElement {
       return (
         <ListRow icon="check-circle" iconTone="success" label={item.title} value={item.value} />
       );
-    case 'failed':
+    case 'unverified':
       return (
-        <ListRow icon="alert-circle" iconTone="danger" label={item.title} value={item.value} />
+        <View className="py-1.5">
+          <VerifyBanner isFullWidth={false} />
+        </View>
       );
     case 'advice':
       return (

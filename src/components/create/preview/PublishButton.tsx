@@ -10,12 +10,13 @@ import { isRefusal } from '@/authoring/draftSync';
 import type { LocalDraft } from '@/authoring/localDraft';
 import { GuardedButton } from '@/components/common/GuardedButton';
 import { FormError } from '@/components/forms/FormError';
+import { getPrintKitHref } from '@/components/share/printKitHref';
 import { StaleLabelsSheet } from '@/components/share/StaleLabelsSheet';
 import { showToast, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/i18n/errorMessages';
 
-import { MY_CREATIONS_HREF } from '../editorRoutes';
+import { getPublishedHref, MY_CREATIONS_HREF } from '../editorRoutes';
 import type { Finding } from './checkRows';
 
 /** Bypasses the cache, because another device may have published since. */
@@ -31,14 +32,49 @@ async function fetchStaleLabels(
   }
 }
 
-type PublishButtonProps = { draft: LocalDraft; isLive: boolean; faults: Finding[] };
+type PublishButtonProps = {
+  draft: LocalDraft;
+  isLive: boolean;
+  faults: Finding[];
+  /** `faults`, and an unverified e-mail address. */
+  blockerCount: number;
+  onBlocked: () => void;
+};
 
 /** Stays enabled while checks fail, and then says what blocks publishing. */
-export function PublishButton({ draft, isLive, faults }: PublishButtonProps): ReactElement {
+export function PublishButton({
+  draft,
+  isLive,
+  faults,
+  blockerCount,
+  onBlocked,
+}: PublishButtonProps): ReactElement {
   const { t } = useTranslation(['create', 'share']);
   const { api, authoring } = useRuntime();
   const navigation = useNavigation();
   const [staleLabels, setStaleLabels] = useState<StaleLabel[]>([]);
+
+  function openPrintKit(selection?: 'changed'): void {
+    router.push(getPrintKitHref(draft.id, selection));
+  }
+
+  function showPublication(hasStaleLabels: boolean): void {
+    const message = t(isLive ? 'publish.changesDone' : 'publish.done');
+    if (!navigation.isFocused()) return showToast(message);
+    if (!isLive && !hasStaleLabels) return router.dismissTo(getPublishedHref(draft.id));
+
+    const isMuseumGuide = draft.content.type === 'museum_guide';
+    router.dismissTo(MY_CREATIONS_HREF);
+    if (isMuseumGuide && hasStaleLabels) {
+      openPrintKit('changed');
+      return showToast(message);
+    }
+    const printAction = {
+      label: t('share:print.title'),
+      onPress: () => openPrintKit(hasStaleLabels ? 'changed' : undefined),
+    };
+    showToast(message, { action: isMuseumGuide || hasStaleLabels ? printAction : undefined });
+  }
 
   async function publishDraft({
     shouldCheckLabels,
@@ -51,28 +87,37 @@ export function PublishButton({ draft, isLive, faults }: PublishButtonProps): Re
 
     const outcome = await authoring.publish(draft.id);
     if (outcome === 'needs_review') return showToast(t('publish.needsReview'), { tone: 'danger' });
-    const printAction = {
-      label: t('share:print.title'),
-      onPress: () => router.push({ pathname: '/experience/[id]/print', params: { id: draft.id } }),
-    };
-    showToast(t(isLive ? 'publish.changesDone' : 'publish.done'), {
-      action: draft.content.type === 'museum_guide' ? printAction : undefined,
-    });
-    if (navigation.isFocused()) router.dismissTo(MY_CREATIONS_HREF);
+    showPublication(!shouldCheckLabels);
   }
 
-  const { mutate, error, isPending } = useMutation({ mutationFn: publishDraft });
+  /** The server decides on verification, because the link may just have been opened elsewhere. */
+  function handleRefusal(refusal: Error): void {
+    if (isRefusal(refusal, 'experience_hidden')) onBlocked();
+    if (!isRefusal(refusal, 'email_unverified')) return;
+    onBlocked();
+    showToast(describeError(refusal), { tone: 'danger' });
+  }
+
+  const { mutate, error, isPending } = useMutation({
+    mutationFn: publishDraft,
+    onError: handleRefusal,
+  });
 
   function requestPublication(): void {
     const [firstFault] = faults;
-    if (firstFault)
-      showToast(t('publish.blocked', { fault: firstFault.title }), { tone: 'danger' });
-    else mutate({ shouldCheckLabels: true });
+    if (!firstFault) return mutate({ shouldCheckLabels: true });
+    onBlocked();
+    showToast(
+      blockerCount === 1
+        ? t('publish.blocked', { fault: firstFault.title })
+        : t('publish.blockedByMany', { faultCount: blockerCount }),
+      { tone: 'danger' },
+    );
   }
 
   return (
     <>
-      {error && (
+      {error && !isRefusal(error, 'email_unverified') && (
         <FormError
           message={error instanceof NetworkError ? t('publish.offline') : describeError(error)}
           className="text-center"

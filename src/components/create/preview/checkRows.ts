@@ -2,6 +2,7 @@ import {
   findPublishFaults,
   findTextFaults,
   LIMITS,
+  type DraftContent,
   type PublishFault,
   type TextFault,
 } from '@cobbletale/domain';
@@ -9,11 +10,11 @@ import type { Href } from 'expo-router';
 import { t } from 'i18next';
 
 import { toMeasuredDraft } from '@/authoring/draftConversion';
-import type { LocalDraft } from '@/authoring/localDraft';
+import { findMedia, type LocalDraft } from '@/authoring/localDraft';
 import { describeFieldError } from '@/i18n/errorMessages';
 
-import { formatStopName, formatStopOrdinal } from '../editor/stopLabels';
-import { getDraftHref, getStopHref, type StopPage } from '../editorRoutes';
+import { formatFieldName, formatStopName, formatStopOrdinal } from '../editor/stopLabels';
+import { getDraftHref, getStopHref, type PageTarget, type StopPage } from '../editorRoutes';
 
 export type Finding = {
   kind: 'fault' | 'advice';
@@ -21,7 +22,7 @@ export type Finding = {
   description: string;
   fixHref: Href;
 };
-export type CheckResult = { kind: 'passed' | 'failed'; title: string; value: string };
+export type CheckResult = { kind: 'passed'; title: string; value: string };
 
 const PAGE_BY_FAULT: Partial<Record<PublishFault['code'], StopPage>> = {
   stop_position_missing: 'pin',
@@ -48,21 +49,36 @@ const CODES_BY_CHECK = {
   audio: ['too_few_stops', 'stop_audio_missing', 'stop_audio_too_short', 'stop_audio_too_long'],
 } satisfies Record<string, PublishFault['code'][]>;
 
-function describePublishFault({ id, content }: LocalDraft, fault: PublishFault): Finding {
+function getFaultStep(fault: PublishFault | TextFault): 'details' | 'stops' {
+  if ('field' in fault) return fault.stopIndex === null ? 'details' : 'stops';
+  return fault.code === 'title_too_short' || fault.code === 'cover_missing' ? 'details' : 'stops';
+}
+
+/** The editor steps in which `content` has a fault that blocks publishing. */
+export function findFaultySteps(content: DraftContent): Set<string> {
+  return new Set([...findPublishFaults(content), ...findTextFaults(content)].map(getFaultStep));
+}
+
+function describePublishFault(draft: LocalDraft, fault: PublishFault): Finding {
+  const { id, content, takes } = draft;
   const values = {
     limit: 'limit' in fault ? fault.limit : 0,
     number: 'number' in fault ? fault.number : 0,
     name: 'stopIndex' in fault ? formatStopName(content, fault.stopIndex) : '',
   };
-  const title = t(`create:faults.${fault.code}.title`, values);
-  const cure = t(`create:faults.${fault.code}.cure`, values);
+  const isTakeWaiting =
+    fault.code === 'stop_audio_missing' && findMedia(draft, takes[fault.stopId]) !== null;
+  const code = isTakeWaiting ? 'take_not_kept' : fault.code;
+  const title = t(`create:faults.${code}.title`, values);
+  const cure = t(`create:faults.${code}.cure`, values);
+  const target: PageTarget =
+    code === 'title_too_short' || code === 'stop_title_missing' ? { field: 'title' } : {};
   if (!('stopId' in fault)) {
-    const isAboutStops = fault.code === 'too_few_stops' || fault.code === 'too_many_stops';
     return {
       kind: 'fault',
       title,
       description: cure,
-      fixHref: getDraftHref(id, isAboutStops ? 'stops' : 'details'),
+      fixHref: getDraftHref(id, getFaultStep(fault), target),
     };
   }
   return {
@@ -71,22 +87,25 @@ function describePublishFault({ id, content }: LocalDraft, fault: PublishFault):
     description: fault.stopTitle
       ? `${formatStopOrdinal(content, fault.stopIndex)} · ${cure}`
       : cure,
-    fixHref: getStopHref(id, fault.stopId, PAGE_BY_FAULT[fault.code]),
+    fixHref: getStopHref(id, fault.stopId, PAGE_BY_FAULT[fault.code], target),
   };
 }
 
-function describeTextFault(
+export function describeTextFault(
   { id, content }: LocalDraft,
   { field, stopIndex, detail }: TextFault,
 ): Finding {
   const stop = stopIndex === null ? undefined : content.stops[stopIndex];
   const location =
     stopIndex === null ? t('create:steps.details') : formatStopName(content, stopIndex);
+  const isRoomHint = content.type === 'museum_guide' && field === 'directions';
   return {
     kind: 'fault',
-    title: `${location} · ${t(`create:fields.${field}`)}`,
+    title: `${location} · ${formatFieldName(content, field)}`,
     description: describeFieldError(detail),
-    fixHref: stop ? getStopHref(id, stop.id, PAGE_BY_FIELD[field]) : getDraftHref(id, 'details'),
+    fixHref: stop
+      ? getStopHref(id, stop.id, isRoomHint ? 'editor' : PAGE_BY_FIELD[field], { field })
+      : getDraftHref(id, 'details', { field }),
   };
 }
 

@@ -9,7 +9,6 @@ import { StopSubpage } from './StopSubpage';
 
 export function DirectionsEditorScreen({ draft, stop, onChange }: StopScreenProps): ReactElement {
   const { t } = useTranslation('create');
-  const isMuseumGuide = draft.content.type === 'museum_guide';
   return (
     <StopSubpage
       draft={draft}
@@ -19,9 +18,7 @@ export function DirectionsEditorScreen({ draft, stop, onChange }: StopScreenProp
       <TextField
         multiline
         label={t('directions.label')}
-        placeholder={t(
-          isMuseumGuide ? 'directions.museumPlaceholder' : 'directions.routePlaceholder',
-        )}
+        placeholder={t('directions.routePlaceholder')}
         value={stop.directions}
         characterLimit={LIMITS.directions.max}
         onChangeText={(directions) => onChange({ directions })}

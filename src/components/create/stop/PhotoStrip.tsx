@@ -2,7 +2,7 @@ import { LIMITS } from '@cobbletale/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { findMedia } from '@/authoring/localDraft';
 import { Icon, SectionHeading, Touchable } from '@/design-system';
@@ -12,7 +12,8 @@ import type { StopScreenProps } from '../editor/DraftGate';
 import { PhotoSourceSheet } from '../editor/PhotoSourceSheet';
 import { getStopHref } from '../editorRoutes';
 
-const TILE_CLASSES = 'h-[72px] w-[80px] rounded-thumbnail';
+/** Tiles shrink, so that all five fit on the narrowest phone. */
+const TILE_CLASSES = 'h-[72px] w-[80px] shrink rounded-thumbnail';
 
 export function PhotoStrip({ draft, stop }: Pick<StopScreenProps, 'draft' | 'stop'>): ReactElement {
   const { t } = useTranslation('create');
@@ -25,20 +26,21 @@ export function PhotoStrip({ draft, stop }: Pick<StopScreenProps, 'draft' | 'sto
         title={t('photos.title')}
         detail={t('fraction', { part: stop.photoUrls.length, total: max })}
       />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-gutter"
-        contentContainerClassName="gap-2.5 px-gutter"
-      >
+      <View className="flex-row gap-2">
         {stop.photoUrls.map((mediaId, index) => (
           <Touchable
             key={index}
             aria-label={t('photos.edit', { position: index + 1 })}
-            onPress={() => router.push(getStopHref(draft.id, stop.id, 'photos'))}
+            className={TILE_CLASSES}
+            onPress={() =>
+              router.push(getStopHref(draft.id, stop.id, 'photos', { photoIndex: String(index) }))
+            }
           >
-            <DraftPicture media={findMedia(draft, mediaId)} size="small" className={TILE_CLASSES} />
+            <DraftPicture
+              media={findMedia(draft, mediaId)}
+              size="small"
+              className="flex-1 rounded-thumbnail"
+            />
           </Touchable>
         ))}
         {freeCount > 0 && (
@@ -50,7 +52,7 @@ export function PhotoStrip({ draft, stop }: Pick<StopScreenProps, 'draft' | 'sto
             <Icon name="plus" tone="secondary" />
           </Touchable>
         )}
-      </ScrollView>
+      </View>
       {isPicking && (
         <PhotoSourceSheet
           title={t('photos.add')}

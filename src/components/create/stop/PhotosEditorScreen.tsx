@@ -4,9 +4,10 @@ import {
   toPhotoFields,
   type CaptionedPhoto,
 } from '@cobbletale/domain';
-import { useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 
 import { findMedia } from '@/authoring/localDraft';
 import { ConfirmSheet, RoundButton, TextField } from '@/design-system';
@@ -14,6 +15,7 @@ import { ConfirmSheet, RoundButton, TextField } from '@/design-system';
 import { DraftPicture } from '../DraftPicture';
 import type { StopScreenProps } from '../editor/DraftGate';
 import { useEditorBack } from '../editor/useEditorBack';
+import type { PageTarget } from '../editorRoutes';
 import { StopSubpage } from './StopSubpage';
 
 export function PhotosEditorScreen({ draft, stop, onChange }: StopScreenProps): ReactElement {
@@ -21,6 +23,18 @@ export function PhotosEditorScreen({ draft, stop, onChange }: StopScreenProps): 
   const navigateBack = useEditorBack();
   const [removalIndex, setRemovalIndex] = useState<number | null>(null);
   const photos = listCaptionedPhotos(stop);
+  const targetIndex = Number(useLocalSearchParams<PageTarget>().photoIndex);
+  const scrollRef = useRef<ScrollView>(null);
+  const [targetOffset, setTargetOffset] = useState<number | null>(null);
+
+  useEffect(() => {
+    if (targetOffset !== null) scrollRef.current?.scrollTo({ y: targetOffset, animated: false });
+  }, [targetOffset]);
+
+  /** The first photo is in view already, below the introduction. */
+  function recordPhotoOffset(index: number, offset: number): void {
+    if (index === targetIndex && index > 0 && targetOffset === null) setTargetOffset(offset);
+  }
 
   function changeCaption(photo: CaptionedPhoto, caption: string): void {
     onChange(
@@ -40,12 +54,21 @@ export function PhotosEditorScreen({ draft, stop, onChange }: StopScreenProps): 
   }
 
   return (
-    <StopSubpage draft={draft} title={t('photos.title')} introduction={t('photos.introduction')}>
+    <StopSubpage
+      scrollRef={scrollRef}
+      draft={draft}
+      title={t('photos.title')}
+      introduction={t('photos.introduction')}
+    >
       {photos.map((photo, index) => {
         const media = findMedia(draft, photo.reference);
         const position = index + 1;
         return (
-          <View key={index} className="gap-2.5">
+          <View
+            key={index}
+            className="gap-2.5"
+            onLayout={({ nativeEvent }) => recordPhotoOffset(index, nativeEvent.layout.y)}
+          >
             <DraftPicture
               media={media}
               size="full"

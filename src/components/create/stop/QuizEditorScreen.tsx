@@ -1,4 +1,4 @@
-import { LIMITS, type Quiz } from '@cobbletale/domain';
+import { findQuizGaps, getQuizState, LIMITS, type Quiz } from '@cobbletale/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,9 +11,12 @@ import { StopSubpage } from './StopSubpage';
 const BLANK_QUIZ: Quiz = { question: '', options: [], answerIndex: 0, explanation: '' };
 
 export function QuizEditorScreen({ draft, stop, onChange }: StopScreenProps): ReactElement {
-  const { t } = useTranslation('create');
+  const { t } = useTranslation(['create', 'errors']);
   const [isRemoving, setIsRemoving] = useState(false);
   const quiz = stop.quiz ?? BLANK_QUIZ;
+  // Gaps are marked in a quiz that was left unfinished, and not while one is first typed.
+  const [wasIncomplete] = useState(getQuizState(quiz) === 'incomplete');
+  const gaps = wasIncomplete ? findQuizGaps(quiz) : null;
   // Publishing drops the options that stay blank.
   const options = Array.from(
     { length: LIMITS.quizOptionCount.max },
@@ -27,6 +30,11 @@ export function QuizEditorScreen({ draft, stop, onChange }: StopScreenProps): Re
     });
   }
 
+  function describeOptionGap(index: number): string | undefined {
+    if (!gaps?.missingOptionIndexes.includes(index)) return undefined;
+    return t(index === quiz.answerIndex ? 'quiz.correctBlank' : 'errors:fields.required');
+  }
+
   function removeQuiz(): void {
     setIsRemoving(false);
     onChange({ quiz: null });
@@ -37,6 +45,7 @@ export function QuizEditorScreen({ draft, stop, onChange }: StopScreenProps): Re
       <TextField
         label={t('quiz.question')}
         value={quiz.question}
+        error={gaps?.isQuestionMissing ? t('errors:fields.required') : undefined}
         characterLimit={LIMITS.quizQuestion.max}
         onChangeText={(question) => changeQuiz({ question })}
       />
@@ -50,6 +59,7 @@ export function QuizEditorScreen({ draft, stop, onChange }: StopScreenProps): Re
               label={t('quiz.option', { position: index + 1 })}
               placeholder={index < LIMITS.quizOptionCount.min ? undefined : t('optional')}
               value={option}
+              error={describeOptionGap(index)}
               characterLimit={LIMITS.quizOption.max}
               onChangeText={(text) => changeOption(index, text)}
               trailing={

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -13,6 +13,8 @@ import type { StopScreenProps } from '../editor/DraftGate';
 import { EditorFooter } from '../editor/EditorFooter';
 import { EditorTitleBar } from '../editor/EditorTitleBar';
 import { formatStopOrdinal } from '../editor/stopLabels';
+import { markStopEdited } from '../stops/useEditedStop';
+import { NextStopButton } from './NextStopButton';
 import { StopForm } from './StopForm';
 
 /** Large enough to read aloud at arm's length. */
@@ -35,6 +37,10 @@ export function StopEditorScreen(props: StopScreenProps): ReactElement {
   const { draft, stop, stopIndex } = props;
   const { recording } = useRuntime().authoring;
   const isRecording = useStore(recording, ({ phase }) => phase !== 'idle' && phase !== 'starting');
+  // Read once, because renumbering moves the open stop.
+  const [nextStopId] = useState(draft.content.stops[stopIndex + 1]?.id);
+
+  useEffect(() => markStopEdited(stop.id), [stop.id]);
 
   // Leaving the screen ends a recording and keeps it as a take.
   useFocusEffect(useCallback(() => (): void => void recording.close(), [recording]));
@@ -49,7 +55,15 @@ export function StopEditorScreen(props: StopScreenProps): ReactElement {
         className="rounded-t-sheet border border-b-0 border-line bg-raised pt-4"
       >
         <RecordingNoticeBanner stopId={stop.id} />
-        {isRecording ? <RecordingPanel /> : <AudioDock draft={draft} stop={stop} />}
+        {isRecording ? (
+          <RecordingPanel />
+        ) : (
+          <AudioDock
+            draft={draft}
+            stop={stop}
+            nextStopButton={<NextStopButton draft={draft} nextStopId={nextStopId} />}
+          />
+        )}
       </EditorFooter>
     </Page>
   );

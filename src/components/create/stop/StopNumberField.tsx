@@ -1,8 +1,9 @@
-import { LIMITS, suggestStopNumber } from '@cobbletale/domain';
+import { LIMITS, renumberStop, suggestStopNumber } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/design-system';
+import { useRuntime } from '@/hooks/useRuntime';
 
 import type { StopScreenProps } from '../editor/DraftGate';
 import { formatStopName } from '../editor/stopLabels';
@@ -15,12 +16,9 @@ function parseStopNumber(text: string): number | null {
   return digits === '' ? null : Number(digits);
 }
 
-export function StopNumberField({
-  draft: { content },
-  stop,
-  onChange,
-}: StopScreenProps): ReactElement {
+export function StopNumberField({ draft: { id, content }, stop }: StopScreenProps): ReactElement {
   const { t } = useTranslation('create');
+  const { editContent } = useRuntime().authoring;
   const { min, max } = LIMITS.stopNumber;
 
   function describeFault(): string | undefined {
@@ -42,7 +40,9 @@ export function StopNumberField({
       inputMode="numeric"
       returnKeyType="done"
       value={stop.number === null ? '' : String(stop.number)}
-      onChangeText={(text) => onChange({ number: parseStopNumber(text) })}
+      onChangeText={(text) =>
+        editContent(id, (current) => renumberStop(current, stop.id, parseStopNumber(text)))
+      }
     />
   );
 }

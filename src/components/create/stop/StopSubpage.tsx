@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { GuardedButton } from '@/components/common/GuardedButton';
 import { Page, PageBody, Text } from '@/design-system';
@@ -12,6 +13,7 @@ import { useEditorBack } from '../editor/useEditorBack';
 type StopSubpageProps = DraftScreenProps & {
   title: string;
   introduction: string;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 };
 
@@ -19,6 +21,7 @@ export function StopSubpage({
   draft,
   title,
   introduction,
+  scrollRef,
   children,
 }: StopSubpageProps): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +29,7 @@ export function StopSubpage({
   return (
     <Page>
       <EditorTitleBar title={title} draft={draft} />
-      <PageBody className="gap-5">
+      <PageBody ref={scrollRef} className="gap-5">
         <Text tone="secondary">{introduction}</Text>
         {children}
       </PageBody>

@@ -1,13 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, showToast, Text, Touchable, type IconName } from '@/design-system';
-import { useRuntime } from '@/hooks/useRuntime';
+import { Icon, Text, Touchable, type IconName } from '@/design-system';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
-import { pickStopFiles } from '../editor/pickers';
-import { describeImport } from './importMessage';
+import { describeFileNaming } from './importMessage';
 
 type AddRowProps = {
   icon: IconName;
@@ -49,22 +47,20 @@ function AddRow({
   );
 }
 
-type AddStopActionsProps = DraftScreenProps & { onAdd: () => void };
+type AddStopActionsProps = DraftScreenProps & {
+  isImporting: boolean;
+  onAdd: () => void;
+  onImport: () => void;
+};
 
-export function AddStopActions({ draft, onAdd }: AddStopActionsProps): ReactElement {
+export function AddStopActions({
+  draft,
+  isImporting,
+  onAdd,
+  onImport,
+}: AddStopActionsProps): ReactElement {
   const { t } = useTranslation('create');
-  const { importer } = useRuntime().authoring;
-  const [copyingCount, setCopyingCount] = useState(0);
   const isMuseumGuide = draft.content.type === 'museum_guide';
-
-  async function importFiles(): Promise<void> {
-    const pickedFiles = await pickStopFiles();
-    if (pickedFiles.length === 0) return;
-    setCopyingCount(pickedFiles.length);
-    const message = describeImport(await importer.importAsStops(draft.id, pickedFiles));
-    setCopyingCount(0);
-    if (message) showToast(message, { tone: 'info' });
-  }
 
   return (
     <View className="px-gutter pb-3">
@@ -78,11 +74,9 @@ export function AddStopActions({ draft, onAdd }: AddStopActionsProps): ReactElem
       <AddRow
         icon="upload"
         label={t('stops.import')}
-        description={
-          copyingCount > 0 ? t('stops.copying', { count: copyingCount }) : t('stops.importHint')
-        }
-        disabled={copyingCount > 0}
-        onPress={importFiles}
+        description={describeFileNaming(draft.content.type)}
+        disabled={isImporting}
+        onPress={onImport}
       />
     </View>
   );

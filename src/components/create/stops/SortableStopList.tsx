@@ -1,51 +1,56 @@
-import { findPublishFaults, type DraftStopContent } from '@cobbletale/domain';
+import { findTextFaults } from '@cobbletale/domain';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { toMeasuredDraft } from '@/authoring/draftConversion';
 import type { LocalDraft } from '@/authoring/localDraft';
-import { Icon, RoundButton, Touchable } from '@/design-system';
+import { Icon, RoundButton, SearchField, Text, Touchable } from '@/design-system';
+import { useFormatters } from '@/hooks/useFormatters';
 
 import { formatStopName } from '../editor/stopLabels';
 import { ReorderHandle } from './ReorderHandle';
 import { StopMenuSheet } from './StopMenuSheet';
-import { MAX_ROW_FONT_SCALE, StopSummary, type StopFaultCode } from './StopSummary';
+import { filterStopRows, listStopRows, type StopRow } from './stopRows';
+import { formatSpokenSummary, MAX_ROW_FONT_SCALE, StopSummary } from './StopSummary';
 import { getRowShift, useDragReorder, type Drag } from './useDragReorder';
+import { useEditedStop } from './useEditedStop';
 import { useStopActions } from './useStopActions';
 
-const BASE_ROW_HEIGHT = 66;
+const BASE_ROW_HEIGHT = 70;
+const FILTER_MIN_STOP_COUNT = 12;
 
 const styles = StyleSheet.create({
   floatingRow: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
 });
-
-function findFirstFaults(draft: LocalDraft): Map<string, StopFaultCode> {
-  const codeByStopId = new Map<string, StopFaultCode>();
-  for (const fault of findPublishFaults(toMeasuredDraft(draft))) {
-    if ('stopId' in fault && !codeByStopId.has(fault.stopId))
-      codeByStopId.set(fault.stopId, fault.code);
-  }
-  return codeByStopId;
-}
 
 type SortableStopListProps = { draft: LocalDraft; header: ReactElement; footer: ReactElement };
 
 export function SortableStopList({ draft, header, footer }: SortableStopListProps): ReactElement {
   const { t } = useTranslation('create');
   const { openStop, reorderStop } = useStopActions(draft);
-  const { stops } = draft.content;
-  const faultCodes = useMemo(() => findFirstFaults(draft), [draft]);
+  const formatters = useFormatters();
+  const { type, stops } = draft.content;
+  const textFaults = useMemo(() => findTextFaults(draft.content), [draft.content]);
+  const allRows = useMemo(() => listStopRows(draft, textFaults), [draft, textFaults]);
+  const [query, setQuery] = useState('');
+  const isFiltered = query !== '';
+  const rows = isFiltered ? filterStopRows(allRows, query) : allRows;
   const [menuStopId, setMenuStopId] = useState<string | null>(null);
 
   const { fontScale } = useWindowDimensions();
   const rowHeight = Math.round(
     BASE_ROW_HEIGHT * Math.min(MAX_ROW_FONT_SCALE, Math.max(1, fontScale)),
   );
-  const listRef = useRef<FlashListRef<DraftStopContent>>(null);
+  const listRef = useRef<FlashListRef<StopRow>>(null);
   const viewportRef = useRef<View>(null);
+  const editedStopId = useEditedStop(listRef, rows);
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function dropStop({ sourceIndex, targetIndex }: Drag): void {
     const stop = stops[sourceIndex];
@@ -62,68 +67,83 @@ export function SortableStopList({ draft, header, footer }: SortableStopListProp
   const floatingStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: floatingRowTop.get() }],
   }));
-  const draggedStop = drag && stops[drag.sourceIndex];
+  const draggedRow = drag && allRows[drag.sourceIndex];
 
-  function renderRow({ item: stop, index }: ListRenderItemInfo<DraftStopContent>): ReactElement {
-    const translateY = drag ? getRowShift(drag, index) * rowHeight : 0;
+  function renderRow({ item: row }: ListRenderItemInfo<StopRow>): ReactElement {
+    const { stop, stopIndex } = row;
+    const translateY = drag ? getRowShift(drag, stopIndex) * rowHeight : 0;
     return (
       <View
-        className="flex-row items-center pl-gutter pr-2"
+        className={`flex-row items-center pl-gutter pr-1 ${stop.id === editedStopId ? 'bg-raised' : ''}`}
         style={{
           height: rowHeight,
-          opacity: stop === draggedStop ? 0 : 1,
+          opacity: row === draggedRow ? 0 : 1,
           transform: [{ translateY }],
         }}
       >
-        <Touchable className="flex-1 flex-row items-center gap-3" onPress={() => openStop(stop.id)}>
-          <StopSummary
-            draft={draft}
-            stop={stop}
-            stopIndex={index}
-            faultCode={faultCodes.get(stop.id)}
-          />
+        <Touchable
+          aria-label={formatSpokenSummary({ draft, row }, formatters)}
+          className="flex-1 flex-row items-center gap-3"
+          onPress={() => openStop(stop.id)}
+        >
+          <StopSummary draft={draft} row={row} />
         </Touchable>
         <RoundButton
           icon="more-vertical"
           variant="plain"
-          label={t('stops.menu', { name: formatStopName(draft.content, index) })}
+          label={t('stops.menu', { name: formatStopName(draft.content, stopIndex) })}
           onPress={() => setMenuStopId(stop.id)}
         />
-        <ReorderHandle index={index} handlers={handlers} />
+        {!isFiltered && <ReorderHandle index={stopIndex} handlers={handlers} />}
       </View>
     );
   }
 
   return (
-    <View ref={viewportRef} collapsable={false} className="flex-1 overflow-hidden">
-      <FlashList
-        ref={listRef}
-        data={stops}
-        keyExtractor={(stop) => stop.id}
-        renderItem={renderRow}
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListHeaderComponent={header}
-        ListFooterComponent={footer}
-      />
-      {draggedStop && (
-        <Animated.View aria-hidden style={[styles.floatingRow, floatingStyle]}>
-          <View
-            className="mx-2 flex-row items-center gap-3 rounded-card border border-accent bg-chip px-3"
-            style={{ height: rowHeight }}
-          >
-            <StopSummary
-              draft={draft}
-              stop={draggedStop}
-              stopIndex={drag.targetIndex}
-              faultCode={faultCodes.get(draggedStop.id)}
-            />
-            <Icon name="menu" tone="accent" />
-          </View>
-        </Animated.View>
+    <>
+      {(isFiltered || stops.length >= FILTER_MIN_STOP_COUNT) && (
+        <View className="px-gutter pb-2">
+          <SearchField label={t('stops.filter')} value={query} onChangeText={changeQuery} />
+        </View>
       )}
+      {isFiltered && rows.length === 0 && (
+        <Text role="status" tone="secondary" className="px-gutter py-4">
+          {t('stops.noMatch')}
+        </Text>
+      )}
+      <View ref={viewportRef} collapsable={false} className="flex-1 overflow-hidden">
+        <FlashList
+          ref={listRef}
+          data={rows}
+          keyExtractor={({ stop }) => stop.id}
+          renderItem={renderRow}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={isFiltered ? null : header}
+          ListFooterComponent={isFiltered ? null : footer}
+        />
+        {draggedRow && (
+          <Animated.View aria-hidden style={[styles.floatingRow, floatingStyle]}>
+            <View
+              className="mx-2 flex-row items-center gap-3 rounded-card border border-accent bg-chip px-3"
+              style={{ height: rowHeight }}
+            >
+              <StopSummary
+                draft={draft}
+                row={
+                  type === 'museum_guide'
+                    ? draggedRow
+                    : { ...draggedRow, number: drag.targetIndex + 1 }
+                }
+              />
+              <Icon name="menu" tone="accent" />
+            </View>
+          </Animated.View>
+        )}
+      </View>
       {menuStopId !== null && (
         <StopMenuSheet draft={draft} stopId={menuStopId} onClose={() => setMenuStopId(null)} />
       )}
-    </View>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import { toPublishedContent, type LatLng } from '@cobbletale/domain';
+import { toPublishedContent } from '@cobbletale/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,16 +11,17 @@ import { useFormatters } from '@/hooks/useFormatters';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { EditorFooter } from '../editor/EditorFooter';
+import { NoticeRow } from '../editor/NoticeRow';
 import { StepHeader } from '../editor/StepHeader';
 import { getDraftHref } from '../editorRoutes';
 import { AddStopActions } from './AddStopActions';
 import { AddStopSheet } from './AddStopSheet';
 import { DraftRouteMap } from './DraftRouteMap';
+import { ReplaceAudioSheet } from './ReplaceAudioSheet';
 import { SortableStopList } from './SortableStopList';
+import { SortByNumberRow } from './SortByNumberRow';
+import { useBulkImport } from './useBulkImport';
 import { useStopActions } from './useStopActions';
-
-/** From this many stops, the list's own Add row is below the fold, so the footer repeats it. */
-const FOOTER_ADD_MIN_STOP_COUNT = 4;
 
 function RouteOverview({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation(['create', 'common']);
@@ -31,9 +32,9 @@ function RouteOverview({ draft }: DraftScreenProps): ReactElement {
   const figures = distanceM > 0 ? `${formatDistance(distanceM)} · ${duration}` : duration;
 
   return (
-    <View className="gap-4 px-gutter pb-1.5">
+    <View className="px-gutter pb-1.5">
       {type !== 'museum_guide' && (
-        <View className="overflow-hidden rounded-card border border-line bg-raised">
+        <View className="mb-4 overflow-hidden rounded-card border border-line bg-raised">
           <View className={`items-end ${isCompact ? 'h-[140px]' : 'h-[190px]'}`}>
             <DraftRouteMap draft={draft} />
             <RoundButton
@@ -53,6 +54,7 @@ function RouteOverview({ draft }: DraftScreenProps): ReactElement {
         title={stopCount > 0 ? t('common:stopCount', { count: stopCount }) : t('stops.none')}
         detail={durationMin > 0 ? t('stops.soFar', { figures }) : undefined}
       />
+      <SortByNumberRow draft={draft} />
     </View>
   );
 }
@@ -60,16 +62,13 @@ function RouteOverview({ draft }: DraftScreenProps): ReactElement {
 export function StopsStepScreen({ draft }: DraftScreenProps): ReactElement {
   const { t } = useTranslation('create');
   const { addStop } = useStopActions(draft);
+  const { copyingCount, replacements, importFiles, resolveReplacements } = useBulkImport(draft.id);
+  const isImporting = copyingCount > 0;
   const [isAdding, setIsAdding] = useState(false);
 
   function requestStop(): void {
     if (draft.content.type === 'museum_guide') addStop(null);
     else setIsAdding(true);
-  }
-
-  function addAndClose(position: LatLng | null): void {
-    setIsAdding(false);
-    addStop(position);
   }
 
   return (
@@ -78,17 +77,32 @@ export function StopsStepScreen({ draft }: DraftScreenProps): ReactElement {
       <SortableStopList
         draft={draft}
         header={<RouteOverview draft={draft} />}
-        footer={<AddStopActions draft={draft} onAdd={requestStop} />}
+        footer={
+          <AddStopActions
+            draft={draft}
+            isImporting={isImporting}
+            onAdd={requestStop}
+            onImport={importFiles}
+          />
+        }
       />
       <EditorFooter draft={draft}>
+        {isImporting && (
+          <NoticeRow
+            icon="copy"
+            tone="secondary"
+            message={t('stops.copying', { count: copyingCount })}
+          />
+        )}
         <View className="flex-row gap-2.5">
-          {draft.content.stops.length >= FOOTER_ADD_MIN_STOP_COUNT && (
+          {draft.content.stops.length > 0 && (
             <RoundButton
               icon="plus"
               variant="outline"
               size={sizes.button}
-              label={t('stops.add')}
-              onPress={requestStop}
+              label={t('stops.addOrImport')}
+              disabled={isImporting}
+              onPress={() => setIsAdding(true)}
             />
           )}
           <GuardedButton
@@ -98,7 +112,21 @@ export function StopsStepScreen({ draft }: DraftScreenProps): ReactElement {
           />
         </View>
       </EditorFooter>
-      {isAdding && <AddStopSheet onAdd={addAndClose} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <AddStopSheet
+          draft={draft}
+          onAdd={addStop}
+          onImport={importFiles}
+          onClose={() => setIsAdding(false)}
+        />
+      )}
+      {replacements.length > 0 && (
+        <ReplaceAudioSheet
+          draft={draft}
+          replacements={replacements}
+          onChoose={resolveReplacements}
+        />
+      )}
     </Page>
   );
 }

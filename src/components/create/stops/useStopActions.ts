@@ -26,10 +26,14 @@ type StopActions = {
   deleteStop: (stopIndex: number) => void;
 };
 
-export function useStopActions({ id, content }: LocalDraft): StopActions {
+/** With `navigation` set to `replace`, an opened stop replaces the current screen. */
+export function useStopActions(
+  { id, content }: LocalDraft,
+  navigation: 'push' | 'replace' = 'push',
+): StopActions {
   const { t } = useTranslation('create');
   const { editContent } = useRuntime().authoring;
-  const openStop = (stopId: string): void => router.push(getStopHref(id, stopId));
+  const openStop = (stopId: string): void => router[navigation](getStopHref(id, stopId));
 
   return {
     addStop(position) {

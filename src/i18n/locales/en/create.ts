@@ -31,6 +31,7 @@ export const create = {
     details: 'Details',
     stops: 'Stops',
     preview: 'Preview',
+    faulty: '{{step}}, has something to fix',
   },
   fields: {
     title: 'Title',
@@ -72,7 +73,6 @@ export const create = {
     onMap: 'On the map',
     onMapHint: 'Tap the spot, or paste its coordinates',
     import: 'Import many files',
-    importHint: '“12 - Astrolabe.mp3” becomes a stop. “12.jpg” and “12.txt” join it.',
     copying_one: 'Copying {{count, number}} file…',
     copying_other: 'Copying {{count, number}} files…',
     full: 'This type holds at most {{limit, number}} stops.',
@@ -83,7 +83,6 @@ export const create = {
     moveDown: 'Move down',
     moveFirst: 'Move to the start',
     moveLast: 'Move to the end',
-    audioLength: '{{length}} audio',
     photoCount_one: '{{count, number}} photo',
     photoCount_other: '{{count, number}} photos',
     takeWaiting: 'New take to review',
@@ -97,7 +96,18 @@ export const create = {
       stop_number_out_of_range: 'Invalid number',
       stop_number_duplicate: 'Number in use',
       stop_quiz_incomplete: 'Quiz incomplete',
+      text_too_long: 'Text too long',
+      text_invalid: 'Text can’t be saved',
     },
+    addOrImport: 'Add or import stops',
+    importRouteHint: '“3 - Old market.mp3” becomes a stop. “3.jpg” and “3.txt” join it.',
+    importMuseumHint: '“12 - Astrolabe.mp3” becomes a stop. “12.jpg” and “12.txt” join it.',
+    filter: 'Number or title',
+    noMatch: 'No stop has that number or title.',
+    sort: 'Sort by number',
+    sortHint: 'Visitors see the stops in the order below',
+    sorted: 'Sorted by number',
+    noTranscript: 'No transcript',
   },
   importSummary: {
     newStopCount_one: '{{count, number}} stop added.',
@@ -106,6 +116,10 @@ export const create = {
     autoNumberedCount_other: '{{count, number}} had no number and got the next free ones.',
     duplicateCount_one: '{{count, number}} file was already here.',
     duplicateCount_other: '{{count, number}} files were already here.',
+    replacedCount_one: '{{count, number}} stop has new audio.',
+    replacedCount_other: '{{count, number}} stops have new audio.',
+    refusedCount_one: '{{count, number}} file wasn’t added.',
+    refusedCount_other: '{{count, number}} files weren’t added.',
   },
   stop: {
     ordinal: 'Stop {{number}}',
@@ -120,6 +134,8 @@ export const create = {
       'Write what you’ll say. It stays in view while you record, and listeners get it as the transcript.',
     extras: 'Extras',
     delete: 'Delete stop',
+    next: 'Next stop',
+    transcriptPlaceholder: 'The words of the audio, for visitors who read instead.',
   },
   pin: {
     title: 'Map pin',
@@ -141,11 +157,15 @@ export const create = {
         'This link holds no coordinates. Open it, and copy the coordinates instead.',
       ambiguous_hemisphere: '“O” can mean east or west. Write E or W instead.',
     },
+    imprecise: 'May be {{accuracy}} off',
+    remote: 'This is {{distance}} from {{name}}.',
+    swapHint: 'The two numbers look swapped.',
+    swap: 'Swap',
   },
   standing: {
     title: 'Finding where you are',
-    waiting: 'Waiting for a position good to {{target}}.',
-    accuracy: 'Your position is good to {{accuracy}}. A pin needs {{target}}.',
+    waiting: 'Waiting until your phone can place you within {{target}}.',
+    accuracy: 'The signal is weak: a pin here could be {{accuracy}} off. Waiting for a better one.',
     hint: 'Stand still, away from walls and under open sky.',
     useAnyway: 'Use this position anyway',
     useMap: 'Choose on the map',
@@ -174,7 +194,7 @@ export const create = {
     introduction: 'The first photo helps listeners recognise the stop.',
     edit: 'Edit photo {{position}}',
     caption: 'Caption {{position}}',
-    notChecked: 'This photo is not checked yet.',
+    notChecked: 'Its file format is not checked yet. That happens on upload.',
     moveEarlier: 'Move photo {{position}} up',
     remove: 'Remove photo {{position}}',
     removeQuestion: 'Remove this photo?',
@@ -200,6 +220,7 @@ export const create = {
     remove: 'Remove the quiz',
     removeQuestion: 'Remove this quiz?',
     removeBody: 'The question and its answers will be deleted.',
+    correctBlank: 'Fill this in, or tick another answer.',
   },
   audio: {
     record: 'Record',
@@ -249,6 +270,7 @@ export const create = {
       },
     },
     recoveredTake: 'Recovered take',
+    takeTooShort: 'This take is under 5 seconds. Record a longer one.',
   },
   uploads: {
     uploading_one: 'Uploading {{count, number}} file',
@@ -277,12 +299,18 @@ export const create = {
       script_too_large: 'This script is over 5,000 characters. Shorten it.',
       too_many_photos: 'Its stop already has 5 photos. Remove one first.',
       too_many_stops: 'There is no room for another stop. Start a second experience.',
+      unknown_stop_number: 'There is no stop {{number}}. Add it first, or rename the file.',
+      ambiguous_stop_number:
+        'More than one stop has number {{number}}. Give each its own, then import this file again.',
+      script_not_utf8:
+        'This text isn’t in UTF-8, so its accents would be lost. Save it again with the encoding UTF-8.',
     },
+    audioKept: 'The earlier audio was kept.',
   },
   sync: {
     phoneOnly: 'Saved on this phone only',
     signIn: 'Sign in',
-    invalidText: 'A text is too long or can’t be stored. Preview shows which.',
+    invalidText: 'Not syncing: {{text}}. {{cure}}',
     conflict: 'Also edited on another device',
     deleted: 'Deleted on another device',
     recreate: 'Keep as a new draft',
@@ -303,8 +331,8 @@ export const create = {
   preview: {
     tryIt: 'Try it',
     nothingToTry: 'Finish one stop first: it needs audio, and a pin or a number.',
-    omitted_one: '{{count, number}} unfinished stop is left out.',
-    omitted_other: '{{count, number}} unfinished stops are left out.',
+    omitted_one: '{{name}} is unfinished and left out.',
+    omitted_other: '{{count, number}} unfinished stops are left out, starting with {{name}}.',
     checks: 'Publish checks',
     allPassed: 'All passed',
     toFix_one: '{{count, number}} to fix',
@@ -321,7 +349,6 @@ export const create = {
     audio: 'Every stop has audio',
     email: 'E-mail address',
     verified: 'Verified',
-    unverified: 'Not verified',
   },
   faults: {
     title_too_short: {
@@ -350,7 +377,7 @@ export const create = {
     },
     stop_audio_too_short: {
       title: '{{name}} is under 5 seconds',
-      cure: 'Record a little more',
+      cure: 'Record or import a longer one',
     },
     stop_audio_too_long: {
       title: '{{name}} is over 20 minutes',
@@ -376,6 +403,10 @@ export const create = {
       title: '{{name}} has an unfinished quiz',
       cure: 'It needs a question, two answers and the right one ticked',
     },
+    take_not_kept: {
+      title: '{{name}} has a take to review',
+      cure: 'Listen to it, then keep it',
+    },
   },
   advice: {
     circles_overlap: {
@@ -383,7 +414,7 @@ export const create = {
       body: 'Listeners may get the wrong story first. Move a pin or reduce a radius.',
     },
     story_outlasts_walk: {
-      title: '{{name}} is longer than the walk on',
+      title: '{{name}} is still playing at the next stop',
       body: 'Someone who listens while walking reaches {{other}} with {{wait}} still to hear.',
     },
     radius_small: {
@@ -396,11 +427,11 @@ export const create = {
     },
     transcript_missing: {
       title: '{{name}} has no transcript',
-      body: 'Add its script for people who can’t hear it.',
+      body: 'Add its text for people who can’t hear it.',
     },
     transcripts_missing: {
       title: '{{stopCount, number}} stops have no transcript',
-      body: 'Add their scripts for people who can’t hear them. You can also import them as “12.txt”.',
+      body: 'Add their text for people who can’t hear them. You can also import files such as “2.txt”.',
     },
     take_not_kept: {
       title: '{{name}} has a take to review',
@@ -409,6 +440,26 @@ export const create = {
     venue_missing: {
       title: 'The venue isn’t on the map',
       body: 'Place it, so that visitors nearby find your guide.',
+    },
+    pin_imprecise: {
+      title: '{{name}} may be {{accuracy}} off',
+      body: 'It was pinned with a weak signal. Move its pin to the exact spot.',
+    },
+    city_missing: {
+      title: 'There is no city',
+      body: 'Add it, so that a search for the city finds your work.',
+    },
+    description_missing: {
+      title: 'There is no description',
+      body: 'A sentence or two helps people choose it.',
+    },
+    not_official: {
+      title: 'Not marked Official',
+      body: 'Turn on Official to publish under your institution’s name.',
+    },
+    institution_pending: {
+      title: 'Not Official yet',
+      body: 'It goes out under your own name. Once your institution is verified, turn on Official in Details.',
     },
   },
   publish: {
@@ -421,22 +472,20 @@ export const create = {
       'Not published: the draft changed while it was uploading. Check it, then publish again.',
     offline: 'Publishing needs a connection. Your draft is safe.',
     done: 'Published. It’s in Explore now.',
+    blockedByMany: 'Can’t publish yet. There are {{faultCount, number}} things to fix.',
+    hiddenHint: 'You can edit it, but not publish while it is hidden.',
+    live: {
+      route: 'Your walk is live',
+      guided_tour: 'Your tour is live',
+      museum_guide: 'Your guide is live',
+    },
+    liveBody: 'Anyone can find it in Explore now.',
   },
   statuses: {
     draft: 'Draft',
     published: 'Published',
     unpublished: 'Unpublished',
     hidden: 'Hidden',
-  },
-  hidden: {
-    title: 'Hidden by a moderator',
-    body: 'Only a moderator can restore it.',
-    reasons: {
-      wrong: 'It was reported for wrong information.',
-      offensive: 'It was reported as offensive.',
-      copyright: 'It was reported for using someone’s work without permission.',
-      other: 'It was reported for breaking the community’s rules.',
-    },
   },
   creations: {
     heading: 'Made by you',
@@ -453,22 +502,26 @@ export const create = {
       question: 'Unpublish it?',
       body: '“{{title}}” leaves Explore and the Map, and its links stop working. Downloads still play, and you can publish it again.',
       done: 'Unpublished. You can publish it again at any time.',
+      labels: 'Printed labels stop working until you do.',
     },
     delete: {
       action: 'Delete',
       question: 'Delete it for good?',
       body: '“{{title}}” will be deleted with its stops, recordings and any reviews. This can’t be undone.',
       done: 'Deleted',
+      labels: 'Printed labels stop working for good.',
     },
   },
-  counts: {
-    title: 'Listening counts',
-    value: '{{value, number}}',
-    started: 'started',
-    heard: 'stops heard',
-    finished: 'finished',
-    byStop: 'Stop by stop',
-    privacy:
-      'Counts are anonymous. They leave out people who listen in a browser, or who have turned them off.',
+  notCheckedHint: 'File formats are checked on upload.',
+  museumFields: {
+    text: 'Transcript',
+    directions: 'Room hint',
+  },
+  replacement: {
+    title_one: 'This stop already has audio',
+    title_other: '{{count, number}} stops already have audio',
+    file: 'New file: {{name}}',
+    replace: 'Replace',
+    keep: 'Keep the current audio',
   },
 };

@@ -43,7 +43,7 @@ export const errors = {
     file_damaged: 'This file is damaged or incomplete. Export it again.',
     file_is_video: 'This is a video. Export its sound as MP3 or AAC.',
     audio_format_unsupported: 'This file is {{format}}. Export it as MP3 or AAC.',
-    audio_too_short: 'This audio is under 5 seconds. Record a little more.',
+    audio_too_short: 'This audio is under 5 seconds. Use a longer one.',
     audio_too_long: 'This audio is over 20 minutes. Split it into two stops.',
     photo_format_unsupported: 'This picture is {{format}}. Save it as JPEG, PNG, WebP or HEIC.',
     rate_limited: 'Too many tries. Wait a few minutes and try again.',

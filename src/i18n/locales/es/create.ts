@@ -33,6 +33,7 @@ export const create: typeof english = {
     details: 'Detalles',
     stops: 'Paradas',
     preview: 'Revisión',
+    faulty: '{{step}}, hay algo por corregir',
   },
   fields: {
     title: 'Título',
@@ -74,7 +75,6 @@ export const create: typeof english = {
     onMap: 'En el mapa',
     onMapHint: 'Toca el lugar o pega sus coordenadas',
     import: 'Importar varios archivos',
-    importHint: '«12 - Astrolabio.mp3» crea una parada. «12.jpg» y «12.txt» se le unen.',
     copying_one: 'Copiando {{count, number}} archivo…',
     copying_other: 'Copiando {{count, number}} archivos…',
     full: 'Este tipo admite {{limit, number}} paradas como máximo.',
@@ -85,7 +85,6 @@ export const create: typeof english = {
     moveDown: 'Bajar',
     moveFirst: 'Mover al principio',
     moveLast: 'Mover al final',
-    audioLength: 'Audio {{length}}',
     photoCount_one: '{{count, number}} foto',
     photoCount_other: '{{count, number}} fotos',
     takeWaiting: 'Toma por revisar',
@@ -99,7 +98,18 @@ export const create: typeof english = {
       stop_number_out_of_range: 'Número no válido',
       stop_number_duplicate: 'Número repetido',
       stop_quiz_incomplete: 'Pregunta a medias',
+      text_too_long: 'Texto muy largo',
+      text_invalid: 'Texto no válido',
     },
+    addOrImport: 'Añadir o importar paradas',
+    importRouteHint: '«3 - Mercado viejo.mp3» crea una parada. «3.jpg» y «3.txt» se le unen.',
+    importMuseumHint: '«12 - Astrolabio.mp3» crea una parada. «12.jpg» y «12.txt» se le unen.',
+    filter: 'Número o título',
+    noMatch: 'Ninguna parada tiene ese número o título.',
+    sort: 'Ordenar por número',
+    sortHint: 'El visitante ve las paradas en este orden',
+    sorted: 'Ordenadas por número',
+    noTranscript: 'Sin texto',
   },
   importSummary: {
     newStopCount_one: '{{count, number}} parada añadida.',
@@ -109,6 +119,10 @@ export const create: typeof english = {
       '{{count, number}} no tenían número y recibieron los siguientes libres.',
     duplicateCount_one: '{{count, number}} archivo ya estaba aquí.',
     duplicateCount_other: '{{count, number}} archivos ya estaban aquí.',
+    replacedCount_one: '{{count, number}} parada tiene audio nuevo.',
+    replacedCount_other: '{{count, number}} paradas tienen audio nuevo.',
+    refusedCount_one: '{{count, number}} archivo no se añadió.',
+    refusedCount_other: '{{count, number}} archivos no se añadieron.',
   },
   stop: {
     ordinal: 'Parada {{number}}',
@@ -122,6 +136,8 @@ export const create: typeof english = {
     scriptPlaceholder: 'Escribe lo que vas a decir. Lo verás al grabar y será la transcripción.',
     extras: 'Extras',
     delete: 'Eliminar parada',
+    next: 'Siguiente',
+    transcriptPlaceholder: 'Lo que dice el audio, para quien prefiera leer.',
   },
   pin: {
     title: 'Punto',
@@ -142,11 +158,15 @@ export const create: typeof english = {
       link_without_position: 'Este enlace no contiene coordenadas. Ábrelo y copia las coordenadas.',
       ambiguous_hemisphere: '«O» puede ser este u oeste. Escribe E o W.',
     },
+    imprecise: 'Puede desviarse {{accuracy}}',
+    remote: 'Está a {{distance}} de {{name}}.',
+    swapHint: 'Los números parecen invertidos.',
+    swap: 'Invertir',
   },
   standing: {
     title: 'Buscando tu posición',
-    waiting: 'Esperando una posición con {{target}} de precisión.',
-    accuracy: 'Tu posición tiene {{accuracy}} de precisión. Un punto necesita {{target}}.',
+    waiting: 'Esperando a que el teléfono te sitúe a menos de {{target}}.',
+    accuracy: 'La señal es débil: el punto podría desviarse {{accuracy}}. Esperando a que mejore.',
     hint: 'No te muevas, lejos de muros y a cielo abierto.',
     useAnyway: 'Usar esta posición igualmente',
     useMap: 'Elegir en el mapa',
@@ -174,7 +194,7 @@ export const create: typeof english = {
     introduction: 'La primera foto ayuda a reconocer la parada.',
     edit: 'Editar la foto {{position}}',
     caption: 'Pie de foto {{position}}',
-    notChecked: 'Esta foto aún está sin comprobar.',
+    notChecked: 'Su formato aún está sin comprobar. Se comprueba al subirla.',
     moveEarlier: 'Subir la foto {{position}}',
     remove: 'Quitar la foto {{position}}',
     removeQuestion: '¿Quitar esta foto?',
@@ -200,6 +220,7 @@ export const create: typeof english = {
     remove: 'Quitar la pregunta',
     removeQuestion: '¿Quitar esta pregunta?',
     removeBody: 'Se eliminarán la pregunta y sus respuestas.',
+    correctBlank: 'Rellénala o marca otra respuesta.',
   },
   audio: {
     record: 'Grabar',
@@ -249,6 +270,7 @@ export const create: typeof english = {
       },
     },
     recoveredTake: 'Toma recuperada',
+    takeTooShort: 'Esta toma dura menos de 5 segundos. Graba una más larga.',
   },
   uploads: {
     uploading_one: 'Subiendo {{count, number}} archivo',
@@ -279,12 +301,19 @@ export const create: typeof english = {
       script_too_large: 'Este guion supera los 5000 caracteres. Acórtalo.',
       too_many_photos: 'Su parada ya tiene 5 fotos. Quita una antes.',
       too_many_stops: 'No caben más paradas. Empieza otra experiencia.',
+      unknown_stop_number:
+        'No hay parada {{number}}. Añádela antes o cambia el nombre del archivo.',
+      ambiguous_stop_number:
+        'Varias paradas tienen el número {{number}}. Da a cada una el suyo y vuelve a importar el archivo.',
+      script_not_utf8:
+        'Este texto no está en UTF-8 y perdería los acentos. Guárdalo de nuevo con codificación UTF-8.',
     },
+    audioKept: 'Se conserva el audio anterior.',
   },
   sync: {
     phoneOnly: 'Guardado solo en este teléfono',
     signIn: 'Iniciar sesión',
-    invalidText: 'Un texto es demasiado largo o no se puede guardar. Revisión indica cuál.',
+    invalidText: 'Sin sincronizar: {{text}}. {{cure}}',
     conflict: 'Editado también en otro dispositivo',
     deleted: 'Eliminado en otro dispositivo',
     recreate: 'Guardar como borrador',
@@ -305,8 +334,8 @@ export const create: typeof english = {
   preview: {
     tryIt: 'Probar',
     nothingToTry: 'Termina antes una parada: necesita audio y un punto o un número.',
-    omitted_one: 'Se omite {{count, number}} parada sin terminar.',
-    omitted_other: 'Se omiten {{count, number}} paradas sin terminar.',
+    omitted_one: 'Se omite {{name}}, que está sin terminar.',
+    omitted_other: 'Se omiten {{count, number}} paradas sin terminar, empezando por {{name}}.',
     checks: 'Comprobaciones',
     allPassed: 'Todo correcto',
     toFix_one: '{{count, number}} por corregir',
@@ -323,7 +352,6 @@ export const create: typeof english = {
     audio: 'Cada parada tiene audio',
     email: 'Correo electrónico',
     verified: 'Verificado',
-    unverified: 'Sin verificar',
   },
   faults: {
     title_too_short: {
@@ -352,7 +380,7 @@ export const create: typeof english = {
     },
     stop_audio_too_short: {
       title: '{{name}} dura menos de 5 segundos',
-      cure: 'Graba un poco más',
+      cure: 'Graba o importa un audio más largo',
     },
     stop_audio_too_long: {
       title: '{{name}} dura más de 20 minutos',
@@ -378,6 +406,10 @@ export const create: typeof english = {
       title: '{{name}} tiene una pregunta a medias',
       cure: 'Necesita enunciado, dos respuestas y marcar la correcta',
     },
+    take_not_kept: {
+      title: '{{name}} tiene una toma por revisar',
+      cure: 'Escúchala y guárdala',
+    },
   },
   advice: {
     circles_overlap: {
@@ -385,7 +417,7 @@ export const create: typeof english = {
       body: 'Puede sonar antes la historia equivocada. Mueve un punto o reduce un radio.',
     },
     story_outlasts_walk: {
-      title: '{{name}} dura más que el trayecto',
+      title: '{{name}} sigue sonando en la siguiente parada',
       body: 'Quien escuche caminando llegará a {{other}} con {{wait}} por oír.',
     },
     radius_small: {
@@ -398,11 +430,11 @@ export const create: typeof english = {
     },
     transcript_missing: {
       title: '{{name}} no tiene transcripción',
-      body: 'Añade el guion para quien no pueda oírla.',
+      body: 'Añade su texto para quien no pueda oírla.',
     },
     transcripts_missing: {
       title: '{{stopCount, number}} paradas no tienen transcripción',
-      body: 'Añade sus guiones para quien no pueda oírlas. También puedes importarlos como «12.txt».',
+      body: 'Añade sus textos para quien no pueda oírlas. También puedes importar archivos como «2.txt».',
     },
     take_not_kept: {
       title: '{{name}} tiene una toma por revisar',
@@ -411,6 +443,26 @@ export const create: typeof english = {
     venue_missing: {
       title: 'El recinto no está en el mapa',
       body: 'Márcalo para que encuentren tu guía quienes estén cerca.',
+    },
+    pin_imprecise: {
+      title: '{{name}} puede desviarse {{accuracy}}',
+      body: 'Se marcó con poca señal. Mueve su punto al lugar exacto.',
+    },
+    city_missing: {
+      title: 'Falta la ciudad',
+      body: 'Añádela para aparecer al buscar esa ciudad.',
+    },
+    description_missing: {
+      title: 'Falta la descripción',
+      body: 'Una o dos frases ayudan a elegirla.',
+    },
+    not_official: {
+      title: 'No está marcada como oficial',
+      body: 'Activa Oficial para publicar con el nombre de tu institución.',
+    },
+    institution_pending: {
+      title: 'Aún no es oficial',
+      body: 'Se publica con tu nombre. Cuando se verifique tu institución, activa Oficial en Detalles.',
     },
   },
   publish: {
@@ -423,22 +475,20 @@ export const create: typeof english = {
       'No se publicó: el borrador cambió mientras se subía. Revísalo y publica de nuevo.',
     offline: 'Para publicar hace falta conexión. Tu borrador está a salvo.',
     done: 'Publicada. Ya está en Explorar.',
+    blockedByMany: 'Aún no se puede publicar. Hay {{faultCount, number}} cosas por corregir.',
+    hiddenHint: 'Puedes editarla, pero no publicarla mientras esté oculta.',
+    live: {
+      route: 'Tu paseo ya está publicado',
+      guided_tour: 'Tu visita ya está publicada',
+      museum_guide: 'Tu guía ya está publicada',
+    },
+    liveBody: 'Ya se puede encontrar en Explorar.',
   },
   statuses: {
     draft: 'Borrador',
     published: 'Publicada',
     unpublished: 'Retirada',
     hidden: 'Oculta',
-  },
-  hidden: {
-    title: 'Ocultada por moderación',
-    body: 'Solo un moderador puede restaurarla.',
-    reasons: {
-      wrong: 'Se denunció por información incorrecta.',
-      offensive: 'Se denunció por ser ofensiva.',
-      copyright: 'Se denunció por usar obra ajena sin permiso.',
-      other: 'Se denunció por incumplir las normas de la comunidad.',
-    },
   },
   creations: {
     heading: 'Hechas por ti',
@@ -455,22 +505,26 @@ export const create: typeof english = {
       question: '¿Retirarla?',
       body: '«{{title}}» saldrá de Explorar y del mapa, y sus enlaces dejarán de funcionar. Las descargas seguirán sonando y podrás publicarla de nuevo.',
       done: 'Retirada. Puedes publicarla de nuevo cuando quieras.',
+      labels: 'Las cartelas impresas no funcionarán hasta entonces.',
     },
     delete: {
       action: 'Eliminar',
       question: '¿Eliminarla para siempre?',
       body: 'Se eliminará «{{title}}» con sus paradas, grabaciones y reseñas. No se puede deshacer.',
       done: 'Eliminada',
+      labels: 'Las cartelas impresas dejarán de funcionar para siempre.',
     },
   },
-  counts: {
-    title: 'Escuchas',
-    value: '{{value, number}}',
-    started: 'inicios',
-    heard: 'paradas oídas',
-    finished: 'completadas',
-    byStop: 'Parada a parada',
-    privacy:
-      'Los recuentos son anónimos y no incluyen a quienes escuchan en el navegador ni a quienes los han desactivado.',
+  notCheckedHint: 'El formato se comprueba al subir.',
+  museumFields: {
+    text: 'Transcripción',
+    directions: 'Indicación de sala',
+  },
+  replacement: {
+    title_one: 'Esta parada ya tiene audio',
+    title_other: '{{count, number}} paradas ya tienen audio',
+    file: 'Archivo nuevo: {{name}}',
+    replace: 'Sustituir',
+    keep: 'Conservar el audio actual',
   },
 };

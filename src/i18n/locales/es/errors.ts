@@ -47,7 +47,7 @@ export const errors: typeof english = {
     file_damaged: 'Este archivo está dañado o incompleto. Expórtalo de nuevo.',
     file_is_video: 'Esto es un vídeo. Exporta su sonido como MP3 o AAC.',
     audio_format_unsupported: 'Este archivo es {{format}}. Expórtalo como MP3 o AAC.',
-    audio_too_short: 'Este audio dura menos de 5 segundos. Graba un poco más.',
+    audio_too_short: 'Este audio dura menos de 5 segundos. Usa uno más largo.',
     audio_too_long: 'Este audio dura más de 20 minutos. Divídelo en dos paradas.',
     photo_format_unsupported: 'Esta imagen es {{format}}. Guárdala como JPEG, PNG, WebP o HEIC.',
     rate_limited: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',

@@ -1,8 +1,8 @@
 import type { create as english } from '../en/create';
 
 export const create: typeof english = {
-  saved: 'Enregistré',
-  notSaved: 'Brouillon non enregistré',
+  saved: 'Sauvegardé',
+  notSaved: 'Brouillon non sauvegardé',
   untitled: 'Sans titre',
   added: 'Ajouté',
   notSet: 'À définir',
@@ -33,6 +33,7 @@ export const create: typeof english = {
     details: 'Détails',
     stops: 'Étapes',
     preview: 'Aperçu',
+    faulty: '{{step}}, à corriger',
   },
   fields: {
     title: 'Titre',
@@ -74,7 +75,6 @@ export const create: typeof english = {
     onMap: 'Sur la carte',
     onMapHint: 'Touchez l’endroit ou collez ses coordonnées',
     import: 'Importer plusieurs fichiers',
-    importHint: '« 12 - Astrolabe.mp3 » devient une étape. « 12.jpg » et « 12.txt » la rejoignent.',
     copying_one: 'Copie de {{count, number}} fichier…',
     copying_other: 'Copie de {{count, number}} fichiers…',
     full: 'Ce type accepte {{limit, number}} étapes au plus.',
@@ -85,7 +85,6 @@ export const create: typeof english = {
     moveDown: 'Descendre',
     moveFirst: 'Placer au début',
     moveLast: 'Placer à la fin',
-    audioLength: 'Audio {{length}}',
     photoCount_one: '{{count, number}} photo',
     photoCount_other: '{{count, number}} photos',
     takeWaiting: 'Prise à écouter',
@@ -99,7 +98,20 @@ export const create: typeof english = {
       stop_number_out_of_range: 'Numéro invalide',
       stop_number_duplicate: 'Numéro déjà pris',
       stop_quiz_incomplete: 'Quiz incomplet',
+      text_too_long: 'Texte trop long',
+      text_invalid: 'Texte invalide',
     },
+    addOrImport: 'Ajouter ou importer des étapes',
+    importRouteHint:
+      '« 3 - Vieux marché.mp3 » devient une étape. « 3.jpg » et « 3.txt » la rejoignent.',
+    importMuseumHint:
+      '« 12 - Astrolabe.mp3 » devient une étape. « 12.jpg » et « 12.txt » la rejoignent.',
+    filter: 'Numéro ou titre',
+    noMatch: 'Aucune étape n’a ce numéro ou ce titre.',
+    sort: 'Trier par numéro',
+    sortHint: 'Le visiteur voit les étapes dans cet ordre',
+    sorted: 'Étapes triées par numéro',
+    noTranscript: 'Sans texte',
   },
   importSummary: {
     newStopCount_one: '{{count, number}} étape ajoutée.',
@@ -108,6 +120,10 @@ export const create: typeof english = {
     autoNumberedCount_other: '{{count, number}} n’avaient pas de numéro et ont reçu les suivants.',
     duplicateCount_one: '{{count, number}} fichier était déjà là.',
     duplicateCount_other: '{{count, number}} fichiers étaient déjà là.',
+    replacedCount_one: '{{count, number}} étape a un nouvel audio.',
+    replacedCount_other: '{{count, number}} étapes ont un nouvel audio.',
+    refusedCount_one: '{{count, number}} fichier non ajouté.',
+    refusedCount_other: '{{count, number}} fichiers non ajoutés.',
   },
   stop: {
     ordinal: 'Étape {{number}}',
@@ -122,6 +138,8 @@ export const create: typeof english = {
       'Écrivez ce que vous direz. Le texte reste affiché pendant l’enregistrement et sert de transcription.',
     extras: 'Compléments',
     delete: 'Supprimer l’étape',
+    next: 'Suivante',
+    transcriptPlaceholder: 'Les mots de l’audio, pour les visiteurs qui lisent.',
   },
   pin: {
     title: 'Repère',
@@ -143,11 +161,16 @@ export const create: typeof english = {
         'Ce lien ne contient pas de coordonnées. Ouvrez-le et copiez les coordonnées.',
       ambiguous_hemisphere: '« O » peut signifier est ou ouest. Écrivez E ou W.',
     },
+    imprecise: 'Écart possible de {{accuracy}}',
+    remote: 'C’est à {{distance}} de {{name}}.',
+    swapHint: 'Les nombres semblent inversés.',
+    swap: 'Inverser',
   },
   standing: {
     title: 'Recherche de votre position',
-    waiting: 'En attente d’une position précise à {{target}}.',
-    accuracy: 'Votre position est précise à {{accuracy}}. Un repère demande {{target}}.',
+    waiting: 'Le téléphone cherche votre position à {{target}} près.',
+    accuracy:
+      'Le signal est faible : le repère pourrait être décalé de {{accuracy}}. La recherche continue.',
     hint: 'Restez immobile, loin des murs et à ciel ouvert.',
     useAnyway: 'Utiliser quand même',
     useMap: 'Choisir sur la carte',
@@ -176,7 +199,7 @@ export const create: typeof english = {
     introduction: 'La première photo aide à reconnaître l’étape.',
     edit: 'Modifier la photo {{position}}',
     caption: 'Légende {{position}}',
-    notChecked: 'Cette photo n’est pas encore vérifiée.',
+    notChecked: 'Son format n’est pas encore vérifié. Il le sera à l’envoi.',
     moveEarlier: 'Monter la photo {{position}}',
     remove: 'Retirer la photo {{position}}',
     removeQuestion: 'Retirer cette photo ?',
@@ -202,6 +225,7 @@ export const create: typeof english = {
     remove: 'Retirer le quiz',
     removeQuestion: 'Retirer ce quiz ?',
     removeBody: 'La question et ses réponses seront supprimées.',
+    correctBlank: 'Remplissez-la ou cochez une autre réponse.',
   },
   audio: {
     record: 'Enregistrer',
@@ -251,6 +275,7 @@ export const create: typeof english = {
       },
     },
     recoveredTake: 'Prise récupérée',
+    takeTooShort: 'Cette prise dure moins de 5 secondes. Refaites-en une plus longue.',
   },
   uploads: {
     uploading_one: 'Envoi de {{count, number}} fichier',
@@ -282,12 +307,19 @@ export const create: typeof english = {
       script_too_large: 'Ce texte dépasse 5 000 caractères. Raccourcissez-le.',
       too_many_photos: 'Son étape a déjà 5 photos. Retirez-en une d’abord.',
       too_many_stops: 'Il n’y a plus de place pour une étape. Créez une seconde visite.',
+      unknown_stop_number:
+        'Il n’y a pas d’étape {{number}}. Ajoutez-la d’abord ou renommez le fichier.',
+      ambiguous_stop_number:
+        'Plusieurs étapes portent le numéro {{number}}. Donnez à chacune le sien, puis réimportez ce fichier.',
+      script_not_utf8:
+        'Ce texte n’est pas en UTF-8 et perdrait ses accents. Réenregistrez-le avec l’encodage UTF-8.',
     },
+    audioKept: 'L’audio précédent est conservé.',
   },
   sync: {
-    phoneOnly: 'Enregistré sur ce téléphone seulement',
+    phoneOnly: 'Sauvegardé sur ce téléphone seulement',
     signIn: 'Se connecter',
-    invalidText: 'Un texte est trop long ou invalide. L’aperçu indique lequel.',
+    invalidText: 'Non synchronisé : {{text}}. {{cure}}',
     conflict: 'Modifié aussi sur un autre appareil',
     deleted: 'Supprimé sur un autre appareil',
     recreate: 'Garder en brouillon',
@@ -308,8 +340,8 @@ export const create: typeof english = {
   preview: {
     tryIt: 'Essayer',
     nothingToTry: 'Terminez d’abord une étape : il lui faut un audio et un repère ou un numéro.',
-    omitted_one: '{{count, number}} étape inachevée est ignorée.',
-    omitted_other: '{{count, number}} étapes inachevées sont ignorées.',
+    omitted_one: '{{name}} est inachevée et ignorée.',
+    omitted_other: '{{count, number}} étapes inachevées sont ignorées, à commencer par {{name}}.',
     checks: 'Vérifications',
     allPassed: 'Tout est bon',
     toFix_one: '{{count, number}} à corriger',
@@ -326,7 +358,6 @@ export const create: typeof english = {
     audio: 'Un audio par étape',
     email: 'Adresse e-mail',
     verified: 'Vérifiée',
-    unverified: 'Non vérifiée',
   },
   faults: {
     title_too_short: {
@@ -355,7 +386,7 @@ export const create: typeof english = {
     },
     stop_audio_too_short: {
       title: '{{name}} dure moins de 5 secondes',
-      cure: 'Enregistrez un peu plus',
+      cure: 'Enregistrez ou importez un audio plus long',
     },
     stop_audio_too_long: {
       title: '{{name}} dure plus de 20 minutes',
@@ -381,6 +412,10 @@ export const create: typeof english = {
       title: '{{name}} a un quiz incomplet',
       cure: 'Il faut une question, deux réponses et cocher la bonne',
     },
+    take_not_kept: {
+      title: '{{name}} a une prise à écouter',
+      cure: 'Écoutez-la, puis gardez-la',
+    },
   },
   advice: {
     circles_overlap: {
@@ -388,7 +423,7 @@ export const create: typeof english = {
       body: 'Le mauvais récit peut passer en premier. Déplacez un repère ou réduisez un rayon.',
     },
     story_outlasts_walk: {
-      title: '{{name}} dure plus que le trajet',
+      title: '{{name}} n’est pas finie à l’étape suivante',
       body: 'En écoutant en marchant, on atteint {{other}} avec encore {{wait}} à entendre.',
     },
     radius_small: {
@@ -405,7 +440,7 @@ export const create: typeof english = {
     },
     transcripts_missing: {
       title: '{{stopCount, number}} étapes n’ont pas de transcription',
-      body: 'Ajoutez leur texte pour qui ne peut pas les entendre, ou importez des fichiers comme « 12.txt ».',
+      body: 'Ajoutez leur texte pour qui ne peut pas les entendre, ou importez des fichiers comme « 2.txt ».',
     },
     take_not_kept: {
       title: '{{name}} a une prise à écouter',
@@ -414,6 +449,26 @@ export const create: typeof english = {
     venue_missing: {
       title: 'Le lieu n’est pas sur la carte',
       body: 'Placez-le pour que les visiteurs proches trouvent votre guide.',
+    },
+    pin_imprecise: {
+      title: '{{name}} peut être décalée de {{accuracy}}',
+      body: 'Le signal était faible. Déplacez son repère à l’endroit exact.',
+    },
+    city_missing: {
+      title: 'La ville manque',
+      body: 'Ajoutez-la pour apparaître dans les recherches sur cette ville.',
+    },
+    description_missing: {
+      title: 'La description manque',
+      body: 'Une phrase ou deux aident à la choisir.',
+    },
+    not_official: {
+      title: 'Non marquée comme officielle',
+      body: 'Activez Officiel pour publier au nom de votre institution.',
+    },
+    institution_pending: {
+      title: 'Pas encore officielle',
+      body: 'Elle paraîtra sous votre nom. Une fois votre institution vérifiée, activez Officiel dans Détails.',
     },
   },
   publish: {
@@ -426,22 +481,20 @@ export const create: typeof english = {
       'Non publié : le brouillon a changé pendant l’envoi. Vérifiez-le, puis publiez à nouveau.',
     offline: 'Il faut une connexion pour publier. Votre brouillon est conservé.',
     done: 'Publiée. Elle est dans Explorer.',
+    blockedByMany: 'Publication impossible. Il reste {{faultCount, number}} points à corriger.',
+    hiddenHint: 'Tant qu’elle est masquée, vous pouvez la modifier mais pas la publier.',
+    live: {
+      route: 'Votre balade est en ligne',
+      guided_tour: 'Votre visite est en ligne',
+      museum_guide: 'Votre guide est en ligne',
+    },
+    liveBody: 'À découvrir dès maintenant dans Explorer.',
   },
   statuses: {
     draft: 'Brouillon',
     published: 'Publiée',
     unpublished: 'Dépubliée',
     hidden: 'Masquée',
-  },
-  hidden: {
-    title: 'Masquée par la modération',
-    body: 'Seule la modération peut la rétablir.',
-    reasons: {
-      wrong: 'Elle a été signalée pour informations erronées.',
-      offensive: 'Elle a été signalée comme offensante.',
-      copyright: 'Elle a été signalée pour usage d’une œuvre sans autorisation.',
-      other: 'Elle a été signalée pour non-respect des règles de la communauté.',
-    },
   },
   creations: {
     heading: 'Vos créations',
@@ -458,22 +511,26 @@ export const create: typeof english = {
       question: 'La dépublier ?',
       body: '« {{title}} » quitte Explorer et la carte, et ses liens cessent de fonctionner. Les téléchargements restent lisibles et vous pourrez la republier.',
       done: 'Dépubliée. Vous pouvez la republier à tout moment.',
+      labels: 'D’ici là, les cartels imprimés ne fonctionneront plus.',
     },
     delete: {
       action: 'Supprimer',
       question: 'La supprimer définitivement ?',
       body: '« {{title}} » sera supprimée avec ses étapes, ses enregistrements et ses avis. C’est irréversible.',
       done: 'Supprimée',
+      labels: 'Les cartels imprimés cesseront définitivement de fonctionner.',
     },
   },
-  counts: {
-    title: 'Écoutes',
-    value: '{{value, number}}',
-    started: 'débuts',
-    heard: 'étapes écoutées',
-    finished: 'terminées',
-    byStop: 'Étape par étape',
-    privacy:
-      'Ces chiffres sont anonymes et excluent les écoutes dans un navigateur et les auditeurs qui les ont désactivés.',
+  notCheckedHint: 'Le format est vérifié à l’envoi.',
+  museumFields: {
+    text: 'Transcription',
+    directions: 'Indication de salle',
+  },
+  replacement: {
+    title_one: 'Cette étape a déjà un audio',
+    title_other: '{{count, number}} étapes ont déjà un audio',
+    file: 'Nouveau fichier : {{name}}',
+    replace: 'Remplacer',
+    keep: 'Garder l’audio actuel',
   },
 };

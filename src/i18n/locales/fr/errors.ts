@@ -46,7 +46,7 @@ export const errors: typeof english = {
     file_damaged: 'Ce fichier est endommagé ou incomplet. Exportez-le à nouveau.',
     file_is_video: 'C’est une vidéo. Exportez le son en MP3 ou AAC.',
     audio_format_unsupported: 'Ce fichier est au format {{format}}. Exportez-le en MP3 ou AAC.',
-    audio_too_short: 'Cet audio dure moins de 5 secondes. Enregistrez un peu plus.',
+    audio_too_short: 'Cet audio dure moins de 5 secondes. Utilisez-en un plus long.',
     audio_too_long: 'Cet audio dépasse 20 minutes. Répartissez-le sur deux étapes.',
     photo_format_unsupported:
       'Cette image est au format {{format}}. Enregistrez-la en JPEG, PNG, WebP ou HEIC.',
