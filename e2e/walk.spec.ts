@@ -152,6 +152,7 @@ test('a stop sampled from home leaves the walk to be started at stop 1', async (
   await skipToStoryEnd(page);
   await expect(getText(page, `Next: ${walk.stops[3]!.title}`)).toBeVisible();
   await getButton(page, 'Minimise player').click();
+  await getButton(page, 'Close player').click();
   await getButton(page, 'Start tour').click();
   await expect(getText(page, `Next: ${walk.stops[0]!.title}`)).toBeVisible();
 });

@@ -243,6 +243,13 @@ describe('a stop played by itself before the walk is started', () => {
     expect(getProgress().completedStopIds).toEqual(['stop2']);
   });
 
+  it('stays heard for a listener who remains in a room near the route', async () => {
+    const { standAt, getProgress } = await sampleThirdStop();
+    vi.setSystemTime(Date.now() + 600_000);
+    standAt(-300);
+    expect(getProgress().completedStopIds).toEqual(['stop2']);
+  });
+
   it('leaves the first stop next once the listener comes to the route', async () => {
     const { listening, standAt } = await sampleThirdStop();
     vi.setSystemTime(Date.now() + 86_400_000);

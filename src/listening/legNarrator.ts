@@ -61,7 +61,7 @@ export function createLegNarrator(stop: Stop, getFormatters: () => Formatters): 
 
   function takeDirections(tour: ActiveTour): string[] {
     const directions = getDirections(tour, stop);
-    if (!directions || wereDirectionsSpoken || isAtStop) return [];
+    if (!directions || wereDirectionsSpoken) return [];
     wereDirectionsSpoken = true;
     return [directions];
   }

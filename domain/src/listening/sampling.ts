@@ -8,10 +8,11 @@ import { createTourState, findStop, type TourState } from './tourState';
 
 /** Someone who plays more stops than this is listening to the walk, not sampling it. */
 const MAX_SAMPLED_STOP_COUNT = 3;
-/** A story was heard on site when a fix this soon after it is this near its stop's radius. */
-const ON_SITE = { maxDelayMs: 3 * 60_000, marginM: 60 };
-/** Within this margin of any stop, the listener has come to take the walk. */
-const ROUTE_MARGIN_M = 500;
+/** A story was heard on site when a fix at its stop follows within this time. */
+const MAX_ON_SITE_DELAY_MS = 3 * 60_000;
+const STOP_MARGIN_M = 60;
+/** A sample can be heard this near the route, so only after a long gap does it mean a visit. */
+const APPROACH = { marginM: 500, minDelayMs: 60 * 60_000 };
 
 /** The stops that were played one by one, in `round`, before the walk was started. */
 export const sampleSchema = z.object({ round: z.int(), stopIds: z.array(z.string()) });
@@ -47,12 +48,13 @@ export function resolveSample(
   { stops, progress, playback, detector: { lastTrackFix } }: TourState,
   nowMs: number,
 ): 'keep' | 'discard' | null {
-  if (playback.kind === 'playing' || nowMs - progress.stamp <= ON_SITE.maxDelayMs) {
+  const delayMs = nowMs - progress.stamp;
+  if (playback.kind === 'playing' || delayMs <= MAX_ON_SITE_DELAY_MS) {
     const lastStop = findStop(stops, progress.lastStopId);
-    return isNearStop(lastStop, lastTrackFix, ON_SITE.marginM) ? 'keep' : null;
+    return isNearStop(lastStop, lastTrackFix, STOP_MARGIN_M) ? 'keep' : null;
   }
-  const isOnRoute = stops.some((stop) => isNearStop(stop, lastTrackFix, ROUTE_MARGIN_M));
-  return isOnRoute && playback.kind === 'idle' ? 'discard' : null;
+  const marginM = delayMs >= APPROACH.minDelayMs ? APPROACH.marginM : STOP_MARGIN_M;
+  return stops.some((stop) => isNearStop(stop, lastTrackFix, marginM)) ? 'discard' : null;
 }
 
 /** Begins the next round, with every stop armed, from the listener's current position. */

@@ -100,7 +100,7 @@ export function OfferPanel({ stop, kind, onShowStory }: OfferPanelProps): ReactE
             {teaser}
           </Text>
         ) : null}
-        {hasAdvice && <SignalAdvice />}
+        {hasAdvice && <SignalAdvice isInOffer />}
       </ScrollView>
       <PageFooter>
         {hasOtherStory && <StoryBar onPress={onShowStory} />}

@@ -10,8 +10,13 @@ import { useTour } from '../useTour';
 
 const BOX_CLASSES = 'min-h-target justify-center rounded-field bg-accent-surface px-3.5 py-2';
 
+type SignalAdviceProps = {
+  /** An offer has neither the status line nor the "I'm here" button that the advice refers to. */
+  isInOffer?: boolean;
+};
+
 /** How to mend whatever keeps arrivals from being detected. */
-export function SignalAdvice(): ReactElement | null {
+export function SignalAdvice({ isInOffer = false }: SignalAdviceProps): ReactElement | null {
   const { t } = useTranslation(['player', 'common']);
   const { listening, services } = useRuntime();
   const signal = useTour((tour) => tour.signal);
@@ -33,8 +38,10 @@ export function SignalAdvice(): ReactElement | null {
   const content = (
     <Text variant="small">
       {/* Weak GPS still gives a distance, so the status line does not name it. */}
-      {signal === 'weak' && <Text variant="smallStrong">{`${t('signal.weak.title')}. `}</Text>}
-      {t(`signal.${signal}.advice`)}{' '}
+      {(isInOffer || signal === 'weak') && (
+        <Text variant="smallStrong">{`${t(`signal.${signal}.title`)}. `}</Text>
+      )}
+      {t(isInOffer ? 'signal.mayMissStops' : `signal.${signal}.advice`)}{' '}
       <Text variant="smallStrong" tone="accent">
         {action?.label}
       </Text>

@@ -32,6 +32,8 @@ const MAX_FOLLOW_DISTANCE_M = 3000;
 const CARDINAL_BEARINGS_DEG = [0, 90, 180, 270];
 /** Keeps the controls above the map's credit. */
 const CONTROL_OFFSET = 28;
+/** The route drawing has no credit, and a lower pill covers no stop. */
+const OFFLINE_PILL_OFFSET = 4;
 
 function createFollowCamera({ stop, position }: RoutePoint, listenerPosition: LatLng): MapCamera {
   const circleEdges = CARDINAL_BEARINGS_DEG.map((bearingDeg) =>
@@ -124,7 +126,7 @@ export function WalkMap({
       />
       <View
         className="pointer-events-none absolute left-gutter items-start gap-1.5"
-        style={{ bottom: bottomInset + CONTROL_OFFSET }}
+        style={{ bottom: bottomInset + (isOnline ? CONTROL_OFFSET : OFFLINE_PILL_OFFSET) }}
       >
         {!isOnline && (
           <MapPill

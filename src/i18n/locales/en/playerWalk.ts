@@ -40,6 +40,7 @@ export const playerWalk = {
     accuracy: '{{title}} · within {{distance}}',
     allow: 'Allow location',
     resume: 'Resume',
+    mayMissStops: 'The next stops may be missed.',
     good: {
       title: 'GPS good',
       advice: 'Each story is ready as you reach its stop.',

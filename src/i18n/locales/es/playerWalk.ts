@@ -42,6 +42,7 @@ export const playerWalk: typeof english = {
     accuracy: '{{title}} · margen de {{distance}}',
     allow: 'Permitir ubicación',
     resume: 'Reanudar',
+    mayMissStops: 'Puede que no se detecten las próximas paradas.',
     good: {
       title: 'Buen GPS',
       advice: 'Cada historia estará lista al llegar a su parada.',

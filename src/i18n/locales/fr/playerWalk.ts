@@ -42,6 +42,7 @@ export const playerWalk: typeof english = {
     accuracy: '{{title}} · à {{distance}} près',
     allow: 'Autoriser la position',
     resume: 'Reprendre',
+    mayMissStops: 'Les prochaines étapes risquent d’être manquées.',
     good: {
       title: 'Bon signal GPS',
       advice: 'Chaque récit est prêt dès votre arrivée à l’étape.',
