@@ -38,7 +38,7 @@ export const ExperienceCard = memo(function ExperienceCard({
     >
       <MediaPicture url={experience.coverUrl} size="small" className="absolute inset-0" />
       <View className="flex-row flex-wrap gap-1.5 px-3 pt-3">
-        {facts.finished !== '' && <CoverBadge icon="check" tone="success" label={facts.finished} />}
+        {facts.finished !== '' && <CoverBadge icon="flag" tone="success" label={facts.finished} />}
         {facts.farCity !== '' && <CoverBadge icon="map-pin" label={facts.farCity} />}
         {experience.official && (
           <CoverBadge icon="check-circle" tone="info" label={t('official')} />

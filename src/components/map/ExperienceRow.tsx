@@ -23,7 +23,7 @@ export function ExperienceRow({
   return (
     <Touchable
       aria-label={facts.accessibilityLabel}
-      className="flex-row items-center gap-3.5 px-gutter py-2"
+      className="flex-row items-center gap-3.5 py-2"
       onPress={onPress}
     >
       <MediaPicture

@@ -34,7 +34,7 @@ export function PlaceResults({
   }
   return (
     <View testID="place-results">
-      <PlaceRows places={places} onSelect={onSelect} />
+      <PlaceRows places={places} query={query} onSelect={onSelect} />
     </View>
   );
 }

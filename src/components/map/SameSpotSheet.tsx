@@ -2,6 +2,7 @@ import { sortSearchResults, type ExperienceSummary } from '@cobbletale/domain';
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SheetFrame, SheetTitle, sizes } from '@/design-system';
@@ -19,13 +20,15 @@ export function SameSpotSheet({ members, onClose }: SameSpotSheetProps): ReactEl
 
   function renderMember({ item: experience }: { item: ExperienceSummary }): ReactElement {
     return (
-      <ExperienceRow
-        experience={experience}
-        onPress={() => {
-          onClose();
-          openExperience(experience.id);
-        }}
-      />
+      <View className="px-gutter">
+        <ExperienceRow
+          experience={experience}
+          onPress={() => {
+            onClose();
+            openExperience(experience.id);
+          }}
+        />
+      </View>
     );
   }
 
