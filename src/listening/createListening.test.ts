@@ -92,6 +92,18 @@ describe('playback', () => {
     expect(listening.store.getState().tour?.isAudioLoading).toBe(true);
   });
 
+  it('is not resumed by Continue for a museum visitor who reads', async () => {
+    const experience = { ...WALK, type: 'museum_guide' } as const;
+    const { listening } = await startTour({
+      experience,
+      stopId: 'stop0',
+      settings: { prefersReading: true },
+    });
+    listening.closeTour();
+    await listening.startTour(experience);
+    expect(listening.store.getState().tour?.state.playback.kind).toBe('idle');
+  });
+
   it('prefetches the next stop once the story plays', async () => {
     const { player, offline } = await startTour({ stopId: 'stop3' });
     player.changeStatus({ isLoaded: true });

@@ -166,7 +166,9 @@ export function createListening(dependencies: ListeningDependencies): Listening 
     }
     const state = liveStore.getState().tour?.state;
     if (isWalk && state && stopId) records.recordSample(state.progress, stopId);
-    const firstStopId = stopId ?? (state && findResumableStop(state.stops, state.progress)?.id);
+    const shouldResume = state && (isWalk || !settings.getState().prefersReading);
+    const firstStopId =
+      stopId ?? (shouldResume ? findResumableStop(state.stops, state.progress)?.id : undefined);
     if (firstStopId && !isReading) runner?.dispatch({ type: 'play', stopId: firstStopId });
     runner?.dispatch({ type: 'resume_location' });
   }
