@@ -1,8 +1,9 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { PageFooter } from './PageFooter';
 import { SheetFrame } from './SheetFrame';
 import { SheetTitle } from './SheetTitle';
 import { sizes } from './theme';
@@ -26,14 +27,21 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = footer
+    ? footerHeight + sizes.gutter
+    : Math.max(insets.bottom, sizes.gutter);
+  const measuredFooter = footer && (
+    <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+      <PageFooter className="border-x border-t border-line bg-raised">{footer}</PageFooter>
+    </View>
+  );
+
   return (
-    <SheetFrame title={title} footer={footer} onClose={onClose}>
-      <BottomSheetScrollView enableFooterMarginAdjustment={Boolean(footer)}>
+    <SheetFrame title={title} footer={measuredFooter} onClose={onClose}>
+      <BottomSheetScrollView>
         <SheetTitle title={title} onClose={onClose} />
-        <View
-          className={`px-gutter ${className}`}
-          style={{ paddingBottom: Math.max(footer ? 0 : insets.bottom, sizes.gutter) }}
-        >
+        <View className={`px-gutter ${className}`} style={{ paddingBottom }}>
           {children}
         </View>
       </BottomSheetScrollView>
