@@ -32,9 +32,9 @@ test('the finish screen shares the link', async ({ page }) => {
   await openApp(page, `${GUIDE_PATH}/12`);
   await expectAudioToAdvance(page);
   await skipToStoryEnd(page);
-  await expect(getText(page, 'Enter the number on the label')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Enter the number on the label' })).toBeVisible();
   await getButton(page, 'Stops').click();
-  await getButton(page, 'End tour').click();
+  await getButton(page, 'End visit').click();
   await expect(getButton(page, 'Not now')).toBeVisible();
   await expectGuideLinkToBeShared(page);
 });

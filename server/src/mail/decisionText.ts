@@ -70,13 +70,13 @@ const es: typeof en = {
     heading: 'Tu experiencia está oculta',
     body: 'Un moderador la ha revisado y ha decidido que no puede mostrarse tal como está. Sus enlaces y códigos QR impresos no funcionan mientras esté oculta.',
     footnote:
-      'En la app, abre Biblioteca y luego Mis creaciones. Corrige la experiencia y toca «Pedir otra revisión».',
+      'En la app, abre Biblioteca y luego Creaciones. Corrige la experiencia y toca «Pedir otra revisión».',
   },
   restored: {
     subject: 'Tu experiencia se ha restaurado en Cobbletale',
     heading: 'Tu experiencia se ha restaurado',
     body: 'Un moderador la ha restaurado. Sus enlaces y códigos QR impresos vuelven a funcionar, salvo que la hayas retirado.',
-    footnote: 'La encontrarás en la app, en Biblioteca, dentro de Mis creaciones.',
+    footnote: 'La encontrarás en la app, en Biblioteca, dentro de Creaciones.',
   },
 };
 
@@ -110,13 +110,13 @@ const fr: typeof en = {
     heading: 'Votre visite est masquée',
     body: 'Un modérateur l’a examinée et a décidé qu’elle ne pouvait pas être affichée en l’état. Ses liens et ses codes QR imprimés ne fonctionnent pas tant qu’elle est masquée.',
     footnote:
-      'Dans l’application, ouvrez Bibliothèque, puis Mes créations. Corrigez la visite et touchez «\u00A0Demander un réexamen\u00A0».',
+      'Dans l’application, ouvrez Collection, puis Créations. Corrigez la visite et touchez «\u00A0Demander un réexamen\u00A0».',
   },
   restored: {
     subject: 'Votre visite est rétablie sur Cobbletale',
     heading: 'Votre visite est rétablie',
     body: 'Un modérateur l’a rétablie. Ses liens et ses codes QR imprimés fonctionnent de nouveau, sauf si vous l’avez retirée.',
-    footnote: 'Retrouvez-la dans l’application, sous Bibliothèque, puis Mes créations.',
+    footnote: 'Retrouvez-la dans l’application, sous Collection, puis Créations.',
   },
 };
 

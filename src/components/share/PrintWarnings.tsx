@@ -24,7 +24,7 @@ export function UnpublishedChangesWarning({
       action={
         <Button
           label={t('print.reviewChanges')}
-          variant="secondary"
+          variant="outline"
           size="small"
           onPress={() => router.push(getDraftHref(id, 'preview'))}
         />
@@ -47,7 +47,7 @@ export function MissingTranscriptsWarning({
       action={
         <Button
           label={t('print.addTranscripts')}
-          variant="secondary"
+          variant="outline"
           size="small"
           onPress={() => router.push(getDraftHref(id, 'stops'))}
         />

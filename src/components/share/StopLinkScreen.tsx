@@ -9,6 +9,7 @@ import { ExperienceScreen } from '@/components/experience/ExperienceScreen';
 import { showToast } from '@/design-system';
 import { useExperience } from '@/hooks/useExperience';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSetting } from '@/hooks/useSetting';
 import { useTourLauncher } from '@/hooks/useTourLauncher';
 
 const VERSION_CHECK_TIMEOUT_MS = 1000;
@@ -25,6 +26,7 @@ export function StopLinkScreen({ experienceId, stopKey }: StopLinkScreenProps): 
   });
   const [hasTimedOut, setHasTimedOut] = useState(false);
   const launchTour = useTourLauncher();
+  const [prefersReading] = useSetting('prefersReading');
   const isLinkHandled = useRef(false);
 
   useEffect(() => {
@@ -43,14 +45,15 @@ export function StopLinkScreen({ experienceId, stopKey }: StopLinkScreenProps): 
       isLinkHandled.current = true;
       router.replace({ pathname: '/experience/[id]', params: { id: experience.id } });
       if (stop) {
-        launchTour(experience, { stopId: stop.id });
+        const isReading = prefersReading && experience.type === 'museum_guide';
+        launchTour(experience, { stopId: stop.id, isReading });
       } else {
         const number = parseLabelNumber(stopKey);
         showToast(number === null ? t('link.removedStop') : t('link.noStop', { number }), {
           tone: 'danger',
         });
       }
-    }, [experience, published, isFetching, hasTimedOut, launchTour, stopKey, t]),
+    }, [experience, published, isFetching, hasTimedOut, launchTour, prefersReading, stopKey, t]),
   );
 
   return <ExperienceScreen experienceId={experienceId} />;

@@ -21,7 +21,7 @@ export function HiddenNotice({ creation }: HiddenNoticeProps): ReactElement | nu
   const appealButton = (
     <Button
       label={t(hasOpenAppeal ? 'hiddenNotice.resend' : 'appeal.action')}
-      variant="secondary"
+      variant="outline"
       size="small"
       onPress={() => router.push({ pathname: '/experience/[id]/appeal', params: { id } })}
     />

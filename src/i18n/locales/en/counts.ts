@@ -11,7 +11,7 @@ export const counts = {
   heard_other: 'stops heard',
   finished_one: 'visit finished',
   finished_other: 'visits finished',
-  privacy: 'Counts are anonymous. The app’s leave out listeners who have turned them off.',
+  privacy: 'Counts are anonymous. Those from the app leave out listeners who have turned them off.',
   byStop: 'Stop by stop',
   breakdown: '{{openedCount, number}} in a browser, {{heardCount, number}} in the app',
   emptyTitle: 'No listeners yet',

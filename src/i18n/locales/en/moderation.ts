@@ -113,7 +113,7 @@ export const moderation = {
     action: 'Ask for another look',
     intro:
       'A moderator will see your draft as it is now, so make your corrections first. If they restore it, this is the version that listeners get.',
-    message: 'Message to the moderator (optional)',
+    message: 'Message (optional)',
     messageHint: 'Say what you changed, or why it should stay as it is.',
     send: 'Send to a moderator',
     sent: 'Sent. We’ll e-mail you the decision.',

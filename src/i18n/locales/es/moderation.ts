@@ -116,7 +116,7 @@ export const moderation: typeof english = {
     action: 'Pedir otra revisión',
     intro:
       'Un moderador verá tu borrador tal como está ahora, así que corrígelo antes. Si la restaura, esta es la versión que tendrán los oyentes.',
-    message: 'Mensaje para el moderador (opcional)',
+    message: 'Mensaje (opcional)',
     messageHint: 'Explica qué has cambiado o por qué debería quedarse igual.',
     send: 'Enviar a moderación',
     sent: 'Enviado. Te comunicaremos la decisión por correo.',

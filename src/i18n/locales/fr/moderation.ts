@@ -94,7 +94,7 @@ export const moderation: typeof english = {
     consequence:
       'Une visite masquée quitte Explorer, et ses liens et codes imprimés ne fonctionnent plus.',
     reason: 'Motif',
-    note: 'Message à l’auteur (facultatif)',
+    note: 'Mot à l’auteur (facultatif)',
     noteHint:
       'Indiquez l’étape ou la photo à corriger. L’auteur le reçoit par e-mail, sans votre nom.',
   },
@@ -117,7 +117,7 @@ export const moderation: typeof english = {
     action: 'Demander un réexamen',
     intro:
       'Un modérateur verra votre brouillon tel qu’il est maintenant : corrigez-le d’abord. Si la visite est rétablie, les auditeurs auront cette version.',
-    message: 'Message au modérateur (facultatif)',
+    message: 'Message (facultatif)',
     messageHint: 'Dites ce que vous avez changé, ou pourquoi rien ne doit changer.',
     send: 'Envoyer à la modération',
     sent: 'Envoyé. Vous recevrez la décision par e-mail.',
