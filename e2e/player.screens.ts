@@ -146,6 +146,21 @@ test('a walk left in the middle of a story', async ({ page }) => {
   await captureScreen(page, 'detail-continue');
 });
 
+test('an arrival behind the transcript, then Detail offline', async ({ page }) => {
+  const walk = await fetchWalk();
+  await startTour(page, walk, { position: getPointNear(walk.stops[1]!, 10) });
+  await getButton(page, 'Read').click();
+  await moveTo(page, getPointNear(walk.stops[2]!, 10));
+  await page.getByRole('button', { name: `Open player: ${walk.stops[2]!.title}` }).waitFor();
+  await captureScreen(page, 'transcript-arrival');
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Minimise player').click();
+  await disconnectApi(page);
+  await page.evaluate(() => window.dispatchEvent(new Event('offline')));
+  await page.getByText(/^Not downloaded/).waitFor();
+  await captureScreen(page, 'detail-not-downloaded');
+});
+
 test('a museum guide', async ({ page }) => {
   await startTour(page, await fetchMuseum(), {
     settings: { familyMode: true },
@@ -190,7 +205,7 @@ test('a museum guide read in the largest text', async ({ page }) => {
   await captureScreen(page, 'transcript-largest-text');
   await getText(page, 'Look for').scrollIntoViewIfNeeded();
   await captureScreen(page, 'transcript-largest-callout');
-  await page.getByRole('radio').first().click();
+  await page.getByRole('radio').last().click();
   await captureScreen(page, 'transcript-largest-quiz');
 });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTour } from './useTour';
 
-/** `3 of 8 stops heard`. */
+/** `3 of 8 stops done`. */
 export function useHeardCountText(): string {
   const { t } = useTranslation('player');
   const stops = useTour(({ experience }) => experience.stops);
