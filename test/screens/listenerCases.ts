@@ -84,12 +84,14 @@ export const LISTENER_CASES: ScreenCase[] = [
     state: 'in French',
     params: { id: walk.id },
     prepare: ({ settings }) => settings.update({ language: 'fr' }),
-    expectedTexts: ['Les plus récents', /^il y a \d+ jours$/],
+    expectedTexts: ['Les plus récents'],
+    expectedLabels: [/il y a \d+ jours/],
   },
   {
     route: 'experience/[id]/reviews',
     params: { id: walk.id },
-    expectedTexts: [newestReview!.authorName],
+    expectedTexts: [walk.title],
+    expectedLabels: [new RegExp(`^${newestReview!.authorName}`)],
   },
   {
     route: 'experience/[id]/review',

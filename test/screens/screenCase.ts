@@ -18,6 +18,8 @@ export type ScreenCase = {
   /** The names of the buttons to press, in order. */
   buttons?: (string | RegExp)[];
   expectedTexts: (string | RegExp)[];
+  /** Accessibility labels, for groups whose texts are hidden from screen readers. */
+  expectedLabels?: RegExp[];
   expectedTestIds?: string[];
 };
 

@@ -64,7 +64,14 @@ describe('renders', () => {
   });
 
   for (const screenCase of SCREEN_CASES) {
-    const { route, state, buttons = [], expectedTexts, expectedTestIds = [] } = screenCase;
+    const {
+      route,
+      state,
+      buttons = [],
+      expectedTexts,
+      expectedLabels = [],
+      expectedTestIds = [],
+    } = screenCase;
 
     it(state ? `${route}: ${state}` : route, async () => {
       const runtime = await startRuntime(screenCase.login, screenCase.services);
@@ -75,6 +82,8 @@ describe('renders', () => {
       expect(consoleMessages).toEqual([]);
       expect(listNativeFaults()).toEqual([]);
       for (const text of expectedTexts) expect(screen.getAllByText(text)).not.toHaveLength(0);
+      for (const label of expectedLabels)
+        expect(screen.getAllByLabelText(label)).not.toHaveLength(0);
       for (const id of expectedTestIds) {
         expect(screen.getAllByTestId(id, { includeHiddenElements: true })).not.toHaveLength(0);
       }
