@@ -12,12 +12,12 @@ import { ScrollView, View } from 'react-native';
 import type { LocalDraft } from '@/authoring/localDraft';
 import { GuardedButton } from '@/components/common/GuardedButton';
 import { MapCanvas } from '@/components/map/MapCanvas';
-import { createUserMarker } from '@/components/map/mapMarkers';
 import { Button, Page, PageFooter, TextField } from '@/design-system';
 import type { MapCamera, MapViewProps } from '@/services/map';
 
 import { EditorTitleBar } from '../editor/EditorTitleBar';
 import { useEditorBack } from '../editor/useEditorBack';
+import { addUserMarker } from './draftMarkers';
 import { MapHint } from './MapHint';
 import { RemotePinNotice, type Neighbour } from './RemotePinNotice';
 import { StandingSheet } from './StandingSheet';
@@ -149,7 +149,7 @@ export function PinEditor({
           onPress={placePin}
           onLongPress={placePin}
           onUserPan={freezeCamera}
-          markers={livePosition ? [...markers, createUserMarker(livePosition.latest)] : markers}
+          markers={addUserMarker(markers, livePosition?.latest)}
           circles={circles}
         />
         {earlierPositions.length > 0 && (

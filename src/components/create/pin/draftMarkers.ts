@@ -3,9 +3,10 @@ import {
   toLatLng,
   type DraftContent,
   type DraftStopContent,
+  type LatLng,
 } from '@cobbletale/domain';
 
-import { createStopMarker } from '@/components/map/mapMarkers';
+import { createStopMarker, createUserMarker } from '@/components/map/mapMarkers';
 import type { MapCircle, MapMarker } from '@/services/map';
 
 import { formatStopOrdinal } from '../editor/stopLabels';
@@ -42,4 +43,9 @@ export function createRadiusCircles(stops: readonly DraftStopContent[]): MapCirc
     centre,
     radiusM,
   }));
+}
+
+/** The creator's dot goes below `markers`, because they often stand on a pin. */
+export function addUserMarker(markers: MapMarker[], position: LatLng | undefined): MapMarker[] {
+  return position ? [{ ...createUserMarker(position), zIndex: 0 }, ...markers] : markers;
 }

@@ -1,12 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 
 import { MapCanvas } from '@/components/map/MapCanvas';
-import { createUserMarker } from '@/components/map/mapMarkers';
 import { palette } from '@/design-system';
 import type { MapCamera } from '@/services/map';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
-import { createDraftMarkers, createRadiusCircles } from '../pin/draftMarkers';
+import { addUserMarker, createDraftMarkers, createRadiusCircles } from '../pin/draftMarkers';
 import { useInitialCamera } from '../pin/useInitialCamera';
 import { useLivePosition } from '../pin/useLivePosition';
 import { useStopActions } from './useStopActions';
@@ -26,7 +25,7 @@ export function DraftRouteMap({ draft }: DraftScreenProps): ReactElement {
     <MapCanvas
       isInteractive
       camera={points.length > 0 ? fitCamera : initialCamera}
-      markers={livePosition ? [...markers, createUserMarker(livePosition.latest)] : markers}
+      markers={addUserMarker(markers, livePosition?.latest)}
       lines={[{ id: 'route', points, color: palette.accent, style: 'dotted' }]}
       circles={circles}
       onLongPress={addStop}

@@ -26,10 +26,10 @@ export function SortByNumberRow({ draft: { id, content } }: DraftScreenProps): R
   return (
     <ListRow
       icon="list"
-      tone="accent"
+      iconTone="accent"
       label={t('stops.sort')}
       description={t('stops.sortHint')}
-      trailing={null}
+
       onPress={sortStops}
     />
   );
