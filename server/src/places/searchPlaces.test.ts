@@ -30,7 +30,8 @@ beforeAll(async () => void (await searchPlaces('a')));
 describe('a place search on a new server', () => {
   it.each([
     ['Roma', 'Rome', 'Italy'],
-    ['München', 'München', 'Germany'],
+    ['München', 'Munich', 'Germany'],
+    ['Kiev', 'Kyiv', 'Ukraine'],
     ['東京', 'Tokyo', 'Japan'],
     ['МОСКВА', 'Moscow', 'Russia'],
     ['  sao   PAULO ', 'São Paulo', 'Brazil'],

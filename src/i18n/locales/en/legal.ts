@@ -56,7 +56,7 @@ export const legal = {
       googleMaps: 'The map on phones. Map data © Google and its providers.',
       openStreetMap:
         'Streets in the browser preview. © OpenStreetMap contributors, Open Database Licence.',
-      geoNames: 'City names and positions in place search, indexed from geonames.org. CC BY 3.0.',
+      geoNames: 'City names and positions in place search, indexed from geonames.org. CC BY 4.0.',
       figtree: 'The typeface. © The Figtree Project Authors, SIL Open Font Licence 1.1.',
       feather: 'The icons. © Cole Bemis, MIT Licence.',
     },

@@ -59,7 +59,7 @@ export const legal: typeof english = {
       openStreetMap:
         'Las calles de la vista previa en navegador. © colaboradores de OpenStreetMap, licencia ODbL.',
       geoNames:
-        'Nombres y posiciones de ciudades en la búsqueda, indexados a partir de geonames.org. CC BY 3.0.',
+        'Nombres y posiciones de ciudades en la búsqueda, indexados a partir de geonames.org. CC BY 4.0.',
       figtree: 'La tipografía. © The Figtree Project Authors, licencia SIL Open Font 1.1.',
       feather: 'Los iconos. © Cole Bemis, licencia MIT.',
     },

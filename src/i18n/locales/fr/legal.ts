@@ -59,7 +59,7 @@ export const legal: typeof english = {
       openStreetMap:
         'Les rues de l’aperçu dans le navigateur. © les contributeurs d’OpenStreetMap, licence ODbL.',
       geoNames:
-        'Noms et positions des villes dans la recherche, indexés à partir de geonames.org. CC BY 3.0.',
+        'Noms et positions des villes dans la recherche, indexés à partir de geonames.org. CC BY 4.0.',
       figtree: 'La police. © The Figtree Project Authors, licence SIL Open Font 1.1.',
       feather: 'Les icônes. © Cole Bemis, licence MIT.',
     },

@@ -1,0 +1,2 @@
+-- The server imports its current cities again when these tables are empty.
+TRUNCATE "cities", "city_names";
