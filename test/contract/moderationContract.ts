@@ -30,6 +30,7 @@ async function createHiddenExperience(owner: ContractClient, moderator: Contract
   const reportId = await hideTarget(moderator, 'experience', params.id);
   return {
     params,
+    reportId,
     restore: () => moderator.call('restoreReported', { params: { id: reportId } }),
     async saveTitle(title: string) {
       const draft = await owner.call('getDraft', { params });
@@ -113,6 +114,18 @@ export function describeModeration() {
           hiddenNote: expectedNote,
           hasOpenAppeal: false,
         });
+      });
+    }
+
+    for (const action of ['hideReported', 'dismissReports'] as const) {
+      it(`stay open after ${action} on a report that is already decided`, async ({
+        owner,
+        moderator,
+      }) => {
+        const { reportId, appeal, getCreation } = await createHiddenExperience(owner, moderator);
+        await appeal();
+        await moderator.call(action, { params: { id: reportId } });
+        expect((await getCreation())?.hasOpenAppeal).toBe(true);
       });
     }
 

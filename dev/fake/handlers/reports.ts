@@ -143,16 +143,20 @@ export const reportHandlers: FakeHandlers<typeof reportEndpoints> = {
 
   hideReported({ state, caller, params, body }) {
     const report = getReport(state, params.id);
-    const appeals = listOpenAppeals(state, report.targetId);
+    const appeals = report.state === 'open' ? listOpenAppeals(state, report.targetId) : [];
     moveReports(state, caller, appeals, 'dismissed');
-    const reports = listGroup(state, report, 'open');
+    const reports = listGroup(state, report, 'open').filter(({ isAppeal }) => !isAppeal);
     if (report.state === 'dismissed' && !report.isAppeal) reports.push(report);
     moveReports(state, caller, reports, 'actioned');
     if (reports.length + appeals.length > 0) hideTarget(state, report, body.note);
   },
 
   dismissReports({ state, caller, params }) {
-    moveReports(state, caller, listGroup(state, getReport(state, params.id), 'open'), 'dismissed');
+    const report = getReport(state, params.id);
+    const reports = listGroup(state, report, 'open').filter(
+      ({ isAppeal }) => !isAppeal || report.state === 'open',
+    );
+    moveReports(state, caller, reports, 'dismissed');
   },
 
   restoreReported({ state, caller, params }) {

@@ -45,12 +45,18 @@ async function setHiddenReason(
   else await hideExperience(tx, targetId, reason);
 }
 
-/** Returns the number of reports that changed state. Every action settles an open appeal. */
+/** A hide or a dismissal of a decided report is a repeat, so it must not refuse a later appeal. */
+function shouldSettleAppeal(action: ModerationAction, report: ReportRow): boolean {
+  return action === 'restore' || report.state === 'open';
+}
+
+/** Returns the number of reports and appeals that changed state. */
 async function moveReports(
   tx: Transaction,
   action: ModerationAction,
-  { id, targetType, targetId }: ReportRow,
+  report: ReportRow,
 ): Promise<number> {
+  const { id, targetType, targetId } = report;
   const { condition, state } = getTransition(action, id);
   const isOnTarget = and(eq(reports.targetType, targetType), eq(reports.targetId, targetId));
   const movedReports = await tx
@@ -58,6 +64,7 @@ async function moveReports(
     .set({ state })
     .where(and(isOnTarget, condition, ne(reports.state, state), not(reports.isAppeal)))
     .returning({ id: reports.id });
+  if (!shouldSettleAppeal(action, report)) return movedReports.length;
   const settledAppeals = await tx
     .update(reports)
     .set({ state: 'dismissed' })
