@@ -3,6 +3,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
 import { selectStoredSummary } from '@/offline/experienceSources';
+import { getManifestQueryKey } from '@/offline/manifests';
 
 import { useDownload } from './useDownloads';
 import { useRuntime } from './useRuntime';
@@ -29,7 +30,7 @@ export function useLocalExperience(experienceId: string): LocalExperience {
   const summary = selectStoredSummary(download, started);
 
   const { data: manifest, isLoading } = useQuery<Experience | null>({
-    queryKey: ['manifests', experienceId, summary?.version],
+    queryKey: getManifestQueryKey(experienceId, summary?.version),
     queryFn: summary ? async () => (await offline.readManifest(summary)) ?? null : skipToken,
     // The old version stays on screen while its update is read.
     placeholderData: (previous) =>

@@ -1,4 +1,5 @@
 import { experienceSchema, type Experience } from '@cobbletale/domain';
+import type { QueryKey } from '@tanstack/react-query';
 
 import type { RecordFormat, RecordStorage } from '@/store/recordStorage';
 
@@ -15,6 +16,11 @@ export type Manifests = {
   /** `listKept` is called last, so it sees a manifest that was added during this call. */
   removeAllExcept: (listKept: () => ManifestId[]) => Promise<void>;
 };
+
+/** The key under which screens cache a stored manifest, or null for a missing one. */
+export function getManifestQueryKey(experienceId: string, version: number | undefined): QueryKey {
+  return ['manifests', experienceId, version];
+}
 
 function getKey({ id, version }: ManifestId): string {
   return `${FORMAT.name}/${id}/${version}`;

@@ -7,6 +7,7 @@ import { createExperience, createNextVersion } from '../../test/offline/experien
 import { advanceTime, installFakeTimers, launchPhone, type Phone } from '../../test/offline/phone';
 import { createScriptedServer, type ScriptedServer } from '../../test/offline/scriptedServer';
 import { FILE_CHECK_DELAY_MS } from './createOffline';
+import { getManifestQueryKey } from './manifests';
 import { PREFETCHED_MANIFEST_COUNT } from './streaming';
 
 installFakeTimers();
@@ -87,6 +88,16 @@ describe('an experience that was only streamed', () => {
     expect(phone.offline.streamingStore.getState().summaries).toEqual([]);
     expect(phone.progress.getState()[experience.id]).toEqual(progress);
   });
+
+  it('is stored again for a guest once it is published again', async () => {
+    server.experiences.delete(experience.id);
+    await phone.offline.synchronise();
+    server.publishExperience(experience);
+    await phone.offline.synchronise();
+    expect(phone.offline.streamingStore.getState().summaries).toMatchObject([
+      { id: experience.id },
+    ]);
+  });
 });
 
 describe('an experience begun on another device', () => {
@@ -95,6 +106,15 @@ describe('an experience begun on another device', () => {
     await phone.signIn();
     await relaunchOffline();
     expect(await phone.offline.loadExperience(experience.id)).toEqual(experience);
+  });
+
+  it('reaches a screen that found no manifest beside its summary', async () => {
+    const queryKey = getManifestQueryKey(experience.id, experience.version);
+    await phone.signIn();
+    server.progress.set(experience.id, progress);
+    phone.queryClient.setQueryData(queryKey, null);
+    await phone.offline.synchronise();
+    expect(phone.queryClient.getQueryData(queryKey)).toEqual(experience);
   });
 });
 

@@ -12,6 +12,7 @@ import {
 import type { OfflineDependencies } from './dependencies';
 import { collectGarbage } from './garbageCollection';
 import type { LocalContent } from './localContent';
+import { getManifestQueryKey } from './manifests';
 import { fetchPublishedVersions } from './publishedVersions';
 
 const MAX_STARTED_EXPERIENCE_COUNT = 100;
@@ -29,7 +30,7 @@ export type Streaming = {
   retryPrefetch: () => void;
   /**
    * Stores those of `accountSummaries` that were begun on another device, forgets withdrawn
-   * experiences, and fetches the outdated manifests and those of the most recently played.
+   * experiences, and fetches the manifests of the outdated, republished and most recently played.
    */
   refreshStartedExperiences: (accountSummaries: ExperienceSummary[]) => Promise<void>;
 };
@@ -39,7 +40,7 @@ function findFiles(experience: Experience, urls: string[]): MediaFile[] {
 }
 
 export function createStreaming(
-  { api, progress }: Pick<OfflineDependencies, 'api' | 'progress'>,
+  { api, progress, queryClient }: Pick<OfflineDependencies, 'api' | 'progress' | 'queryClient'>,
   content: LocalContent,
   onFetchFailure: () => void,
 ): Streaming {
@@ -90,6 +91,9 @@ export function createStreaming(
 
   function saveStartedExperience(experience: Experience): void {
     void manifests.write(experience);
+    // A screen may have looked for this manifest while only its summary was stored.
+    const queryKey = getManifestQueryKey(experience.id, experience.version);
+    if (queryClient.getQueryData(queryKey) === null) queryClient.setQueryData(queryKey, experience);
     const summaries = [
       experienceSummarySchema.parse(experience),
       ...listOtherSummaries(experience.id),
@@ -126,9 +130,11 @@ export function createStreaming(
   async function applyPublishedVersions(experienceIds: string[]): Promise<void> {
     for (const { id, version } of await fetchPublishedVersions(api, experienceIds)) {
       const summary = findSummary(id);
-      if (!summary) continue;
-      if (version === null) void streamingStore.update({ summaries: listOtherSummaries(id) });
-      else if (version > summary.version) await fetchStartedExperience(id);
+      if (version === null) {
+        if (summary) void streamingStore.update({ summaries: listOtherSummaries(id) });
+      } else if (!summary || version > summary.version) {
+        await fetchStartedExperience(id);
+      }
     }
   }
 
