@@ -10,6 +10,6 @@ export type DeviceService = {
    * Without a screen reader, or in the background, it speaks nothing and resolves at once.
    */
   announce: (text: string) => Promise<void>;
-  /** Moves the screen reader's focus to `view`. Does nothing without one. */
+  /** Moves the screen reader's focus to `view`. Does nothing without one, or if `view` is unmounted. */
   focusView: (view: HostInstance) => void;
 };

@@ -1,4 +1,4 @@
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo, AppState, type HostInstance } from 'react-native';
 import { beforeEach, expect, it, vi } from 'vitest';
 
 import { createPhoneDevice } from './phoneDevice';
@@ -17,6 +17,7 @@ vi.mock('react-native', () => {
       addEventListener,
       isScreenReaderEnabled: async () => true,
       announceForAccessibilityWithOptions: vi.fn(),
+      sendAccessibilityEvent: vi.fn(),
     },
   };
 });
@@ -51,4 +52,15 @@ it('waits for the announcements queued before it', async () => {
 it('does not wait for a timer in the background', async () => {
   AppState.currentState = 'background';
   await expect(device.announce('Arrived')).resolves.toBeUndefined();
+});
+
+it('focuses a mounted view', () => {
+  const view = { isConnected: true } as HostInstance;
+  device.focusView(view);
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(view, 'focus');
+});
+
+it('does not focus an unmounted view', () => {
+  device.focusView({ isConnected: false } as HostInstance);
+  expect(AccessibilityInfo.sendAccessibilityEvent).not.toHaveBeenCalled();
 });

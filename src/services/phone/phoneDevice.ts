@@ -50,7 +50,9 @@ export function createPhoneDevice(): DeviceService {
       await waitForAnnouncement(text, speechEndMs - nowMs);
     },
     focusView(view) {
-      if (isScreenReaderEnabled) AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
+      // React Native reports an error for an unmounted view, such as a row that its sheet deleted.
+      if (isScreenReaderEnabled && view.isConnected)
+        AccessibilityInfo.sendAccessibilityEvent(view, 'focus');
     },
   };
 }
