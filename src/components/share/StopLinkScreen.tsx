@@ -1,13 +1,14 @@
 import { findLinkedStop, findStop, parseLabelNumber } from '@cobbletale/domain';
 import { useQuery } from '@tanstack/react-query';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getExperienceOptions } from '@/api/experienceQueries';
 import { ExperienceScreen } from '@/components/experience/ExperienceScreen';
 import { showToast } from '@/design-system';
 import { useExperience } from '@/hooks/useExperience';
+import { useHasTimedOut } from '@/hooks/useHasTimedOut';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSetting } from '@/hooks/useSetting';
 import { useTourLauncher } from '@/hooks/useTourLauncher';
@@ -24,15 +25,10 @@ export function StopLinkScreen({ experienceId, stopKey }: StopLinkScreenProps): 
     ...getExperienceOptions(useRuntime().api, experienceId),
     refetchOnMount: 'always',
   });
-  const [hasTimedOut, setHasTimedOut] = useState(false);
+  const hasTimedOut = useHasTimedOut(isFetching, VERSION_CHECK_TIMEOUT_MS);
   const launchTour = useTourLauncher();
   const [prefersReading] = useSetting('prefersReading');
   const isLinkHandled = useRef(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setHasTimedOut(true), VERSION_CHECK_TIMEOUT_MS);
-    return (): void => clearTimeout(timer);
-  }, []);
 
   useFocusEffect(
     useCallback(() => {

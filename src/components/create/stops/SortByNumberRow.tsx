@@ -29,7 +29,6 @@ export function SortByNumberRow({ draft: { id, content } }: DraftScreenProps): R
       iconTone="accent"
       label={t('stops.sort')}
       description={t('stops.sortHint')}
-
       onPress={sortStops}
     />
   );
