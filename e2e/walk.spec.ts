@@ -144,6 +144,19 @@ test('a paused story is closed from the bar in one tap, and can be continued', a
   await expect(getButton(page, 'Continue')).toBeVisible();
 });
 
+test('a sample that was paused continues at its position after a restart', async ({ page }) => {
+  const walk = await fetchWalk();
+  const stop = walk.stops[1]!;
+  await openApp(page, `/experience/${walk.id}`);
+  await getStopRow(page, stop).click();
+  await expectAudioToAdvance(page, stop);
+  await pauseAt(page, 90);
+
+  await openApp(page, `/experience/${walk.id}`);
+  await getButton(page, 'Continue').click();
+  expect((await expectAudioToAdvance(page, stop)).currentTime).toBeGreaterThanOrEqual(90);
+});
+
 test('a stop sampled from home leaves the walk to be started at stop 1', async ({ page }) => {
   const walk = await fetchWalk();
   await openApp(page, `/experience/${walk.id}`, { position: getPointNear(walk.stops[0]!, 2000) });

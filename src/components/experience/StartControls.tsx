@@ -20,12 +20,14 @@ import type { TourMode } from '@/listening/listeningTypes';
 type ContinueControlsProps = {
   experience: Experience;
   progress: Progress;
+  isSampleOnly: boolean;
   onStart: (mode: TourMode) => void;
 };
 
 function ContinueControls({
   experience: { stops },
   progress,
+  isSampleOnly,
   onStart,
 }: ContinueControlsProps): ReactElement {
   const { t } = useTranslation(['experience', 'player']);
@@ -47,16 +49,25 @@ function ContinueControls({
             })}
       </Text>
       <View className="flex-row gap-2.5">
-        <RoundButton
-          icon="rotate-ccw"
-          label={t('startOver')}
-          size={sizes.button}
-          onPress={() => setIsConfirming(true)}
-        />
+        {isSampleOnly ? (
+          <GuardedButton
+            label={t('startTour')}
+            variant="secondary"
+            className="shrink grow"
+            onPress={() => onStart('restart')}
+          />
+        ) : (
+          <RoundButton
+            icon="rotate-ccw"
+            label={t('startOver')}
+            size={sizes.button}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
         <GuardedButton
           label={t('continue')}
-          icon="play"
-          className="flex-1"
+          icon={isSampleOnly ? undefined : 'play'}
+          className="grow"
           onPress={() => onStart('continue')}
         />
       </View>
@@ -88,7 +99,7 @@ export function StartControls({ experience }: StartControlsProps): ReactElement 
     launchTour(experience, { mode });
   }
 
-  if (!progress?.lastStopId || isSampleOnly)
+  if (!progress?.lastStopId || (isSampleOnly && progress.positionSec === 0))
     return (
       <GuardedButton
         label={t(isMuseum ? 'startGuide' : 'startTour')}
@@ -105,5 +116,12 @@ export function StartControls({ experience }: StartControlsProps): ReactElement 
       />
     );
   }
-  return <ContinueControls experience={experience} progress={progress} onStart={startTour} />;
+  return (
+    <ContinueControls
+      experience={experience}
+      progress={progress}
+      isSampleOnly={isSampleOnly}
+      onStart={startTour}
+    />
+  );
 }
