@@ -1,4 +1,4 @@
-import { findResumableStop, formatClock, listHeardStops } from '@cobbletale/domain';
+import { findResumableStop, formatClock, getLabelNumber, listHeardStops } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -37,7 +37,7 @@ export function ContinueRow({
   const stop = stops && findResumableStop(stops, progress);
   const hasPosition = Boolean(stop) && progress.positionSec > 0;
   const details = stop
-    ? [t('progress.stop', { number: stop.number ?? stop.order + 1 }), stop.title]
+    ? [t('progress.stop', { number: getLabelNumber(stop) }), stop.title]
     : [t('progress.heard', { heardCount, stopCount: summary.stopCount })];
   const labelParts = [
     `${t('progress.continue')} ${summary.title}`,

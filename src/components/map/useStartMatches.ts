@@ -60,7 +60,8 @@ export function useStartMatches(text: string, centre: LatLng | null): StartMatch
     matches: query === '' ? [] : toMatches(data),
     isLoading: isFetching,
     async findMatches() {
-      if (trimmedText === '') return [];
+      const areDownloadsStale = downloads !== null && query !== trimmedText;
+      if (trimmedText === '' || areDownloadsStale) return [];
       const options = getNearestMatchesOptions(api, { ...filters, query: trimmedText }, centre);
       await queryClient.prefetchQuery(options);
       return toMatches(queryClient.getQueryData(options.queryKey));
