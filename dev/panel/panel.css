@@ -132,3 +132,10 @@ html {
   background: var(--track);
   cursor: pointer;
 }
+
+/* On a phone a covered screen keeps its layout. Without one, a virtualised list mounts every row. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+  opacity: 0;
+}
