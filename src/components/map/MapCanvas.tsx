@@ -18,6 +18,7 @@ import { computeBounds } from '@/services/mapProjection';
 import { mapColors } from '@/services/mapTheme';
 
 import { RouteDrawing } from './drawing/RouteDrawing';
+import { omitCoveredMarkers, omitDistantMarkers } from './markerCulling';
 
 const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 const NO_LINES: MapLine[] = [];
@@ -28,6 +29,7 @@ type MeasuredMapProps = Omit<MapViewProps, 'padding'> & { frame: MapFrame };
 function MeasuredMap({
   camera,
   frame,
+  markers,
   lines = NO_LINES,
   circles = NO_CIRCLES,
   onViewportChange,
@@ -43,6 +45,7 @@ function MeasuredMap({
   // After a gesture, neither a new frame nor a change of renderer may restore the same camera.
   const [overriddenCamera, setOverriddenCamera] = useState<MapCamera | null>(null);
   const targetPose = camera === overriddenCamera ? null : cameraPose;
+  const shownPose = targetPose ?? settledPose;
 
   const reportViewport = useEffectEvent((pose: MapPose, poseFrame: MapFrame) =>
     onViewportChange?.({ ...pose, bounds: computeBounds(pose, poseFrame) }),
@@ -55,10 +58,11 @@ function MeasuredMap({
     <Renderer
       {...rendererProps}
       frame={frame}
-      initialPose={targetPose ?? settledPose}
+      initialPose={shownPose}
       targetPose={targetPose}
       isMotionReduced={isMotionReduced}
       isScreenReaderEnabled={device.isScreenReaderEnabled()}
+      markers={omitDistantMarkers(omitCoveredMarkers(markers, shownPose.zoom), shownPose, frame)}
       lines={lines}
       circles={circles}
       onGestureStart={() => {

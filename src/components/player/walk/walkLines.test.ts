@@ -24,3 +24,14 @@ it('draws the walked line up to a listener on the leg', () => {
 it('draws no walked line to a listener far from the leg', () => {
   expect(listWalkedLines(-900)).toEqual([]);
 });
+
+it('draws the legs that are still ahead as one line', () => {
+  const points = [0, 300, 600, 900].map((eastM): RoutePoint => ({
+    stop: { id: String(eastM) } as Stop,
+    position: createPoint(eastM),
+    state: 'later',
+  }));
+  expect(createWalkLines(points, null)).toMatchObject([
+    { points: points.map(({ position }) => position) },
+  ]);
+});

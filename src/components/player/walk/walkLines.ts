@@ -23,7 +23,7 @@ function createLine(
  * One line a leg, and one from `listenerPosition` to the next stop. The leg from a heard stop ends at
  * the listener while they are on it.
  */
-export function createWalkLines(points: RoutePoint[], listenerPosition: LatLng | null): MapLine[] {
+function createLegLines(points: RoutePoint[], listenerPosition: LatLng | null): MapLine[] {
   return points.flatMap(({ stop, position, state }, index) => {
     const previous = points[index - 1];
     const walkedState = previous?.state === 'heard' ? 'heard' : 'later';
@@ -43,4 +43,17 @@ export function createWalkLines(points: RoutePoint[], listenerPosition: LatLng |
       ...createLine(stop.id, listenerPosition, position, 'next'),
     ];
   });
+}
+
+/** Joins each run of legs in one style, because every line is a view of its own on a native map. */
+export function createWalkLines(points: RoutePoint[], listenerPosition: LatLng | null): MapLine[] {
+  const lines: MapLine[] = [];
+  for (const leg of createLegLines(points, listenerPosition)) {
+    const lastLine = lines.at(-1);
+    const hasSameStyle = lastLine?.color === leg.color && lastLine?.style === leg.style;
+    if (hasSameStyle && lastLine.points.at(-1) === leg.points[0])
+      lastLine.points.push(...leg.points.slice(1));
+    else lines.push(leg);
+  }
+  return lines;
 }
