@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { SavedExperienceRow } from './SavedExperienceRow';
 
 type FavouriteRowProps = { favourite: StoredFavourite };
 
-export function FavouriteRow({
+export const FavouriteRow = memo(function FavouriteRow({
   favourite: { summary, isWithdrawn },
 }: FavouriteRowProps): ReactElement {
   const { t } = useTranslation(['library', 'common']);
@@ -65,4 +65,4 @@ export function FavouriteRow({
       </View>
     </SavedExperienceRow>
   );
-}
+});

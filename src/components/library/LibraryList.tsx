@@ -1,7 +1,7 @@
+import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 
 import { useTabBarClearance } from '@/components/navigation/useTabBarClearance';
 import { Button, PageBody, SectionHeading, sizes, StateMessage } from '@/design-system';
@@ -11,8 +11,8 @@ const EMPTY_ICONS = {
   favourites: 'heart',
   progress: 'headphones',
 } as const;
-/** The visible screen of rows, one above it and one below it. */
-const MOUNTED_SCREEN_COUNT = 3;
+/** New rows come first and should be seen, so the list does not hold the old first row in place. */
+const SCROLL_ANCHORING = { disabled: true };
 
 type LibraryListProps<Item> = {
   tab: keyof typeof EMPTY_ICONS;
@@ -54,11 +54,11 @@ export function LibraryList<Item>({
 
   const itemCount = t('itemCount', { count: items.length });
   return (
-    <FlatList
+    <FlashList
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => renderRow(item)}
-      windowSize={MOUNTED_SCREEN_COUNT}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
       contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom: bottomClearance }}
       ListHeaderComponent={
         <SectionHeading

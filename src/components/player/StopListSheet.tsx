@@ -31,7 +31,7 @@ export function StopListSheet({
       <SheetTitle title={t('stops')} onClose={onClose} />
       <BottomSheetFlatList
         data={stops}
-        windowSize={5}
+        windowSize={3}
         renderItem={({ item }) => renderStop(item)}
         ListFooterComponent={listFooter}
         contentContainerStyle={{
