@@ -7,6 +7,9 @@ import { useAnnouncement } from './screenReader';
 import { Text } from './Text';
 import { applyOpacity, palette, type Tone } from './theme';
 
+/** Beside a longer description, the action would leave the text a narrow column. */
+const MAX_SHORT_DESCRIPTION_LENGTH = 90;
+
 type BannerProps = {
   icon: IconName;
   title: string;
@@ -26,6 +29,7 @@ export function Banner({
   action,
   isFullWidth = false,
 }: BannerProps): ReactElement {
+  const isLong = (description?.length ?? 0) > MAX_SHORT_DESCRIPTION_LENGTH;
   // Covered screens also gain a banner, as when the connection drops.
   const [hasAppearedInFocus] = useState(useNavigation().isFocused);
   useAnnouncement(hasAppearedInFocus ? title : null);
@@ -36,7 +40,7 @@ export function Banner({
       style={{ backgroundColor: applyOpacity(palette[tone], 0.14) }}
     >
       <Icon name={icon} size={22} tone={tone} />
-      <View role="status" className="shrink grow basis-36">
+      <View role="status" className={`shrink grow ${isLong ? 'basis-3/4' : 'basis-36'}`}>
         <Text variant="label">{title}</Text>
         {description ? (
           <Text variant="small" tone="secondary">

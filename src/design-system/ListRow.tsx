@@ -36,7 +36,7 @@ export function ListRow({
     <>
       {icon && <Icon name={icon} size={22} tone={iconTone} />}
       <View className="flex-1">
-        <Text variant="label" tone={tone}>
+        <Text variant="label" tone={tone} className="text-left">
           {label}
         </Text>
         {description ? (

@@ -1,3 +1,4 @@
+import { isAccurateFix } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,8 +18,12 @@ export function SignalPill(): ReactElement | null {
   const hasOffer = useTour(({ state }) => state.offer !== null);
   const accuracyM = useTour(({ state }) => Math.round(state.detector.lastFix?.accuracyM ?? 0));
 
-  if (isCompact || hasOffer || accuracyM <= 0 || (signal !== 'good' && signal !== 'weak'))
-    return null;
+  const fixSignal = useTour(({ state: { detector } }) =>
+    detector.lastFix && isAccurateFix(detector.lastFix) ? 'good' : 'weak',
+  );
+
+  // `signal` follows the fixes after a delay, during which the two would contradict each other.
+  if (isCompact || hasOffer || accuracyM <= 0 || signal !== fixSignal) return null;
   return (
     <MapPill
       leading={
