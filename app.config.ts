@@ -39,7 +39,7 @@ export default function createAppConfig(): ExpoConfig {
   return withoutUnusedCapabilities({
     name: 'Cobbletale',
     slug: 'cobbletale',
-    version: '1.0.0',
+    version: '1.1.0',
     scheme: 'cobbletale',
     platforms: ['ios', 'android'],
     orientation: 'portrait',

@@ -12,6 +12,7 @@ import { createRecordStorage } from '@/store/recordStorage';
 import { createMemoryFiles, MEMORY_URI_PREFIX } from './memoryFiles';
 import { createMemoryBackend, createMemorySecrets } from './memoryStorage';
 import sample from './samples/phone-1.0.json';
+import additions from './samples/phone-1.1-additions.json';
 
 vi.mock('@/services/ids', () => ({ createId: () => crypto.randomUUID() }));
 vi.useFakeTimers();
@@ -21,8 +22,8 @@ function serialiseRecords(records: object) {
 }
 
 /** Loads every module that stores something, on the sample and with a server that never answers. */
-async function openSample() {
-  const entries = new Map(serialiseRecords(sample.keyValueRecords));
+async function openSample(laterRecords = {}) {
+  const entries = new Map(serialiseRecords({ ...sample.keyValueRecords, ...laterRecords }));
   const mediaFiles = Object.entries(sample.mediaFileSizes).map(
     ([path, bytes]) => [path, 'x'.repeat(bytes)] as const,
   );
@@ -50,8 +51,8 @@ async function openSample() {
     ownReviews: createOwnReviews(core.storage, core.session),
     diagnostics: createDiagnostics({ ...core, build: { platform: 'ios', appVersion: '1.0.0' } }),
   };
-  for (const { load } of [core.session, core.settings, core.progress, ...Object.values(modules)])
-    await load();
+  const coreStores = [core.session, core.settings, core.progress, core.lastCity];
+  for (const { load } of [...coreStores, ...Object.values(modules)]) await load();
   return {
     ...core,
     ...modules,
@@ -111,6 +112,24 @@ describe('what release 1.0 stored on a phone', async () => {
   it("keeps the draft's latest edit", () => {
     expect(Object.values(app.authoring.drafts.getState())).toMatchObject([
       { content: { title: 'Edited offline' } },
+    ]);
+  });
+});
+
+describe('what release 1.1 added', async () => {
+  const app = await openSample(additions);
+
+  it('keeps the picked city', () => {
+    expect(app.lastCity.getState().city?.name).toBe('Lisbon');
+  });
+
+  it('keeps the preference for reading', () => {
+    expect(app.settings.getState().prefersReading).toBe(true);
+  });
+
+  it('keeps the mark of a sampled walk', () => {
+    expect(Object.values(app.progress.getState()).map(app.tourRecords.isSampleOnly)).toEqual([
+      true,
     ]);
   });
 });

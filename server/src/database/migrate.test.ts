@@ -66,4 +66,22 @@ describe('the migrations', () => {
       { positionSec: 3 },
     ]);
   });
+
+  it('open a database written by version 1.1', async () => {
+    const server = await startServerOnSample('database-1.1.sql');
+    const session = await server.call('signIn', {
+      body: { email: 'ana@example.com', password: TEST_PASSWORD },
+    });
+
+    expect((await server.call('listCreations', {}, session)).items).toMatchObject([
+      {
+        hiddenNote: 'Check the cover.',
+        hasOpenAppeal: true,
+        labelChanges: [{ oldNumber: 2, newNumber: 7 }],
+      },
+    ]);
+    expect((await server.call('listInstitutions', { query: {} }, session)).items).toMatchObject([
+      { evidence: 'tiles.example', declineNote: 'No staff page.' },
+    ]);
+  });
 });
