@@ -5,6 +5,9 @@ const FOCUSABLE_SELECTOR = 'button, input, textarea, a[href], [tabindex]';
 function syncInertAttribute({ target }: MutationRecord): void {
   if (!(target instanceof HTMLElement)) return;
   target.inert = target.ariaHidden === 'true' && target.querySelector(FOCUSABLE_SELECTOR) !== null;
+  const { activeElement } = document;
+  if (target.inert && activeElement instanceof HTMLElement && target.contains(activeElement))
+    activeElement.blur();
 }
 
 /**
