@@ -5,7 +5,7 @@ import {
   type LatLng,
   type Stop,
 } from '@cobbletale/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -63,7 +63,8 @@ type WalkMapProps = {
   onSelectStop: (stop: Stop) => void;
 };
 
-export function WalkMap({
+/** Memoised, so that opening a sheet or a panel does not redraw the route. */
+export const WalkMap = memo(function WalkMap({
   focusedStop,
   isCovered,
   topInset,
@@ -155,4 +156,4 @@ export function WalkMap({
       </View>
     </>
   );
-}
+});
