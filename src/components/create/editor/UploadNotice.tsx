@@ -1,5 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -31,13 +30,6 @@ export function UploadNotice({ draft, isShownOffline }: UploadNoticeProps): Reac
   const { authoring } = useRuntime();
   const upload = useStore(authoring.uploader, (uploads) => uploads[draft.id]);
   const isOnline = useIsOnline();
-  const [uploadAtFocus, setUploadAtFocus] = useState(upload);
-  useFocusEffect(
-    useCallback(
-      () => setUploadAtFocus(authoring.uploader.getState()[draft.id]),
-      [authoring, draft.id],
-    ),
-  );
 
   const isShown = isOnline ? upload !== undefined : isShownOffline;
   if (!isShown) return null;
@@ -65,14 +57,12 @@ export function UploadNotice({ draft, isShownOffline }: UploadNoticeProps): Reac
     const sentences = [t('uploads.waiting', { count })];
     if (pendingUploads.some((media) => isMarkedUnchecked(draft, media)))
       sentences.push(t('notCheckedHint'));
-    // Offline, an earlier failure is only a file that waits for the connection.
-    const hasJustFailed = upload !== undefined && upload !== uploadAtFocus;
     return (
       <NoticeRow
         icon="cloud-off"
         tone="secondary"
         message={sentences.join(' ')}
-        action={hasJustFailed ? retryAction : null}
+        action={upload?.kind === 'failed' ? retryAction : null}
       />
     );
   }
