@@ -21,7 +21,6 @@ const tourMarksSchema = z.object({
   startedRound: z.int().nullable(),
   recappedRound: z.int().nullable(),
   wasReviewRequested: z.boolean(),
-  wasReviewRequestedOnCompletion: z.boolean().default(false),
   sample: sampleSchema.nullable().default(null),
 });
 type TourMarks = z.infer<typeof tourMarksSchema>;
@@ -30,7 +29,6 @@ const NO_MARKS: TourMarks = {
   startedRound: null,
   recappedRound: null,
   wasReviewRequested: false,
-  wasReviewRequestedOnCompletion: false,
   sample: null,
 };
 
@@ -46,9 +44,8 @@ export type TourRecords = {
   isSampleOnly: (progress: Progress) => boolean;
   recordEffect: (experienceId: string, effect: RecordEffect) => void;
   recordRecap: (progress: Progress) => void;
-  /** A complete tour asks once more, even when an early end has asked. */
-  wasReviewRequested: (experienceId: string, isComplete: boolean) => boolean;
-  recordReviewRequest: (experienceId: string, isComplete: boolean) => void;
+  wasReviewRequested: (experienceId: string) => boolean;
+  recordReviewRequest: (experienceId: string) => void;
   onMilestone: (listener: (milestone: Milestone) => void) => void;
 };
 
@@ -116,16 +113,8 @@ export function createTourRecords({
       updateMarks(experienceId, { recappedRound: round });
       void settings.update({ finishedTourCount: settings.getState().finishedTourCount + 1 });
     },
-    wasReviewRequested(experienceId, isComplete) {
-      const { wasReviewRequested, wasReviewRequestedOnCompletion } = getMarks(experienceId);
-      return isComplete ? wasReviewRequestedOnCompletion : wasReviewRequested;
-    },
-    recordReviewRequest(experienceId, isComplete) {
-      updateMarks(experienceId, {
-        wasReviewRequested: true,
-        ...(isComplete && { wasReviewRequestedOnCompletion: true }),
-      });
-    },
+    wasReviewRequested: (experienceId) => getMarks(experienceId).wasReviewRequested,
+    recordReviewRequest: (experienceId) => updateMarks(experienceId, { wasReviewRequested: true }),
     onMilestone: (listener) => void milestoneListeners.push(listener),
   };
 }

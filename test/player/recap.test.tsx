@@ -64,10 +64,16 @@ describe('after an early end', () => {
     expect(screen.getByRole('heading', { name: lastStop.title })).toBeDefined();
   });
 
-  it('the first complete recap asks for a review again', async () => {
+  it('the recap asks for a review', async () => {
+    await endVisitEarly();
+    expect(screen.getByText('How was your visit?')).toBeDefined();
+  });
+
+  it('the complete recap does not ask for a review again', async () => {
     await endVisitEarly();
     await pressButton('Resume');
     await finishStory();
-    expect(screen.getByText('How was your visit?')).toBeDefined();
+    expect(screen.getByText('You explored it all')).toBeDefined();
+    expect(screen.queryByText('How was your visit?')).toBeNull();
   });
 });

@@ -29,22 +29,16 @@ import type { Recap } from '@/listening/listeningTypes';
 
 import { RecapSummary } from './RecapSummary';
 
-/**
- * A listener is asked on an experience's first recap and on its first complete one, and never about
- * their own or one that they reviewed.
- */
-function useShouldAskForReview({ experience, progress, isRehearsal }: Recap): boolean {
+/** True on an experience's first recap, unless the listener owns it or has reviewed it. */
+function useShouldAskForReview({ experience, isRehearsal }: Recap): boolean {
   const { listening } = useRuntime();
   const { user } = useSession();
   const { content: review } = useOwnReview(experience.id);
-  const isComplete = progress.finishedAt !== null;
-  const [isFirstRequest] = useState(
-    !isRehearsal && !listening.wasReviewRequested(experience.id, isComplete),
-  );
+  const [isFirstRequest] = useState(!isRehearsal && !listening.wasReviewRequested(experience.id));
 
   useEffect(() => {
-    if (isFirstRequest) listening.recordReviewRequest(experience.id, isComplete);
-  }, [listening, experience.id, isComplete, isFirstRequest]);
+    if (isFirstRequest) listening.recordReviewRequest(experience.id);
+  }, [listening, experience.id, isFirstRequest]);
 
   return isFirstRequest && !review && user?.id !== experience.ownerId;
 }
