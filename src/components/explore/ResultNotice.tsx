@@ -41,12 +41,6 @@ export function ResultNotice({ kind, onClearFilters, onRetry }: ResultNoticeProp
           <Button label={t('filters.clear')} onPress={onClearFilters} />
         </StateMessage>
       );
-    case 'noTextMatch':
-      return (
-        <StateMessage icon="search" title={t('noMatch.title')} description={t('noMatch.textBody')}>
-          <Button label={t('clearSearch')} onPress={onClearFilters} />
-        </StateMessage>
-      );
     case 'noDownloads':
       return (
         <StateMessage

@@ -54,8 +54,8 @@ describe('the result rows', () => {
     expect(listRows([], { filters: { query: 'zzyzx', type: 'route' } })).toEqual(['noMatch']);
   });
 
-  it('do not mention filters when only text is set', () => {
-    expect(listRows([], { filters: { query: 'zzyzx' } })).toEqual(['noTextMatch']);
+  it('count the search text as a filter', () => {
+    expect(listRows([], { filters: { query: 'zzyzx' } })).toEqual(['noMatch']);
   });
 
   it('do not call a city empty from the downloads alone', () => {

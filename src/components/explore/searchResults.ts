@@ -18,7 +18,7 @@ export type SearchResults = {
 };
 
 export type ResultNoticeKind =
-  'nothingHere' | 'noMatch' | 'noTextMatch' | 'noMatchNearby' | 'noDownloads' | 'furtherAway';
+  'nothingHere' | 'noMatch' | 'noMatchNearby' | 'noDownloads' | 'furtherAway';
 
 export type ResultRow =
   { kind: 'experience'; experience: ExperienceSummary } | { kind: ResultNoticeKind };
@@ -45,8 +45,7 @@ export function buildResultRows({
 }: SearchResults): ResultRow[] {
   const isFiltered = countActiveFilters(filters) > 0;
   if (items.length === 0) {
-    if (countActiveFilters({ ...filters, query: '' }) > 0) return [{ kind: 'noMatch' }];
-    if (filters.query) return [{ kind: 'noTextMatch' }];
+    if (isFiltered) return [{ kind: 'noMatch' }];
     return [{ kind: isOffline ? 'noDownloads' : 'nothingHere' }];
   }
 

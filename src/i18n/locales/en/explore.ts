@@ -26,8 +26,7 @@ export const explore = {
   },
   noMatch: {
     title: 'Nothing matches',
-    body: 'Try other words or fewer filters.',
-    textBody: 'Check the spelling, or try other words.',
+    body: 'Check the spelling, or try other words and fewer filters.',
   },
   noDownloads: {
     title: 'Nothing downloaded',

@@ -28,8 +28,7 @@ export const explore: typeof english = {
   },
   noMatch: {
     title: 'Sin resultados',
-    body: 'Prueba con otras palabras o menos filtros.',
-    textBody: 'Revisa la ortografía o prueba con otras palabras.',
+    body: 'Revisa la ortografía o prueba con otras palabras y menos filtros.',
   },
   noDownloads: {
     title: 'No hay descargas',

@@ -28,8 +28,7 @@ export const explore: typeof english = {
   },
   noMatch: {
     title: 'Aucun résultat',
-    body: 'Essayez d’autres mots ou moins de filtres.',
-    textBody: 'Vérifiez l’orthographe ou essayez d’autres mots.',
+    body: 'Vérifiez l’orthographe, ou essayez d’autres mots et moins de filtres.',
   },
   noDownloads: {
     title: 'Aucun téléchargement',
