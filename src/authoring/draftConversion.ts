@@ -69,7 +69,10 @@ export function toMeasuredDraft(draft: LocalDraft): PublishableDraft {
   return { ...draft.content, id: draft.id, stops };
 }
 
-/** What the Player needs for a rehearsal. Stops that a listener could not play are left out. */
+/**
+ * What the Player needs for a rehearsal. Stops that a listener could not play are left out, and the
+ * others keep the `order` that they have in the editor.
+ */
 export function toRehearsalExperience(
   draft: LocalDraft,
   owner: User,
@@ -86,9 +89,14 @@ export function toRehearsalExperience(
     }))
     .filter((stop) => stop.audioUrl !== null)
     .filter((stop) => (content.type === 'museum_guide' ? stop.number : stop.lat) !== null);
+  const published = toPublishedContent({ ...content, id: draft.id, stops });
   return {
-    ...toPublishedContent({ ...content, id: draft.id, stops }),
+    ...published,
     id: draft.id,
+    stops: published.stops.map((stop) => ({
+      ...stop,
+      order: content.stops.findIndex(({ id }) => id === stop.id),
+    })),
     title: content.title.trim() || fallbackTitle,
     ownerId: owner.id,
     institutionId: null,

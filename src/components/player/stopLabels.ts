@@ -4,9 +4,9 @@ import { t } from 'i18next';
 /** `Stop 4 of 7` on a route, `Stop 12` in a museum. */
 export function describeStopNumber(stop: Stop, { stops }: Experience): string {
   const number = getLabelNumber(stop);
-  return stop.number === null
-    ? t('player:stopOfTotal', { number, total: stops.length })
-    : t('player:stopNumber', { number });
+  if (stop.number !== null) return t('player:stopNumber', { number });
+  // A rehearsal omits unfinished stops, so its last number can exceed `stops.length`.
+  return t('player:stopOfTotal', { number, total: getLabelNumber(stops.at(-1) ?? stop) });
 }
 
 /** A photo's alt text: its caption when it has one. */
