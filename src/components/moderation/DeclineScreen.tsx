@@ -17,7 +17,7 @@ import { navigateBack } from '../navigation/navigateBack';
 import { ModeratorPage } from './ModeratorPage';
 import { RequestSummary } from './RequestSummary';
 
-/** The API accepts an empty note only because released apps send none. */
+/** `note` is optional in the API. The form requires it, so that the requester knows what to change. */
 const declineFormSchema = z.object({ note: createTextSchema({ ...LIMITS.moderatorNote, min: 1 }) });
 
 type DeclineScreenProps = { requestId: string };
