@@ -29,6 +29,12 @@ test('each empty tab says what to do, and links to Explore', async ({ page }) =>
   await expect(page.getByRole('tab', { name: 'Explore', selected: true })).toBeVisible();
 });
 
+test('the last tab is in view at 320 px without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/library');
+  await expect(page.getByRole('tab', { name: 'My creations' })).toBeInViewport({ ratio: 0.99 });
+});
+
 test('Update fetches only the changed file, and progress carries over', async ({ page }) => {
   const owner = await createAccount();
   const original = await publishCopy(owner, alamoToHaight);

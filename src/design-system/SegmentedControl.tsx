@@ -85,7 +85,7 @@ export function SegmentedControl<Value extends string>({
                   setOffsetsByValue((offsets) => ({ ...offsets, [segment.value]: layout.x }))
                 }
                 onPress={() => onChange(segment.value)}
-                className={`min-h-target grow flex-row items-center justify-center gap-1.5 rounded-full ${segment.icon ? 'px-3.5' : 'px-2'} ${isSelected ? 'bg-accent' : ''}`}
+                className={`min-h-target grow flex-row items-center justify-center gap-1.5 rounded-full ${segment.icon ? 'px-3.5' : 'px-1.5'} ${isSelected ? 'bg-accent' : ''}`}
               >
                 {segment.icon && <Icon name={segment.icon} size={16} tone={tone} />}
                 <Text variant={segments.length > 3 ? 'caption' : 'smallStrong'} tone={tone}>

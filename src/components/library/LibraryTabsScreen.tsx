@@ -11,6 +11,7 @@ import { DownloadList } from './DownloadList';
 import { FavouriteList } from './FavouriteList';
 import { OfflineBanner } from './OfflineBanner';
 import { UnfinishedTourList } from './UnfinishedTourList';
+import { useIsNarrow } from './useIsNarrow';
 
 const TABS = [
   { name: 'downloaded', Body: DownloadList },
@@ -27,6 +28,7 @@ type LibraryTabsScreenProps = {
 export function LibraryTabsScreen({ tabName }: LibraryTabsScreenProps): ReactElement {
   const { t } = useTranslation(['library', 'common']);
   const { offline } = useRuntime();
+  const isNarrow = useIsNarrow();
   const selectedTab = TABS.find(({ name }) => name === tabName) ?? TABS[0];
 
   useFocusEffect(useCallback(() => void offline.synchronise(), [offline]));
@@ -35,11 +37,14 @@ export function LibraryTabsScreen({ tabName }: LibraryTabsScreenProps): ReactEle
     <Page>
       <TitleBar title={t('common:tabs.library')} />
       <View className="gap-3 px-gutter pb-2">
-        <SegmentedControl
-          segments={TABS.map(({ name }) => ({ value: name, label: t(`tabs.${name}`) }))}
-          value={selectedTab.name}
-          onChange={(tab) => router.setParams({ tab })}
-        />
+        {/* On a narrow screen, four labels fit only by extending into the gutter. */}
+        <View className={isNarrow ? '-mx-4' : ''}>
+          <SegmentedControl
+            segments={TABS.map(({ name }) => ({ value: name, label: t(`tabs.${name}`) }))}
+            value={selectedTab.name}
+            onChange={(tab) => router.setParams({ tab })}
+          />
+        </View>
         <OfflineBanner />
       </View>
       <selectedTab.Body />
