@@ -12,6 +12,7 @@ import {
 } from '@/design-system';
 
 const WAVEFORM_HEIGHTS = [10, 20, 28, 16, 24, 12, 18, 8];
+const COMPACT_WAVEFORM_HEIGHTS = [10, 20, 28, 16, 8];
 
 type PanelIllustrationProps = {
   picture: number;
@@ -30,6 +31,7 @@ export function PanelIllustration({
   caption,
 }: PanelIllustrationProps): ReactElement {
   const isCompact = useIsCompact();
+  const waveformHeights = isCompact ? COMPACT_WAVEFORM_HEIGHTS : WAVEFORM_HEIGHTS;
   return (
     <View aria-hidden className="flex-1 justify-end">
       <Picture source={picture} className="absolute inset-0 bottom-px" />
@@ -50,7 +52,7 @@ export function PanelIllustration({
           </Text>
         </View>
         <View className="flex-row items-center gap-[3px]">
-          {WAVEFORM_HEIGHTS.map((height) => (
+          {waveformHeights.map((height) => (
             <View key={height} className="w-[3px] rounded-full bg-accent" style={{ height }} />
           ))}
         </View>

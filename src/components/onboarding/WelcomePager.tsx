@@ -82,7 +82,7 @@ export function WelcomePager({ onFinish }: WelcomePagerProps): ReactElement {
           {PANELS.map(({ name }, index) => (
             <View
               key={name}
-              className={`h-2 rounded-full ${index === currentIndex ? 'w-6 bg-accent' : 'w-2 bg-track'}`}
+              className={`h-2 rounded-full ${index === currentIndex ? 'w-6 bg-accent' : 'w-2 bg-muted'}`}
             />
           ))}
         </View>
