@@ -43,6 +43,21 @@ test('sign-up shows each fault beside its field', async ({ page }) => {
   await expect(page.getByRole('alert')).toHaveText([/already has an account/]);
 });
 
+test('the tabs keep their position when the form changes', async ({ page }) => {
+  await page.setViewportSize({ width: 430, height: 932 });
+  await openApp(page, '/sign-in');
+  const initialBox = await page.getByRole('tablist').boundingBox();
+  await page.getByRole('tab', { name: 'Create account' }).click();
+  await expect(getField(page, 'Display name')).toBeVisible();
+  expect(await page.getByRole('tablist').boundingBox()).toEqual(initialBox);
+});
+
+test('sign-up shows the consent notice without scrolling on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/sign-in?form=signUp');
+  await expect(getText(page, /you accept the terms of use/)).toBeInViewport({ ratio: 1 });
+});
+
 test('a wrong password is refused, and the next attempt signs in', async ({ page }) => {
   const account = await createListener();
   await openApp(page, '/sign-in?next=/account');
@@ -67,6 +82,14 @@ test('an invalid verification link offers a new one, which verifies in the app',
   await openApp(page, link.pathname + link.search);
   await expect(getText(page, 'Your e-mail is verified')).toBeVisible();
   expect(await account.api.call(endpoints.getAccount, {})).toMatchObject({ emailVerified: true });
+});
+
+test('an invalid verification link tells a guest to sign in for a new one', async ({ page }) => {
+  await openApp(page, '/verify?code=expired');
+  await expect(getText(page, /Sign in to ask for a new one/)).toBeVisible();
+  await getButton(page, 'Sign in').click();
+  await submitSignIn(page, await createListener());
+  await expect(getButton(page, 'Send a new link')).toBeVisible();
 });
 
 test('a forgotten password is reset through the mailed link, which works once', async ({

@@ -6,12 +6,16 @@ import { View } from 'react-native';
 import { Banner, Button } from '@/design-system';
 import { useSession } from '@/hooks/useSession';
 
+type ExpiredSessionBannerProps = { className?: string };
+
 /** The way back to sign-in for a user who closed it after a 401. */
-export function ExpiredSessionBanner(): ReactElement | null {
+export function ExpiredSessionBanner({
+  className,
+}: ExpiredSessionBannerProps): ReactElement | null {
   const { t } = useTranslation('auth');
   if (useSession().status !== 'expired') return null;
   return (
-    <View className="mb-3">
+    <View className={className}>
       <Banner
         icon="lock"
         isFullWidth

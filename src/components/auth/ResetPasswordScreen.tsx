@@ -54,7 +54,7 @@ export function ResetPasswordScreen({ code }: ResetPasswordScreenProps): ReactEl
           <FormFooter form={form} label={t('reset.action')} />
         </>
       ) : (
-        <InvalidLinkMessage>
+        <InvalidLinkMessage description={t('invalidLink.body')}>
           <Button label={t('requestNewLink')} onPress={() => router.replace('/forgot-password')} />
         </InvalidLinkMessage>
       )}

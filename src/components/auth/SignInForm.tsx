@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, PageBody } from '@/design-system';
+import { Button, PageBody, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { EmailField } from '../forms/EmailField';
@@ -21,6 +21,7 @@ export type CredentialsFormProps = {
 export function SignInForm({ header, email, onEmailChange }: CredentialsFormProps): ReactElement {
   const { t } = useTranslation('auth');
   const { api, session } = useRuntime();
+  const isCompact = useIsCompact();
   const form = useValidatedForm({
     schema: endpoints.signIn.body,
     defaultValues: { email, password: '' },
@@ -34,7 +35,7 @@ export function SignInForm({ header, email, onEmailChange }: CredentialsFormProp
 
   return (
     <>
-      <PageBody className="gap-4" bottomClearance={0}>
+      <PageBody className={isCompact ? 'gap-3' : 'gap-4'} bottomClearance={0}>
         {header}
         <EmailField
           control={form.control}

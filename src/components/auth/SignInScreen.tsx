@@ -56,9 +56,12 @@ export function SignInScreen({ initialForm, destination }: SignInScreenProps): R
           </Text>
         </>
       )}
-      <Text tone="secondary" className="mb-3">
-        {t(isRenewal ? 'expired.body' : `${formName}.intro`)}
-      </Text>
+      {/* At this width every intro takes two lines, so the tabs keep their position. */}
+      {(isRenewal || !isCompact) && (
+        <Text tone="secondary" className="mb-3 max-w-[280px]">
+          {t(isRenewal ? 'expired.body' : `${formName}.intro`)}
+        </Text>
+      )}
       <OfflineBanner title={t('offline')} className="mb-3" />
       <SegmentedControl
         segments={FORM_NAMES.map((value) => ({ value, label: t(`${value}.action`) }))}

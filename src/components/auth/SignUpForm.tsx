@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, PageBody, showToast, Text } from '@/design-system';
+import { Button, PageBody, showToast, Text, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { EmailField } from '../forms/EmailField';
@@ -19,6 +19,7 @@ const POLICY_NAMES = ['terms', 'privacy'] as const;
 export function SignUpForm({ header, email, onEmailChange }: CredentialsFormProps): ReactElement {
   const { t } = useTranslation(['auth', 'legal']);
   const { api, session, account } = useRuntime();
+  const isCompact = useIsCompact();
   const form = useValidatedForm({
     schema: endpoints.signUp.body,
     defaultValues: { displayName: '', email, password: '' },
@@ -32,7 +33,7 @@ export function SignUpForm({ header, email, onEmailChange }: CredentialsFormProp
 
   return (
     <>
-      <PageBody className="gap-4" bottomClearance={0}>
+      <PageBody className={isCompact ? 'gap-3' : 'gap-4'} bottomClearance={0}>
         {header}
         <FormField
           control={form.control}

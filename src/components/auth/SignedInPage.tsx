@@ -18,7 +18,7 @@ export function SignedInPage({ title, children }: SignedInPageProps): ReactEleme
   return (
     <Page>
       <TitleBar title={title} onBack={navigateBack} />
-      <ExpiredSessionBanner />
+      <ExpiredSessionBanner className="mb-3" />
       {user ? (
         <Fragment key={user.id}>{children(user)}</Fragment>
       ) : (

@@ -47,10 +47,13 @@ function VerificationOutcome({ code }: VerifyEmailScreenProps): ReactElement {
     );
   }
   if (isCodeRefused) {
+    const isSignedIn = status === 'signed_in';
     return (
-      <InvalidLinkMessage>
+      <InvalidLinkMessage
+        description={t(isSignedIn ? 'invalidLink.body' : 'invalidLink.guestBody')}
+      >
         <Button
-          label={t(status === 'signed_in' ? 'requestNewLink' : 'signIn.action')}
+          label={t(isSignedIn ? 'requestNewLink' : 'signIn.action')}
           isBusy={resend.isPending}
           onPress={() => resend.mutate()}
         />

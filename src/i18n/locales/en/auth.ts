@@ -31,7 +31,11 @@ export const auth = {
   linkSent: 'To verify your e-mail, open the link we sent to {{email}}',
   offline: 'You’re offline. Connect to sign in or create an account.',
   continue: 'Continue',
-  invalidLink: 'This link no longer works',
+  invalidLink: {
+    title: 'This link no longer works',
+    body: 'It has expired or was already used.',
+    guestBody: 'It has expired or was already used. Sign in to ask for a new one.',
+  },
   banner: {
     title: 'Verify your e-mail',
     body: 'To start publishing, open the link we sent to {{email}}',

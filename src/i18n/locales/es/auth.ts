@@ -33,7 +33,11 @@ export const auth: typeof english = {
   linkSent: 'Para verificar tu correo, abre el enlace enviado a {{email}}',
   offline: 'Sin conexión. Conéctate para entrar o crear una cuenta.',
   continue: 'Continuar',
-  invalidLink: 'Este enlace ya no sirve',
+  invalidLink: {
+    title: 'Este enlace ya no sirve',
+    body: 'Ha caducado o ya se ha usado.',
+    guestBody: 'Ha caducado o ya se ha usado. Inicia sesión para pedir uno nuevo.',
+  },
   banner: {
     title: 'Verifica tu correo',
     body: 'Para empezar a publicar, abre el enlace enviado a {{email}}',

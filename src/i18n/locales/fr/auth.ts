@@ -33,7 +33,11 @@ export const auth: typeof english = {
   linkSent: 'Pour vérifier votre e-mail, ouvrez le lien envoyé à {{email}}',
   offline: 'Vous êtes hors ligne. Il faut du réseau pour continuer.',
   continue: 'Continuer',
-  invalidLink: 'Ce lien n’est plus valable',
+  invalidLink: {
+    title: 'Ce lien n’est plus valable',
+    body: 'Il a expiré ou a déjà servi.',
+    guestBody: 'Il a expiré ou a déjà servi. Pour en recevoir un nouveau, connectez-vous.',
+  },
   banner: {
     title: 'Vérifiez votre e-mail',
     body: 'Pour publier, ouvrez le lien envoyé à {{email}}',
@@ -58,7 +62,7 @@ export const auth: typeof english = {
     tryAgain: 'Rien reçu ? Réessayer',
   },
   reset: {
-    title: 'Changer le mot de passe',
+    title: 'Changer le mot de passe',
     intro: 'Choisissez un nouveau mot de passe. Vos autres appareils seront déconnectés.',
     action: 'Enregistrer et continuer',
     done: 'Mot de passe modifié. Votre session est ouverte.',
