@@ -50,6 +50,12 @@ test('deleting an account needs a choice and the right password', async ({ page 
   await expect(page.getByRole('alert')).toHaveText('That password isn’t right.');
 });
 
+test('deletion shows the password field without scrolling on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, '/settings/delete-account', { account: await createListener() });
+  await expect(getField(page, 'Password')).toBeInViewport({ ratio: 1 });
+});
+
 test('the profile saves a new name and photo', async ({ page }) => {
   const account = await createListener();
   await openApp(page, '/account', { account });

@@ -5,7 +5,15 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Banner, ChoiceRow, PageBody, SectionHeading, showToast, Text } from '@/design-system';
+import {
+  Banner,
+  ChoiceRow,
+  PageBody,
+  SectionHeading,
+  showToast,
+  Text,
+  useIsCompact,
+} from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { SignedInPage } from '../auth/SignedInPage';
@@ -19,6 +27,7 @@ const ICON_BY_CHOICE = { delete: 'trash-2', unpublish: 'archive' } as const;
 function DeletionForm(): ReactElement {
   const { t } = useTranslation(['account', 'auth']);
   const { profile } = useRuntime().account;
+  const isCompact = useIsCompact();
   const form = useValidatedForm({
     schema: deletionSchema,
     defaultValues: { password: '' },
@@ -33,7 +42,7 @@ function DeletionForm(): ReactElement {
 
   return (
     <>
-      <PageBody className="gap-6 pt-1" bottomClearance={0}>
+      <PageBody className={isCompact ? 'gap-3' : 'gap-6 pt-1'} bottomClearance={0}>
         <Banner
           icon="alert-triangle"
           tone="danger"

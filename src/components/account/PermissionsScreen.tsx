@@ -24,7 +24,7 @@ const ICON_BY_NAME = { location: 'map-pin', microphone: 'mic', notifications: 'b
 
 const STYLE_BY_ACCESS: Record<LocationAccess, { icon: IconName; tone: Tone }> = {
   granted: { icon: 'check-circle', tone: 'success' },
-  undetermined: { icon: 'circle', tone: 'muted' },
+  undetermined: { icon: 'minus-circle', tone: 'muted' },
   denied: { icon: 'slash', tone: 'danger' },
   approximate: { icon: 'alert-circle', tone: 'accent' },
   services_off: { icon: 'slash', tone: 'danger' },

@@ -6,7 +6,7 @@ export const account = {
   sections: {
     settings: 'Settings',
     museums: 'For museums',
-    about: 'Privacy and about',
+    about: 'Privacy and legal',
     account: 'Your account',
   },
   version: 'Cobbletale {{version}}',
@@ -72,10 +72,10 @@ export const account = {
       unpublish: 'Unpublish them',
     },
     choiceHints: {
-      delete: 'Erased, with their audio and photos.',
+      delete: 'With their audio and photos.',
       unpublish: 'Removed from Explore and stored without your name.',
     },
-    downloadsNote: 'Either way, copies that listeners downloaded keep playing.',
+    downloadsNote: 'Copies already downloaded keep playing.',
     action: 'Delete my account',
     done: 'Your account has been deleted',
   },
@@ -112,7 +112,7 @@ export const account = {
       waiting:
         'The decision will appear here. You can build your guide meanwhile, and mark it Official later.',
       verified:
-        'Turn on Official in a guide’s Details, then publish it. This works for earlier guides too. Listeners then see your institution’s name.',
+        'Turn on Official in the Details of a new or earlier guide, then publish it. Listeners will see your institution’s name.',
       declined: 'A moderator couldn’t verify it. Add a way to check it, and ask again.',
     },
   },

@@ -2,7 +2,7 @@ import type { account as english } from '../en/account';
 
 export const account: typeof english = {
   guest: {
-    title: 'Escuchas sin cuenta',
+    title: 'Estás escuchando sin cuenta',
     body: 'Inicia sesión para escribir reseñas, publicar tus rutas y tener tus favoritos en cualquier móvil.',
   },
   sections: {
@@ -38,7 +38,7 @@ export const account: typeof english = {
     purposes: {
       location: 'Encuentra lo que tienes cerca y te ofrece cada historia al llegar.',
       microphone: 'Graba tu voz cuando creas una parada.',
-      notifications: 'Te avisa de que has llegado a una parada con la pantalla apagada.',
+      notifications: 'Te avisa al llegar a una parada si la pantalla está apagada.',
     },
     states: {
       granted: 'Permitido',
@@ -74,10 +74,10 @@ export const account: typeof english = {
       unpublish: 'Retirarlas',
     },
     choiceHints: {
-      delete: 'Se borran, con su audio y sus fotos.',
+      delete: 'Con su audio y sus fotos.',
       unpublish: 'Salen de Explorar y se guardan sin tu nombre.',
     },
-    downloadsNote: 'En ambos casos, las copias ya descargadas siguen funcionando.',
+    downloadsNote: 'Lo ya descargado sigue funcionando.',
     action: 'Eliminar mi cuenta',
     done: 'Tu cuenta se ha eliminado',
   },
@@ -97,7 +97,7 @@ export const account: typeof english = {
     city: 'Ciudad',
     evidence: 'Web, o cómo comprobarlo',
     evidenceHint:
-      'Ayuda una página del equipo o el teléfono de recepción. Los moderadores también ven el dominio de tu correo, nunca la dirección.',
+      'Por ejemplo, la página del equipo o el teléfono de recepción. Los moderadores también ven el dominio de tu correo, nunca la dirección.',
     kind: 'Tipo',
     kinds: {
       museum: 'Museo',

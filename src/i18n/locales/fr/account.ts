@@ -21,7 +21,7 @@ export const account: typeof english = {
     imperial: 'Miles',
   },
   diagnostics: {
-    label: 'Envoyer des diagnostics anonymes',
+    label: 'Diagnostics anonymes',
     hint: 'Plantages et nombre d’écoutes',
   },
   permissions: {
@@ -66,7 +66,7 @@ export const account: typeof english = {
     title: 'Supprimer le compte',
     warning: 'Cette action est définitive',
     warningBody:
-      'Vos profil, photo, avis, favoris, progression et brouillons sont effacés, et tous vos appareils déconnectés.',
+      'Profil, photo, avis, favoris, progression et brouillons sont effacés, vos sessions fermées.',
     question: 'Vos visites publiées',
     choiceRequired: 'Choisissez le sort de vos visites.',
     choices: {
@@ -74,10 +74,10 @@ export const account: typeof english = {
       unpublish: 'Les dépublier',
     },
     choiceHints: {
-      delete: 'Effacées, avec leurs sons et leurs photos.',
+      delete: 'Avec leur audio et leurs photos.',
       unpublish: 'Retirées d’Explorer et conservées sans votre nom.',
     },
-    downloadsNote: 'Dans les deux cas, les copies déjà téléchargées restent lisibles.',
+    downloadsNote: 'Les copies téléchargées restent lisibles.',
     action: 'Supprimer mon compte',
     done: 'Votre compte a été supprimé',
   },
@@ -90,7 +90,7 @@ export const account: typeof english = {
   institution: {
     title: 'Institution',
     request: 'Demander un profil d’institution',
-    requestHint: 'Créez gratuitement des audioguides officiels',
+    requestHint: 'Vos audioguides officiels, sans frais',
     intro:
       'Vous travaillez pour un musée ou une exposition ? Après validation par un modérateur, vos guides pourront porter son nom et le badge Officiel, sans frais.',
     name: 'Nom de l’institution',
