@@ -6,7 +6,7 @@ export const legal = {
     sections: {
       linked: {
         title: 'Linked to you',
-        body: 'With an account, our server holds your e-mail address, display name, photo, language, an account identifier, and hashes of your password and sessions. It also records which reviews, experiences, uploads, favourites, listening progress, reports and institution requests are yours.\n\nOthers see your display name and photo beside what you publish, which also carries your account identifier. They never see your e-mail address. If you request an institution profile, moderators see its domain, the part after the @. We use the address only to sign you in and to send verification and password links and moderators’ decisions.',
+        body: 'With an account, our server holds your e-mail address, display name, photo, language, an account identifier, and hashes of your password and sessions. It also records which reviews, experiences, uploads, favourites, listening progress, reports and institution requests are yours.\n\nOthers see your display name and photo beside what you publish, which also carries your account identifier. They never see your e-mail address. If you request an institution profile, moderators see the domain of that address, the part after the @. We use the address only to sign you in and to send verification and password links and moderators’ decisions.',
       },
       unlinked: {
         title: 'Not linked to you',
@@ -55,10 +55,10 @@ export const legal = {
     sources: {
       googleMaps: 'The map on phones. Map data © Google and its providers.',
       openStreetMap:
-        'Streets in the browser preview. © OpenStreetMap contributors, Open Database Licence.',
+        'Streets in the browser preview. © OpenStreetMap contributors, Open Database License.',
       geoNames: 'City names and positions in place search, indexed from geonames.org. CC BY 4.0.',
-      figtree: 'The typeface. © The Figtree Project Authors, SIL Open Font Licence 1.1.',
-      feather: 'The icons. © Cole Bemis, MIT Licence.',
+      figtree: 'The typeface. © The Figtree Project Authors, SIL Open Font License 1.1.',
+      feather: 'The icons. © Cole Bemis, MIT License.',
     },
   },
 };

@@ -8,7 +8,7 @@ export const legal: typeof english = {
     sections: {
       linked: {
         title: 'Vinculado a ti',
-        body: 'Si tienes cuenta, nuestro servidor guarda tu correo, nombre visible, foto, idioma, un identificador de cuenta y los hashes de tu contraseña y tus sesiones. También anota qué reseñas, experiencias, archivos subidos, favoritos, progreso, denuncias y solicitudes de institución son tuyos.\n\nLos demás ven tu nombre y tu foto junto a lo que publicas, que también lleva tu identificador de cuenta. Nunca ven tu correo. Si solicitas un perfil de institución, los moderadores ven su dominio, lo que va tras la @. Solo usamos la dirección para iniciar sesión y enviarte enlaces de verificación y de contraseña y las decisiones de moderación.',
+        body: 'Si tienes cuenta, nuestro servidor guarda tu correo, nombre visible, foto, idioma, un identificador de cuenta y los hashes de tu contraseña y tus sesiones. También anota qué reseñas, experiencias, archivos subidos, favoritos, progreso, denuncias y solicitudes de institución son tuyos.\n\nLos demás ven tu nombre y tu foto junto a lo que publicas, que también lleva tu identificador de cuenta. Nunca ven tu correo. Si solicitas un perfil de institución, los moderadores ven el dominio de tu correo, lo que va tras la @. Solo usamos la dirección para iniciar sesión y enviarte enlaces de verificación y de contraseña y las decisiones de moderación.',
       },
       unlinked: {
         title: 'No vinculado a ti',

@@ -8,7 +8,7 @@ export const legal: typeof english = {
     sections: {
       linked: {
         title: 'Lié à vous',
-        body: 'Avec un compte, notre serveur conserve votre e-mail, votre nom affiché, votre photo, votre langue, un identifiant de compte et les empreintes de votre mot de passe et de vos sessions. Il sait aussi quels avis, visites, fichiers envoyés, favoris, progression, signalements et demandes d’institution sont les vôtres.\n\nLes autres voient votre nom et votre photo à côté de vos publications, qui portent aussi votre identifiant de compte. Ils ne voient jamais votre e-mail : il sert uniquement à la connexion et à l’envoi des liens de vérification et de mot de passe et des décisions de modération. Si vous demandez un profil d’institution, les modérateurs en voient le domaine, la partie après le @.',
+        body: 'Avec un compte, notre serveur conserve votre e-mail, votre nom affiché, votre photo, votre langue, un identifiant de compte et les empreintes de votre mot de passe et de vos sessions. Il sait aussi quels avis, visites, fichiers envoyés, favoris, progression, signalements et demandes d’institution sont les vôtres.\n\nLes autres voient votre nom et votre photo à côté de vos publications, qui portent aussi votre identifiant de compte. Ils ne voient jamais votre e-mail : il sert uniquement à la connexion et à l’envoi des liens de vérification et de mot de passe et des décisions de modération. Si vous demandez un profil d’institution, les modérateurs voient le domaine de votre e-mail, la partie après le @.',
       },
       unlinked: {
         title: 'Non lié à vous',
