@@ -3,13 +3,18 @@ import { View } from 'react-native';
 
 import { Text } from '@/design-system';
 
-type MapPillProps = { leading: ReactNode; label: string };
+type MapPillProps = { leading: ReactNode; label: string; isLabelHidden?: boolean };
 
-export function MapPill({ leading, label }: MapPillProps): ReactElement {
+export function MapPill({ leading, label, isLabelHidden = false }: MapPillProps): ReactElement {
   return (
-    <View className="flex-row items-center gap-2 rounded-full border border-line bg-ground/90 px-3 py-1.5">
+    <View
+      accessible
+      role="group"
+      aria-label={label}
+      className={`flex-row items-center gap-2 rounded-full border border-line bg-ground/90 py-1.5 ${isLabelHidden ? 'px-1.5' : 'px-3'}`}
+    >
       {leading}
-      <Text variant="caption">{label}</Text>
+      {!isLabelHidden && <Text variant="caption">{label}</Text>}
     </View>
   );
 }

@@ -39,7 +39,7 @@ export function NextStopGuide({ stop }: NextStopGuideProps): ReactElement {
         <View className="flex-1">
           {/* The focused view leaves out the distance, which changes with every fix. */}
           <View ref={focusRef} accessible accessibilityHint={directions}>
-            <Text variant="label" tone="secondary" numberOfLines={2}>
+            <Text variant="label" numberOfLines={2}>
               {t('nextStopNamed', { title: stop.title })}
             </Text>
           </View>

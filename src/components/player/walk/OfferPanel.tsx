@@ -100,7 +100,11 @@ export function OfferPanel({ stop, kind, onShowStory }: OfferPanelProps): ReactE
             {teaser}
           </Text>
         ) : null}
-        {hasAdvice && <SignalAdvice isInOffer />}
+        {hasAdvice && (
+          <View className="mt-1.5">
+            <SignalAdvice isInOffer />
+          </View>
+        )}
       </ScrollView>
       <PageFooter>
         {hasOtherStory && <StoryBar onPress={onShowStory} />}

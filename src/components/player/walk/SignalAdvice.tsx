@@ -9,6 +9,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { useTour } from '../useTour';
 
 const BOX_CLASSES = 'min-h-target justify-center rounded-field bg-accent-surface px-3.5 py-2';
+const NO_BREAK_SPACE = '\u00a0';
 
 type SignalAdviceProps = {
   /** An offer has neither the status line nor the "I'm here" button that the advice refers to. */
@@ -43,7 +44,7 @@ export function SignalAdvice({ isInOffer = false }: SignalAdviceProps): ReactEle
       )}
       {t(isInOffer ? 'signal.mayMissStops' : `signal.${signal}.advice`)}{' '}
       <Text variant="smallStrong" tone="accent">
-        {action?.label}
+        {action?.label.replaceAll(' ', NO_BREAK_SPACE)}
       </Text>
     </Text>
   );

@@ -1,19 +1,9 @@
-import {
-  computeDestination,
-  computeDistanceM,
-  isNearStop,
-  type LatLng,
-  type Stop,
-} from '@cobbletale/domain';
+import { computeDistanceM, isNearStop, type Stop } from '@cobbletale/domain';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import {
-  createRouteMarker,
-  listRoutePoints,
-  type RoutePoint,
-} from '@/components/experience/routeOverlays';
+import { createRouteMarker, listRoutePoints } from '@/components/experience/routeOverlays';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { createUserMarker } from '@/components/map/mapMarkers';
 import { Icon, RoundButton, useIsCompact } from '@/design-system';
@@ -24,34 +14,15 @@ import type { MapCamera } from '@/services/map';
 import { useTour } from '../useTour';
 import { MapPill } from './MapPill';
 import { SignalPill } from './SignalPill';
+import { createRouteCamera, createWalkCamera } from './walkCamera';
 import { createWalkLines } from './walkLines';
 
-const MAX_ZOOM = 18;
 /** From further away, the map leaves the listener out of its frame. */
 const MAX_FOLLOW_DISTANCE_M = 3000;
-const CARDINAL_BEARINGS_DEG = [0, 90, 180, 270];
 /** Keeps the controls above the map's credit. */
 const CONTROL_OFFSET = 28;
 /** The route drawing has no credit, and a lower pill covers no stop. */
 const OFFLINE_PILL_OFFSET = 4;
-
-function createFollowCamera({ stop, position }: RoutePoint, listenerPosition: LatLng): MapCamera {
-  const circleEdges = CARDINAL_BEARINGS_DEG.map((bearingDeg) =>
-    computeDestination(position, bearingDeg, stop.triggerRadiusM),
-  );
-  return { kind: 'fit', points: [listenerPosition, ...circleEdges], maxZoom: MAX_ZOOM };
-}
-
-function createRouteCamera(points: RoutePoint[]): MapCamera {
-  return { kind: 'fit', points: points.map(({ position }) => position), maxZoom: MAX_ZOOM };
-}
-
-/** The leg that ends at the next stop, or starts there when it is the first. */
-function listCurrentLeg(points: RoutePoint[]): RoutePoint[] {
-  const nextIndex = points.findIndex(({ state }) => state === 'next');
-  const startIndex = Math.max(0, nextIndex - 1);
-  return nextIndex < 0 ? points : points.slice(startIndex, startIndex + 2);
-}
 
 type WalkMapProps = {
   /** The offered stop, else the next one. */
@@ -77,7 +48,9 @@ export const WalkMap = memo(function WalkMap({
   const position = useTour((tour) => (isCovered ? null : getListenerPosition(tour)));
   const isCompact = useIsCompact();
   const isOnline = useIsOnline();
-  const hasStarted = heardStopIds.length > 0;
+  const hasOffer = useTour(({ state }) => state.offer !== null);
+  // On a short map, the controls would cover a stop that is off centre.
+  const isStopCentred = isCompact || hasOffer;
   const [frozenCamera, setFrozenCamera] = useState<MapCamera | null>(null);
 
   const points = useMemo(
@@ -91,14 +64,15 @@ export const WalkMap = memo(function WalkMap({
       : null;
 
   // Clearing `frozenCamera` yields a new object, which is what makes the map move back.
-  const camera = useMemo((): MapCamera => {
-    if (frozenCamera) return frozenCamera;
-    if (focus && nearbyPosition) return createFollowCamera(focus, nearbyPosition);
-    return createRouteCamera(isCompact || hasStarted ? listCurrentLeg(points) : points);
-  }, [frozenCamera, focus, nearbyPosition, points, isCompact, hasStarted]);
+  const camera = useMemo(
+    () => frozenCamera ?? createWalkCamera(points, nearbyPosition, isStopCentred),
+    [frozenCamera, points, nearbyPosition, isStopCentred],
+  );
 
-  // Within two radii, the listener's marker can cover the title, which the panel also shows.
-  const isTitleHidden = focus && isNearStop(focus.stop, position, focus.stop.triggerRadiusM);
+  // The listener's marker can cover the title within two radii, and a small map's edge can cut it.
+  const isTitleHidden =
+    (focus && isNearStop(focus.stop, position, focus.stop.triggerRadiusM)) ||
+    (isCompact && nearbyPosition !== null);
   const stopMarkers = useMemo(
     () =>
       points.map((point) =>
@@ -133,6 +107,7 @@ export const WalkMap = memo(function WalkMap({
           <MapPill
             leading={<Icon name="wifi-off" size={14} tone="info" />}
             label={t('offlineMap')}
+            isLabelHidden={isCompact}
           />
         )}
         <SignalPill />
