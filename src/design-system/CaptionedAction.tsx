@@ -12,7 +12,7 @@ type CaptionedActionProps = Omit<TouchableProps, 'children'> & {
   children: ReactNode;
 };
 
-/** A circle with a caption below it. Several share a `flex-row` equally. */
+/** A circle with a caption below it. Several with captions share a `flex-row` equally. */
 export function CaptionedAction({
   label,
   isActive = false,
@@ -21,7 +21,11 @@ export function CaptionedAction({
   ...props
 }: CaptionedActionProps): ReactElement {
   return (
-    <Touchable aria-label={label} className="flex-1 items-center gap-1.5" {...props}>
+    <Touchable
+      aria-label={label}
+      className={isCaptionHidden ? '' : 'flex-1 items-center gap-1.5'}
+      {...props}
+    >
       <View
         className={`h-target w-target items-center justify-center rounded-full border ${isActive ? 'border-accent bg-accent-surface' : 'border-chip bg-chip'}`}
       >

@@ -12,11 +12,13 @@ export function TranscriptDock({ stop }: TranscriptDockProps): ReactElement {
   return (
     <View className="-mt-2">
       <Scrubber durationSec={stop.audioSec} isInline />
-      <View className="-mx-3 flex-row items-center gap-3">
+      <View className="flex-row items-center justify-between">
         <SpeedAction isCaptionHidden />
-        <SkipButton direction={-1} />
-        <PlayPauseButton stopId={stop.id} size={56} />
-        <SkipButton direction={1} />
+        <View className="flex-row items-center gap-2.5">
+          <SkipButton direction={-1} />
+          <PlayPauseButton stopId={stop.id} size={56} />
+          <SkipButton direction={1} />
+        </View>
         <FamilyModeAction isCaptionHidden />
       </View>
     </View>

@@ -36,7 +36,7 @@ export function SkipButton({ direction, size = sizes.target }: SkipButtonProps):
   return (
     <Touchable
       aria-label={t(isForward ? 'skipForward' : 'skipBack')}
-      className="items-center justify-center rounded-full bg-line/70"
+      className="items-center justify-center rounded-full bg-track/60"
       style={{ width: size, height: size }}
       onPress={() => listening.send({ type: 'skip', offsetSec: direction * SKIP_SEC })}
     >
