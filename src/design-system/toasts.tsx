@@ -7,7 +7,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { useScreenReader } from './screenReader';
 import { Text } from './Text';
-import { sizes } from './theme';
+import { palette, sizes } from './theme';
 
 const DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
@@ -15,6 +15,10 @@ const LONG_DURATION_MS = 7000;
 const SCREEN_READER_ACTION_DURATION_MS = 30_000;
 /** A toast this new is about the screen or sheet that is opening. */
 const NEW_TOAST_AGE_MS = 1500;
+
+/** The library's default leaves content showing on both sides on a large phone. */
+const MAX_WIDTH = 420;
+const CARD_SHADOW = `0 6px 20px ${palette.ground}`;
 
 const ICON_BY_TONE = {
   success: 'check-circle',
@@ -46,8 +50,8 @@ function ToastCard({
   return (
     <View
       aria-hidden={!isVisible}
-      className="min-h-row flex-row items-center gap-3 rounded-card border border-track bg-chip px-4 py-1"
-      style={{ width }}
+      className="min-h-row flex-row items-center gap-3 rounded-card border border-muted/50 bg-line px-4 py-1"
+      style={{ width, boxShadow: CARD_SHADOW }}
     >
       <Icon name={ICON_BY_TONE[tone]} tone={tone} />
       <Text role="status" variant="small" className="min-w-0 flex-1 py-2">
@@ -80,6 +84,7 @@ export function showToast(message: string, options: ToastOptions = {}): void {
     // `ToastHost` sets the duration of a toast with an action.
     duration: action ? undefined : durationMs,
     onHide: () => visibleToasts.delete(message),
+    maxWidth: MAX_WIDTH,
     disableShadow: true,
     styles: { pressable: { backgroundColor: 'transparent' } },
     customToast: ({ width, visible }) => (
