@@ -160,6 +160,16 @@ test('a hidden review tells its author why, and editing does not bring it back',
   expect(await fetchExperience(walk.id)).toMatchObject({ ratingCount: 0 });
 });
 
+test('the form of a hidden review does not say that it will be public', async ({ page }) => {
+  const [{ walk }, account] = await Promise.all([publishWalk(), createListener()]);
+  const review = await postReview(account, walk, { stars: 1, text: 'Rude words.' });
+  await hideTarget({ targetType: 'review', targetId: review.id });
+  await openApp(page, `/experience/${walk.id}/review`, { account });
+
+  await expect(getText(page, 'A moderator hid your review')).toBeVisible();
+  await expect(getText(page, /^It will be public/)).toBeHidden();
+});
+
 test('the owner cannot write a review', async ({ page }) => {
   const { owner, walk } = await publishWalk();
   await openApp(page, `/experience/${walk.id}/review`, { account: owner });

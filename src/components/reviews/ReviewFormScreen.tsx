@@ -16,6 +16,7 @@ import {
   Text,
   TextField,
   TitleBar,
+  useIsCompact,
 } from '@/design-system';
 import { useExperience } from '@/hooks/useExperience';
 import { useSession } from '@/hooks/useSession';
@@ -29,7 +30,7 @@ import { OwnReviewNotices } from './OwnReviewNotices';
 import { useReviewForm } from './useReviewForm';
 
 /** Fixed, so that a long review scrolls inside its field and the caret stays above the keyboard. */
-const TEXT_FIELD_STYLE = { height: 168 };
+const TEXT_FIELD_HEIGHT = { regular: 168, compact: 104 };
 
 type ReviewFormScreenProps = { experienceId: string; initialStars: number | undefined };
 
@@ -41,6 +42,7 @@ export function ReviewFormScreen({
   const { user } = useSession();
   const { experience, error, refetch } = useExperience(experienceId);
   const form = useReviewForm(experienceId, initialStars);
+  const isCompact = useIsCompact();
   const bodyRef = useRef<ScrollView>(null);
   const [confirmation, setConfirmation] = useState<'deletion' | 'discarding' | null>(null);
 
@@ -50,7 +52,8 @@ export function ReviewFormScreen({
   const textError = form.errors.find(({ field }) => field === 'text');
   const titleBar = <TitleBar title={t(isEditing ? 'edit' : 'write')} onBack={navigateBack} />;
 
-  function getTextHint(): string {
+  function getTextHint(): string | undefined {
+    if (form.ownReview.accepted?.hiddenReason) return undefined;
     if (form.submitAction === 'saveForLater') return t('form.offlineGuestHint');
     return user ? t('form.publicHint', { name: user.displayName }) : t('form.guestHint');
   }
@@ -105,7 +108,7 @@ export function ReviewFormScreen({
           value={form.values.text}
           placeholder={t('form.placeholder')}
           multiline
-          style={TEXT_FIELD_STYLE}
+          style={{ height: TEXT_FIELD_HEIGHT[isCompact ? 'compact' : 'regular'] }}
           characterLimit={LIMITS.reviewText.max}
           error={textError && describeFieldError(textError)}
           hint={getTextHint()}
