@@ -14,7 +14,7 @@ import { ReportAction } from '@/components/moderation/ReportAction';
 import { NowPlayingBar } from '@/components/player/bar/NowPlayingBar';
 import { ReviewSummary } from '@/components/reviews/ReviewSummary';
 import { ShareAction } from '@/components/share/ShareAction';
-import { PageFooter } from '@/design-system';
+import { PageFooter, Scrim } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSession } from '@/hooks/useSession';
 import { openPlayer } from '@/hooks/useTourLauncher';
@@ -25,6 +25,8 @@ import { ExperienceStats } from './ExperienceStats';
 import { LocationSection } from './LocationSection';
 import { StartControls } from './StartControls';
 import { StopsSection } from './StopsSection';
+
+const FOOTER_FADE_HEIGHT = 12;
 
 type ExperienceFooterProps = { experience: Experience };
 
@@ -76,7 +78,7 @@ export function ExperienceDetails({
           contentContainerStyle={{ paddingTop: coverHeight }}
           onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
         >
-          <View className="-mt-7 gap-5 rounded-t-sheet bg-ground px-gutter py-5">
+          <View className="-mt-7 gap-4 rounded-t-sheet bg-ground px-gutter py-5">
             <AvailabilityBanner experienceId={experience.id} />
             <ExperienceHeading experience={experience} />
             <ExperienceStats experience={experience} />
@@ -96,6 +98,7 @@ export function ExperienceDetails({
             <ModeratorTools experience={experience} />
           </View>
         </ScrollView>
+        <Scrim edge="bottom" height={FOOTER_FADE_HEIGHT} opacity={1} />
       </View>
       <ExperienceFooter experience={experience} />
     </>

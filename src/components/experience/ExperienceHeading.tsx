@@ -20,7 +20,7 @@ function Description({ text }: DescriptionProps): ReactElement {
   return (
     <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
       <Text tone="secondary" numberOfLines={isExpanded ? undefined : 2}>
-        {text}
+        {isExpanded ? text : text.replace(/\s+/g, ' ')}
       </Text>
       <Text variant="smallStrong" tone="accent">
         {t(isExpanded ? 'readLess' : 'readMore')}

@@ -24,7 +24,7 @@ import { useExperience } from '@/hooks/useExperience';
 
 import { ExperienceDetails } from './ExperienceDetails';
 
-const COVER_HEIGHT = { regular: 250, compact: 176 };
+const COVER_HEIGHT = { regular: 250, compact: 152 };
 /** The title bar fades in over this part of the cover's height, as the sheet scrolls over it. */
 const TITLE_BAR_FADE_RANGE = [0.45, 0.75];
 
