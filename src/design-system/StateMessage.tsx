@@ -38,7 +38,7 @@ export function StateMessage({
         {title}
       </Text>
       {description ? (
-        <Text tone="secondary" className="text-center">
+        <Text tone="secondary" className="max-w-[310px] text-center">
           {description}
         </Text>
       ) : null}

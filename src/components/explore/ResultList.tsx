@@ -2,7 +2,14 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { REFRESH_CONTROL_COLORS, showToast, sizes, Skeleton, SkeletonBlock } from '@/design-system';
+import {
+  REFRESH_CONTROL_COLORS,
+  showToast,
+  sizes,
+  Skeleton,
+  SkeletonBlock,
+  useIsCompact,
+} from '@/design-system';
 import { describeError } from '@/i18n/errorMessages';
 
 import { LoadFailure } from '../common/LoadFailure';
@@ -27,6 +34,7 @@ function getRowKey(row: ResultRow): string {
 type ResultListProps = { searchState: SearchState; onClearFilters: () => void };
 
 export function ResultList({ searchState, onClearFilters }: ResultListProps): ReactElement {
+  const isCompact = useIsCompact();
   const { search, results, error, nextPage, loadNextPage, refresh } = searchState;
   const listRef = useRef<FlashListRef<ResultRow>>(null);
   const bottomClearance = useTabBarClearance();
@@ -62,11 +70,14 @@ export function ResultList({ searchState, onClearFilters }: ResultListProps): Re
     if (!results && error) return <LoadFailure error={error} onRetry={refresh} />;
     if (nextPage === 'failed') return <LoadFailure error={error} onRetry={loadNextPage} />;
     if (results && nextPage === 'none') return null;
+    const cardSkeleton = (
+      <SkeletonBlock className={`rounded-card ${isCompact ? 'h-44' : 'h-56'}`} />
+    );
     return (
       <Skeleton className="gap-3">
         {!results && <SkeletonBlock className="mt-3 h-5 w-32 rounded-full" />}
-        <SkeletonBlock className="h-56 rounded-card" />
-        {!results && <SkeletonBlock className="h-56 rounded-card" />}
+        {cardSkeleton}
+        {!results && cardSkeleton}
       </Skeleton>
     );
   }

@@ -39,6 +39,8 @@ export function ContinueRow({
   const details = stop
     ? [t('progress.stop', { number: getLabelNumber(stop) }), stop.title]
     : [t('progress.heard', { heardCount, stopCount: summary.stopCount })];
+  // In the Library, the tab already says what a row does.
+  const hasVerb = size === 'compact' || !isNarrow;
   const labelParts = [
     `${t('progress.continue')} ${summary.title}`,
     ...details,
@@ -65,9 +67,11 @@ export function ContinueRow({
       />
       <View className="flex-1">
         <Text variant="label" numberOfLines={SIZES[size].titleLineCount}>
-          <Text variant="label" tone="accent">
-            {t('progress.continue')}
-          </Text>{' '}
+          {hasVerb && (
+            <Text variant="label" tone="accent">
+              {t('progress.continue')}{' '}
+            </Text>
+          )}
           {summary.title}
         </Text>
         <View className="mb-2 flex-row justify-between gap-2">

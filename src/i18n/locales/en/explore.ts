@@ -30,7 +30,7 @@ export const explore = {
   },
   noDownloads: {
     title: 'Nothing downloaded',
-    body: 'Once you’re back online, download an experience to hear it with no signal.',
+    body: 'Download while online, then listen with no signal.',
   },
   card: {
     away: '{{distance}} away',

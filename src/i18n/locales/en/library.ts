@@ -63,7 +63,7 @@ export const library = {
   diskFull:
     'There isn’t enough space for “{{title}}”. Free {{size}} on this phone, then tap Retry.',
   refused: {
-    review: 'Your review wasn’t saved. {{reason}}',
+    review: 'Your review wasn’t posted. {{reason}}',
     favourite: 'A favourite wasn’t saved to your account. {{reason}}',
     progress: 'Your progress is saved on this phone only. {{reason}}',
   },

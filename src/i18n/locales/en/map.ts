@@ -18,7 +18,7 @@ export const map = {
     search: 'Search a city or place',
     nearby: 'In this area',
     heading: 'Places',
-    otherName: '{{area}} (found by another name)',
+    otherName: '{{area}} · by another name',
     noMatch: 'Nothing found for “{{query}}”',
     noMatchHint: 'Check the spelling, or try the nearest city.',
   },

@@ -14,7 +14,7 @@ export const notifications = {
       hint: 'An alert while your phone is in your pocket',
     },
     notifyOnDownloadUpdate: {
-      label: 'Download updates',
+      label: 'New versions',
       hint: 'When something you downloaded has a new version',
     },
     notifyOnUnfinishedWalk: {

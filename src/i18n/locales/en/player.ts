@@ -52,7 +52,7 @@ export const player = {
     another: 'Enter another number',
     prompt: 'Enter the number on the label',
     idleTitle: 'Find a number',
-    idleAdvice: 'It’s on the label beside each exhibit.',
+    idleAdvice: 'It’s on each exhibit’s label.',
     incompleteTitle: 'Keep going',
     incompleteAdvice: 'A longer number begins with {{number}}.',
     missingTitle: 'No stop {{number}}',

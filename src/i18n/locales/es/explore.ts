@@ -32,7 +32,7 @@ export const explore: typeof english = {
   },
   noDownloads: {
     title: 'No hay descargas',
-    body: 'Cuando vuelvas a tener conexión, descarga una experiencia para escucharla sin cobertura.',
+    body: 'Descarga con conexión y escucha sin cobertura.',
   },
   card: {
     away: 'a {{distance}}',

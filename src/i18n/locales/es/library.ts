@@ -65,7 +65,7 @@ export const library: typeof english = {
   },
   diskFull: 'No hay espacio para «{{title}}». Libera {{size}} en el teléfono y toca Reintentar.',
   refused: {
-    review: 'Tu reseña no se guardó. {{reason}}',
+    review: 'Tu reseña no se publicó. {{reason}}',
     favourite: 'Un favorito no se guardó en tu cuenta. {{reason}}',
     progress: 'Tu progreso solo se guardó en este teléfono. {{reason}}',
   },

@@ -20,7 +20,7 @@ export const map: typeof english = {
     search: 'Busca una ciudad o un lugar',
     nearby: 'En esta zona',
     heading: 'Lugares',
-    otherName: '{{area}} (por otro de sus nombres)',
+    otherName: '{{area}} · por otro nombre',
     noMatch: 'No encontramos «{{query}}»',
     noMatchHint: 'Revisa la ortografía o prueba con la ciudad más cercana.',
   },

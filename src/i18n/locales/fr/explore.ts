@@ -15,7 +15,7 @@ export const explore: typeof english = {
   heading: {
     nearYou: 'Près de vous',
     inCity: '{{city}}',
-    bestRated: 'Les mieux notées',
+    bestRated: 'Mieux notées',
     results: 'Résultats',
     downloads: 'Sur ce téléphone',
     connecting: 'Connexion…',
@@ -32,7 +32,7 @@ export const explore: typeof english = {
   },
   noDownloads: {
     title: 'Aucun téléchargement',
-    body: 'Une fois en ligne, téléchargez une visite pour l’écouter sans réseau.',
+    body: 'Téléchargez en ligne, puis écoutez sans réseau.',
   },
   card: {
     away: 'à {{distance}}',
@@ -52,7 +52,7 @@ export const explore: typeof english = {
     types: {
       all: 'Tout',
       route: 'Parcours',
-      guided_tour: 'Visites guidées',
+      guided_tour: 'Visites',
       museum_guide: 'Musées',
     },
     any: 'Tout',

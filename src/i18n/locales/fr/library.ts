@@ -66,7 +66,7 @@ export const library: typeof english = {
   diskFull:
     'Espace insuffisant pour « {{title}} ». Libérez {{size}} sur ce téléphone, puis touchez Réessayer.',
   refused: {
-    review: 'Votre avis n’a pas été enregistré. {{reason}}',
+    review: 'Votre avis n’a pas été publié. {{reason}}',
     favourite: 'Un favori n’a pas été enregistré dans votre compte. {{reason}}',
     progress: 'Votre progression n’est enregistrée que sur ce téléphone. {{reason}}',
   },

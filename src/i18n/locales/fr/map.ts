@@ -20,7 +20,7 @@ export const map: typeof english = {
     search: 'Rechercher une ville ou un lieu',
     nearby: 'Dans cette zone',
     heading: 'Lieux',
-    otherName: '{{area}} (sous un autre nom)',
+    otherName: '{{area}} · sous un autre nom',
     noMatch: 'Aucun résultat pour « {{query}} »',
     noMatchHint: 'Vérifiez l’orthographe ou essayez la ville la plus proche.',
   },

@@ -53,7 +53,7 @@ export const player: typeof english = {
     another: 'Saisir un autre numéro',
     prompt: 'Saisissez le numéro du cartel',
     idleTitle: 'Repérez un numéro',
-    idleAdvice: 'Il figure sur le cartel de chaque objet.',
+    idleAdvice: 'Il figure sur chaque cartel.',
     incompleteTitle: 'Continuez',
     incompleteAdvice: 'Un numéro plus long commence par {{number}}.',
     missingTitle: 'Pas d’étape {{number}}',
