@@ -95,6 +95,6 @@ test('print kit with missing transcripts and unpublished changes', async ({ page
   await openApp(page, `/experience/${guide.id}/print`, { account });
   await page.getByRole('radio', { name: 'Large-print booklet' }).click();
   await expect(getText(page, '3 of 3 stops have no transcript')).toBeVisible();
-  await expect(getText(page, 'You have unpublished changes')).toBeVisible();
+  await expect(getText(page, 'Unpublished changes')).toBeVisible();
   await captureScreen(page, 'share-print-warnings');
 });

@@ -84,3 +84,33 @@ test('publishing says which labels will be wrong, then offers only those', async
   const { pdf } = await downloadPdf(page);
   expect(await decodeLabel(pdf, 0)).toContain(`/e/${guide.id}/40`);
 });
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a long list of stale labels keeps both buttons in view', async ({ page }) => {
+    const { account, guide } = await publishGuide(8);
+    await editStops(account, guide.id, (stops) => stops.slice(0, 2));
+    await requestPublication(page, account);
+
+    await expect(getButton(page, 'Publish anyway')).toBeInViewport({ ratio: 1 });
+    await expect(getButton(page, 'Keep editing')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('Choose scrolls to the stops', async ({ page }) => {
+    const { account, guide } = await publishGuide(3);
+    await openApp(page, `/experience/${guide.id}/print`, { account });
+    await page.getByRole('tab', { name: 'Choose' }).click();
+
+    await expect(page.getByRole('checkbox').first()).toBeInViewport({ ratio: 1 });
+  });
+
+  test('publishing scrolls to the changed labels', async ({ page }) => {
+    const { account, guide } = await publishGuide(3);
+    await editStops(account, guide.id, (stops) => stops.slice(1));
+    await requestPublication(page, account);
+    await getButton(page, 'Publish anyway').click();
+
+    await expect(getText(page, 'Take this label down')).toBeInViewport({ ratio: 1 });
+  });
+});

@@ -10,14 +10,22 @@ import {
   type PrintItem,
   type Stop,
 } from '@cobbletale/domain';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { getLocales } from 'expo-localization';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { FormError } from '@/components/forms/FormError';
-import { Button, PageFooter, SectionHeading, SegmentedControl, sizes, Text } from '@/design-system';
+import {
+  Button,
+  PageFooter,
+  SectionHeading,
+  SegmentedControl,
+  sizes,
+  Text,
+  useIsCompact,
+} from '@/design-system';
 import { describeError } from '@/i18n/errorMessages';
 
 import { LabelChangeRow, LabelCheckbox } from './labelListRows';
@@ -67,6 +75,14 @@ export function PrintKitForm({ experience, initialScope }: PrintKitFormProps): R
   const sharing = usePrintSharing(experience);
   const isLabels = item === 'labels';
   const labelCount = (numbers ?? experience.stops).length;
+  const listRef = useRef<FlashListRef<LabelChange | Stop>>(null);
+  const [isListLoaded, setIsListLoaded] = useState(false);
+  const areRowsOffscreen = useIsCompact() && isListLoaded && rows.length > 0;
+
+  // On a compact screen the list header fills the viewport, so `scope`'s rows start below it.
+  useEffect(() => {
+    if (areRowsOffscreen) void listRef.current?.scrollToIndex({ index: 0, viewPosition: 0.5 });
+  }, [areRowsOffscreen, scope]);
 
   function renderRow({ item: row }: { item: LabelChange | Stop }): ReactElement {
     if ('newNumber' in row) return <LabelChangeRow change={row} stops={experience.stops} />;
@@ -109,9 +125,11 @@ export function PrintKitForm({ experience, initialScope }: PrintKitFormProps): R
   return (
     <>
       <FlashList
+        ref={listRef}
         tabIndex={0}
         data={isLabels ? rows : []}
         renderItem={renderRow}
+        onLoad={() => setIsListLoaded(true)}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: sizes.gutter }}
         ListHeaderComponent={

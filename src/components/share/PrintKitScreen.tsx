@@ -1,4 +1,4 @@
-import { isOwner, type User } from '@cobbletale/domain';
+import { isOwner, PRINT_ITEMS, type User } from '@cobbletale/domain';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -9,20 +9,27 @@ import { getExperienceOptions } from '@/api/experienceQueries';
 import { SignedInPage } from '@/components/auth/SignedInPage';
 import { LoadFailure } from '@/components/common/LoadFailure';
 import { MY_CREATIONS_HREF } from '@/components/create/editorRoutes';
-import { Button, Skeleton, SkeletonBlock, StateMessage } from '@/design-system';
+import { Button, Skeleton, SkeletonBlock, StateMessage, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { PrintKitForm } from './PrintKitForm';
 import type { LabelScope } from './printKitHref';
 
 function PrintKitSkeleton(): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <Skeleton>
       <View className="gap-2.5 px-gutter">
         <SkeletonBlock className="h-6 w-3/5 rounded-full" />
-        <SkeletonBlock className="mb-2 h-10 rounded-field" />
-        <SkeletonBlock className="h-[138px] rounded-card" />
-        <SkeletonBlock className="h-[138px] rounded-card" />
+        <View className={`flex-row gap-1.5 ${isCompact ? 'h-32' : 'h-40'}`}>
+          {PRINT_ITEMS.map((item) => (
+            <SkeletonBlock key={item} className="flex-1 rounded-field" />
+          ))}
+        </View>
+        <SkeletonBlock className="h-4 rounded-full" />
+        <SkeletonBlock className="h-4 w-1/2 rounded-full" />
+        <SkeletonBlock className="h-11 rounded-full" />
+        <SkeletonBlock className="h-11 rounded-full" />
       </View>
     </Skeleton>
   );

@@ -11,9 +11,10 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 
 import { MediaPicture } from '@/components/common/MediaPicture';
-import { fonts, palette } from '@/design-system';
+import { fonts, palette, useIsCompact } from '@/design-system';
 
 const PAGE = { width: 76, height: 106 };
+const COMPACT_PAGE = { width: 51, height: 71 };
 const LABEL_STEP = { x: 35, y: 50 };
 
 /** Three finder squares and a few modules, in a 15-unit square. */
@@ -86,14 +87,19 @@ type PrintSketchProps = SketchProps & { item: PrintItem };
 /** A decorative miniature of a printed page. */
 export function PrintSketch({ item, experience }: PrintSketchProps): ReactElement {
   const Sketch = SKETCHES[item];
+  const size = useIsCompact() ? COMPACT_PAGE : PAGE;
   return (
-    <View aria-hidden className="overflow-hidden rounded bg-primary" style={PAGE}>
-      <Svg {...PAGE}>
+    <View aria-hidden className="overflow-hidden rounded bg-primary" style={size}>
+      <Svg {...size} viewBox={`0 0 ${PAGE.width} ${PAGE.height}`}>
         <Sketch experience={experience} />
       </Svg>
       {item === 'poster' && (
-        <View className="absolute left-1.5 top-1.5">
-          <MediaPicture url={experience.coverUrl} size="small" className="h-10 w-16 rounded-sm" />
+        <View className="absolute left-[8%] top-[6%] h-[38%] w-[84%]">
+          <MediaPicture
+            url={experience.coverUrl}
+            size="small"
+            className="h-full w-full rounded-sm"
+          />
         </View>
       )}
     </View>

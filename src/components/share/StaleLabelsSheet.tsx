@@ -45,9 +45,15 @@ export function StaleLabelsSheet({
       title={t('staleLabels.title', { count: labels.length })}
       onClose={onClose}
       className="gap-2.5"
+      footer={
+        <>
+          <Button label={t('staleLabels.confirm')} onPress={onConfirm} />
+          <Button label={t('staleLabels.cancel')} variant="secondary" onPress={onClose} />
+        </>
+      }
     >
       <Text tone="secondary">{t('staleLabels.body')}</Text>
-      <View className="mb-2">
+      <View>
         {labels.slice(0, MAX_ROW_COUNT).map((label) => (
           <StaleLabelRow key={label.stopId} label={label} />
         ))}
@@ -57,8 +63,6 @@ export function StaleLabelsSheet({
           </Text>
         )}
       </View>
-      <Button label={t('staleLabels.confirm')} onPress={onConfirm} />
-      <Button label={t('staleLabels.cancel')} variant="secondary" onPress={onClose} />
     </Sheet>
   );
 }

@@ -12,7 +12,7 @@ export const share: typeof english = {
     title: 'Kit de impresión',
     itemGroup: 'Qué imprimir',
     labels: {
-      title: 'Cartelas de parada',
+      title: 'Cartelas',
       description:
         'Los visitantes escanean el código de una parada y la escuchan sin instalar nada.',
     },
@@ -29,7 +29,7 @@ export const share: typeof english = {
     scopes: { all: 'Todas', changed: 'Cambiadas', chosen: 'Elegir' },
     scopeHints: {
       all: 'Imprime al 100 % y corta por las líneas discontinuas.',
-      changed: 'De tu última actualización que afectó a las cartelas.',
+      changed: 'Las últimas cartelas que han cambiado.',
       chosen: 'Marca las cartelas que quieres imprimir.',
     },
     noChanges: 'No ha cambiado ninguna cartela. Usa Elegir para reimprimir una.',
@@ -48,9 +48,9 @@ export const share: typeof english = {
     missingTranscripts_one: '{{count, number}} de {{total, number}} paradas no tiene transcripción',
     missingTranscripts_other:
       '{{count, number}} de {{total, number}} paradas no tienen transcripción',
-    missingTranscriptsBody: 'Ahí solo se imprimen el título y el código.',
+    missingTranscriptsBody: 'Sin ella, solo se imprimen el título y el código.',
     addTranscripts: 'Añadir transcripciones',
-    pendingChanges: 'Tienes cambios sin publicar',
+    pendingChanges: 'Cambios sin publicar',
     pendingChangesBody: 'El kit imprime la versión publicada.',
     reviewChanges: 'Revisar y publicar',
     paper: 'Papel',

@@ -12,7 +12,7 @@ export const share: typeof english = {
     title: 'Kit à imprimer',
     itemGroup: 'Document à imprimer',
     labels: {
-      title: 'Cartels des étapes',
+      title: 'Cartels',
       description: 'Les visiteurs scannent le code d’une étape et l’écoutent sans rien installer.',
     },
     poster: {
@@ -28,7 +28,7 @@ export const share: typeof english = {
     scopes: { all: 'Tous', changed: 'Modifiés', chosen: 'Choisir' },
     scopeHints: {
       all: 'Imprimez à 100 % et découpez selon les pointillés.',
-      changed: 'D’après votre dernière mise à jour touchant les cartels.',
+      changed: 'Les derniers cartels qui ont changé.',
       chosen: 'Cochez les cartels à imprimer.',
     },
     noChanges: 'Aucun cartel n’a changé. Touchez Choisir pour en réimprimer un.',
