@@ -3,6 +3,7 @@ html {
 }
 
 body {
+  --header-height: 68px;
   padding-bottom: 120px;
 }
 
@@ -27,6 +28,21 @@ figure {
 
 ul {
   list-style: none;
+}
+
+h1 {
+  text-wrap: balance;
+}
+
+/* Keeps a stop's two-line title above the dock on a short screen. */
+@media (max-height: 699px) {
+  body {
+    --header-height: 52px;
+  }
+
+  h1 {
+    font-size: 1.5rem;
+  }
 }
 
 h2 {
@@ -86,7 +102,7 @@ figcaption {
 .site-header {
   position: relative;
   z-index: 1;
-  height: 68px;
+  height: var(--header-height);
   padding: 0;
 }
 
@@ -121,9 +137,16 @@ figcaption {
   text-shadow: none;
 }
 
+/* On a narrow screen the volume button would leave the seek bar too short to drag. */
+@media (max-width: 374px) {
+  .dock audio::-webkit-media-controls-volume-control-container {
+    display: none;
+  }
+}
+
 .cover {
   position: relative;
-  margin: -68px calc(-1 * var(--size-gutter)) -52px;
+  margin: calc(-1 * var(--header-height)) calc(-1 * var(--size-gutter)) -52px;
   background: var(--color-chip);
 }
 
@@ -188,6 +211,10 @@ figcaption {
   margin-top: 6px;
   color: var(--color-secondary);
   font-size: 1rem;
+}
+
+.byline span {
+  display: inline-block;
 }
 
 .stats {
@@ -320,7 +347,7 @@ figcaption {
 
 .photos {
   display: flex;
-  gap: 10px;
+  gap: var(--size-gutter);
   margin: 0 calc(-1 * var(--size-gutter)) -8px;
   padding: 0 var(--size-gutter);
   overflow-x: auto;
@@ -350,7 +377,7 @@ figcaption {
 }
 
 .photos figcaption {
-  margin: 8px 10px 0;
+  margin-top: 8px;
 }
 
 .photo-count {

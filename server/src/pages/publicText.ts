@@ -152,7 +152,7 @@ const fr: typeof en = {
   openApp: 'Ouvrir Cobbletale',
   notices: {
     notFound: {
-      heading: 'Il n’y a pas d’histoire ici',
+      heading: 'Aucune histoire ici',
       body: 'Le lien est peut-être mal saisi, ou son contenu n’est pas disponible. Si vous avez scanné un cartel, le personnel peut vous aider.',
     },
     failed: {
