@@ -82,6 +82,7 @@ export function CaseEntry({ moderationCase, queueName }: CaseEntryProps): ReactE
   const shownReports = isExpanded ? reports : reports.slice(0, COLLAPSED_REPORT_COUNT);
   const appeal = reports.find(({ isAppeal }) => isAppeal);
   const complaintCount = appeal ? reportCount - 1 : reportCount;
+  const hasEarlierDecision = appeal !== undefined || hiddenNote !== '' || actedAt !== null;
 
   return (
     <View role="article" className="gap-3 py-1">
@@ -107,23 +108,27 @@ export function CaseEntry({ moderationCase, queueName }: CaseEntryProps): ReactE
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {appeal && (
-        <Text variant="small" tone="secondary">
-          {t('appeal.hiddenFor', { reason: t(`reasons.${appeal.reason}`) })}
-        </Text>
-      )}
-      {hiddenNote !== '' && (
-        <Text variant="small" tone="secondary">
-          {t('moderatorNote', { note: hiddenNote })}
-        </Text>
-      )}
-      {actedAt !== null && (
-        <Text variant="small" tone="muted">
-          {t('lastAction', {
-            name: actorName ?? t('deletedAccount'),
-            timeAgo: formatTimeAgo(actedAt),
-          })}
-        </Text>
+      {hasEarlierDecision && (
+        <View className="gap-0.5">
+          {appeal && (
+            <Text variant="small" tone="secondary">
+              {t('appeal.hiddenFor', { reason: t(`reasons.${appeal.reason}`) })}
+            </Text>
+          )}
+          {hiddenNote !== '' && (
+            <Text variant="small" tone="secondary">
+              {t('moderatorNote', { note: hiddenNote })}
+            </Text>
+          )}
+          {actedAt !== null && (
+            <Text variant="small" tone="muted">
+              {t('lastAction', {
+                name: actorName ?? t('deletedAccount'),
+                timeAgo: formatTimeAgo(actedAt),
+              })}
+            </Text>
+          )}
+        </View>
       )}
       <CaseActions moderationCase={moderationCase} stage={appeal ? 'appealed' : queueName} />
     </View>

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StateMessage } from '@/design-system';
-import { describeErrorCode } from '@/i18n/errorMessages';
 
 import { SignedInPage } from '../auth/SignedInPage';
 
@@ -13,11 +12,7 @@ type ModeratorPageProps = { title: string; children: ReactNode };
 export function ModeratorPage({ title, children }: ModeratorPageProps): ReactElement {
   const { t } = useTranslation('moderation');
   const refusal = (
-    <StateMessage
-      icon="shield"
-      title={t('staffOnly')}
-      description={describeErrorCode('forbidden')}
-    />
+    <StateMessage icon="shield" title={t('staffOnly')} description={t('staffOnlyBody')} />
   );
   return (
     <SignedInPage title={title}>{(user) => (isModerator(user) ? children : refusal)}</SignedInPage>

@@ -9,8 +9,8 @@ export const moderation = {
   reasonHints: {
     wrong: 'False facts or unsafe directions',
     offensive: 'Hateful, abusive or explicit',
-    copyright: 'Uses someone’s work without permission',
-    other: 'Spam, or anything else against the rules',
+    copyright: 'Uses work without permission',
+    other: 'Spam, or breaks another rule',
   },
   targets: {
     experience: 'Experience',
@@ -44,7 +44,7 @@ export const moderation = {
     institutions: 'No requests waiting',
   },
   emptyBodies: {
-    open: 'What listeners report will appear here.',
+    open: 'Listeners’ reports will appear here.',
     hidden: 'What moderators hide is listed here, and can be restored.',
     institutions: 'Museums and exhibitions that ask for a profile will appear here.',
   },
@@ -72,12 +72,13 @@ export const moderation = {
     decline: 'Request declined',
   },
   request: {
-    requestedBy: 'Asked by {{name}}, {{timeAgo}}',
+    requestedBy: 'Requested by {{name}}, {{timeAgo}}',
     emailDomain: 'Verified e-mail at {{domain}}',
     noEvidence: 'No website or contact given',
     decline: 'Decline request',
     declineNote: 'Reason',
-    declineNoteHint: 'The requester gets this by e-mail. Say what would let you verify it.',
+    declineNoteHint:
+      'We e-mail this to the requester. Say what you need to verify the institution.',
     confirmTitle: 'Verify this institution?',
     confirmBody:
       '{{requester}} will publish official guides in the name of {{institution}}. This can’t be undone.',
@@ -89,10 +90,10 @@ export const moderation = {
     restoreHint: 'Restore it from Hidden content',
   },
   hiding: {
-    consequence: 'While hidden it is out of Explore, and its links and printed codes do not work.',
+    consequence: 'It won’t appear in Explore, and its links and printed codes won’t work.',
     reason: 'Reason',
     note: 'Note to the owner (optional)',
-    noteHint: 'Name the stop or photo to correct. The owner gets it by e-mail, without your name.',
+    noteHint: 'We e-mail this to the owner, without your name. Say which stop or photo to correct.',
   },
   moderatorNote: 'Moderator: “{{note}}”',
   hiddenNotice: {
@@ -122,4 +123,5 @@ export const moderation = {
     hiddenFor: 'Hidden for: {{reason}}',
   },
   staffOnly: 'For moderators only',
+  staffOnlyBody: 'To reach a moderator, open the experience or review and report it.',
 };

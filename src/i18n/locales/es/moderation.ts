@@ -26,13 +26,13 @@ export const moderation: typeof english = {
     },
     reasonRequired: 'Elige un motivo.',
     note: 'Detalles (opcional)',
-    noteHint: 'El autor no sabrá quién lo denunció.',
+    noteHint: 'El autor no sabrá quién envió la denuncia.',
     send: 'Enviar denuncia',
     sent: 'Gracias. Un moderador lo revisará.',
   },
   queues: {
     open: 'Abiertas',
-    hidden: 'Oculto',
+    hidden: 'Ocultas',
     institutions: 'Instituciones',
   },
   queueLinks: {
@@ -57,7 +57,7 @@ export const moderation: typeof english = {
   byAuthor: 'De {{name}}',
   deletedAccount: 'una cuenta eliminada',
   openExperience: 'Abrir {{title}}',
-  lastAction: 'Última decisión de {{name}}, {{timeAgo}}',
+  lastAction: 'Revisada por {{name}}, {{timeAgo}}',
   actions: {
     hide: 'Ocultar',
     keepHidden: 'Dejar oculta',
@@ -79,7 +79,8 @@ export const moderation: typeof english = {
     noEvidence: 'Sin web ni contacto',
     decline: 'Rechazar solicitud',
     declineNote: 'Motivo',
-    declineNoteHint: 'El solicitante lo recibe por correo. Indica qué falta para verificarla.',
+    declineNoteHint:
+      'El solicitante lo recibe por correo. Indica qué falta para verificar la institución.',
     confirmTitle: '¿Verificar esta institución?',
     confirmBody:
       '{{requester}} publicará guías oficiales en nombre de {{institution}}. No se puede deshacer.',
@@ -95,7 +96,7 @@ export const moderation: typeof english = {
       'Mientras esté oculta no aparece en Explorar, y sus enlaces y códigos impresos no funcionan.',
     reason: 'Motivo',
     note: 'Nota para el autor (opcional)',
-    noteHint: 'Indica qué parada o foto corregir. El autor la recibe por correo, sin tu nombre.',
+    noteHint: 'El autor la recibe por correo, sin tu nombre. Indica qué parada o foto corregir.',
   },
   moderatorNote: 'Moderación: «{{note}}»',
   hiddenNotice: {
@@ -115,14 +116,15 @@ export const moderation: typeof english = {
     title: 'Otra revisión',
     action: 'Pedir otra revisión',
     intro:
-      'Un moderador verá tu borrador tal como está ahora, así que corrígelo antes. Si la restaura, esta es la versión que tendrán los oyentes.',
+      'Un moderador verá tu borrador tal como está ahora, así que corrígelo antes. Si restaura la experiencia, los oyentes tendrán esta versión.',
     message: 'Mensaje (opcional)',
     messageHint: 'Explica qué has cambiado o por qué debería quedarse igual.',
     send: 'Enviar a moderación',
     sent: 'Enviado. Te comunicaremos la decisión por correo.',
     draftChanged: 'No se ha enviado: el borrador cambió al subirse. Revísalo y vuelve a enviarlo.',
     received: 'El autor pide otra revisión',
-    hiddenFor: 'Ocultada por: {{reason}}',
+    hiddenFor: 'Motivo para ocultarla: {{reason}}',
   },
   staffOnly: 'Solo para moderadores',
+  staffOnlyBody: 'Para avisar a un moderador, abre la experiencia o la reseña y denúnciala.',
 };

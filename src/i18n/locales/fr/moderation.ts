@@ -9,7 +9,7 @@ export const moderation: typeof english = {
     other: 'Autre motif',
   },
   reasonHints: {
-    wrong: 'Faits inexacts ou indications dangereuses',
+    wrong: 'Faits inexacts ou trajet dangereux',
     offensive: 'Haineux, injurieux ou explicite',
     copyright: 'Utilise une œuvre sans autorisation',
     other: 'Spam ou autre infraction aux règles',
@@ -26,7 +26,7 @@ export const moderation: typeof english = {
     },
     reasonRequired: 'Choisissez un motif.',
     note: 'Précisions (facultatif)',
-    noteHint: 'L’auteur ne saura pas qui l’a signalé.',
+    noteHint: 'L’auteur ne saura pas qui a fait le signalement.',
     send: 'Envoyer le signalement',
     sent: 'Merci. Un modérateur va l’examiner.',
   },
@@ -57,10 +57,10 @@ export const moderation: typeof english = {
   byAuthor: 'Par {{name}}',
   deletedAccount: 'un compte supprimé',
   openExperience: 'Ouvrir {{title}}',
-  lastAction: 'Dernière décision par {{name}}, {{timeAgo}}',
+  lastAction: 'Traité par {{name}}, {{timeAgo}}',
   actions: {
     hide: 'Masquer',
-    keepHidden: 'Maintenir',
+    keepHidden: 'Ne pas rétablir',
     dismiss: 'Classer',
     restore: 'Rétablir',
     verify: 'Valider',
@@ -79,7 +79,8 @@ export const moderation: typeof english = {
     noEvidence: 'Aucun site ni contact indiqué',
     decline: 'Refuser la demande',
     declineNote: 'Motif',
-    declineNoteHint: 'Le demandeur le reçoit par e-mail. Précisez ce qui manque pour la valider.',
+    declineNoteHint:
+      'Le demandeur le reçoit par e-mail. Précisez ce qui manque pour valider l’institution.',
     confirmTitle: 'Valider cette institution ?',
     confirmBody:
       '{{requester}} publiera des guides officiels au nom de « {{institution}} ». Cette décision est définitive.',
@@ -96,7 +97,7 @@ export const moderation: typeof english = {
     reason: 'Motif',
     note: 'Mot à l’auteur (facultatif)',
     noteHint:
-      'Indiquez l’étape ou la photo à corriger. L’auteur le reçoit par e-mail, sans votre nom.',
+      'L’auteur le reçoit par e-mail, sans votre nom. Indiquez l’étape ou la photo à corriger.',
   },
   moderatorNote: 'Modération : « {{note}} »',
   hiddenNotice: {
@@ -127,4 +128,5 @@ export const moderation: typeof english = {
     hiddenFor: 'Motif du masquage : {{reason}}',
   },
   staffOnly: 'Réservé aux modérateurs',
+  staffOnlyBody: 'Pour alerter un modérateur, signalez la visite ou l’avis depuis sa page.',
 };
