@@ -7,34 +7,21 @@ import { LEVEL_HISTORY_LENGTH } from '@/authoring/recordingSession';
 import { palette, Text } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
-const FLOOR_DB = -55;
-const QUIET_DB = -35;
-const LOUD_DB = -1;
-/** About a second and a half, so that a breath between words does not read as too quiet. */
-const VERDICT_SAMPLE_COUNT = 15;
+import { measurePeakLevel, toFraction } from './audioLevel';
+
 const SEGMENT_COUNT = 16;
 const MIN_BAR_HEIGHT = 4;
 
 const TONE_BY_VERDICT = { quiet: 'accent', good: 'success', loud: 'danger' } as const;
-
-function toFraction(levelDb = FLOOR_DB): number {
-  return Math.min(1, Math.max(0, 1 - levelDb / FLOOR_DB));
-}
-
-function judgeLevel(levelsDb: number[]): keyof typeof TONE_BY_VERDICT {
-  const peakDb = Math.max(...levelsDb.slice(-VERDICT_SAMPLE_COUNT));
-  if (peakDb < QUIET_DB) return 'quiet';
-  return peakDb > LOUD_DB ? 'loud' : 'good';
-}
 
 type LevelMeterProps = { waveformHeight: number; isPaused: boolean };
 
 export function LevelMeter({ waveformHeight, isPaused }: LevelMeterProps): ReactElement {
   const { t } = useTranslation('create');
   const levelsDb = useStore(useRuntime().authoring.recording, (state) => state.levelsDb);
-  const verdict = judgeLevel(levelsDb);
+  const { fraction, verdict } = measurePeakLevel(levelsDb);
   const tone = TONE_BY_VERDICT[verdict];
-  const litCount = isPaused ? 0 : Math.round(toFraction(levelsDb.at(-1)) * SEGMENT_COUNT);
+  const litCount = isPaused ? 0 : Math.round(fraction * SEGMENT_COUNT);
 
   return (
     <>
