@@ -155,6 +155,18 @@ test('a bulk import keeps the good files and lists the refused ones', async ({ p
   );
 });
 
+test('on a short phone, the cause of a single refused file is in a sheet', async ({ page }) => {
+  const account = await createAccount({ isVerified: false });
+  const { id } = await saveDraft(account, [], { type: 'museum_guide' });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, `/create/${id}/stops`, { account });
+  await chooseFiles(page, 'Import many files', [createFile('40.webp', PHOTO_PATH)]);
+
+  await getButton(page, 'See why').click();
+
+  await expect(page.getByRole('dialog')).toContainText(/40\.webp.*There is no stop 40/);
+});
+
 test('“Next stop” leads through a long guide, and the list returns to the last one opened', async ({
   page,
 }) => {

@@ -1,7 +1,7 @@
 import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 
-import { PageFooter } from '@/design-system';
+import { PageFooter, useIsCompact } from '@/design-system';
 
 import type { DraftScreenProps } from './DraftGate';
 import { RefusalNotice } from './RefusalNotice';
@@ -31,12 +31,17 @@ export function EditorFooter({
   children,
 }: EditorFooterProps): ReactElement {
   const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const isCompact = useIsCompact();
   return (
     <PageFooter className={isKeyboardVisible ? 'hidden' : className}>
       {context !== 'recording' && (
         <>
           <SyncNotice draft={draft} />
-          <RefusalNotice draft={draft} isShownInitially={context === 'steps'} />
+          <RefusalNotice
+            draft={draft}
+            isShownInitially={context === 'steps'}
+            isCollapsed={isCompact && context === 'steps'}
+          />
           <UploadNotice draft={draft} isShownOffline={context === 'steps'} />
         </>
       )}

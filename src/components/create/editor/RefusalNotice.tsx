@@ -29,12 +29,15 @@ const EDITOR_CODES = [
 type RefusalNoticeProps = DraftScreenProps & {
   /** When false, the notice appears only once a file is refused while it is mounted. */
   isShownInitially: boolean;
+  /** When true, a single refusal also takes one row, and its cause is in the sheet. */
+  isCollapsed: boolean;
 };
 
 /** Lists the files that were not added, until the creator dismisses them. */
 export function RefusalNotice({
   draft,
   isShownInitially,
+  isCollapsed,
 }: RefusalNoticeProps): ReactElement | null {
   const { t } = useTranslation('create');
   const { drafts } = useRuntime().authoring;
@@ -63,7 +66,7 @@ export function RefusalNotice({
     void drafts.update(draft.id, (current) => ({ ...current, refusals: [] }));
   }
 
-  if (draft.refusals.length === 1) {
+  if (draft.refusals.length === 1 && !isCollapsed) {
     return (
       <Banner
         icon="alert-circle"

@@ -10,7 +10,7 @@ import {
   type DraftMedia,
   type LocalDraft,
 } from '@/authoring/localDraft';
-import { ProgressBar, Text } from '@/design-system';
+import { ProgressBar, Text, useIsCompact } from '@/design-system';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/i18n/errorMessages';
@@ -30,6 +30,7 @@ export function UploadNotice({ draft, isShownOffline }: UploadNoticeProps): Reac
   const { authoring } = useRuntime();
   const upload = useStore(authoring.uploader, (uploads) => uploads[draft.id]);
   const isOnline = useIsOnline();
+  const isCompact = useIsCompact();
 
   const isShown = isOnline ? upload !== undefined : isShownOffline;
   if (!isShown) return null;
@@ -55,7 +56,7 @@ export function UploadNotice({ draft, isShownOffline }: UploadNoticeProps): Reac
   };
   if (!isOnline) {
     const sentences = [t('uploads.waiting', { count })];
-    if (pendingUploads.some((media) => isMarkedUnchecked(draft, media)))
+    if (!isCompact && pendingUploads.some((media) => isMarkedUnchecked(draft, media)))
       sentences.push(t('notCheckedHint'));
     return (
       <NoticeRow
