@@ -138,7 +138,7 @@ export function ListeningCountsScreen({ experienceId }: ListeningCountsScreenPro
   return (
     <Page>
       <TitleBar title={t('title')} onBack={navigateBack} />
-      <Text variant="heading" numberOfLines={2} className="px-gutter pb-3">
+      <Text variant="heading" numberOfLines={2} className="mb-3 px-gutter">
         {title}
       </Text>
       {counts && hasListeners(counts) ? (

@@ -6,6 +6,7 @@ import { Icon, Text, Touchable, type IconName } from '@/design-system';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { describeFileNaming } from './importMessage';
+import { TILE_CLASSES } from './StopSummary';
 
 type AddRowProps = {
   icon: IconName;
@@ -27,11 +28,11 @@ function AddRow({
     <Touchable
       aria-label={label}
       accessibilityHint={description}
-      className="flex-row items-center gap-3 py-[7px]"
+      className="flex-row items-center gap-3 py-2"
       {...props}
     >
       <View
-        className={`h-row w-row items-center justify-center rounded-thumbnail border border-dashed ${isPrimary ? 'border-accent' : 'border-muted'}`}
+        className={`items-center justify-center border border-dashed ${TILE_CLASSES} ${isPrimary ? 'border-accent' : 'border-muted'}`}
       >
         <Icon name={icon} tone={isPrimary ? 'accent' : 'secondary'} />
       </View>

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button, Page, PageFooter } from '@/design-system';
+import { Button, Page, PageFooter, Text } from '@/design-system';
 
 import type { DraftScreenProps } from '../editor/DraftGate';
 import { EditorTitleBar } from '../editor/EditorTitleBar';
 import { useEditorBack } from '../editor/useEditorBack';
-import { MapHint } from '../pin/MapHint';
 import { DraftRouteMap } from './DraftRouteMap';
 
 export function DraftMapScreen({ draft }: DraftScreenProps): ReactElement {
@@ -18,9 +17,11 @@ export function DraftMapScreen({ draft }: DraftScreenProps): ReactElement {
       <EditorTitleBar title={t('tabs.map')} draft={draft} />
       <View className="flex-1">
         <DraftRouteMap draft={draft} />
-        <MapHint text={t('create:stops.mapHint')} />
       </View>
       <PageFooter>
+        <Text variant="small" tone="secondary" className="text-center">
+          {t('create:stops.mapHint')}
+        </Text>
         <Button label={t('done')} onPress={navigateBack} />
       </PageFooter>
     </Page>

@@ -1,6 +1,7 @@
 import { isInNumberOrder, restoreStopOrder, sortStopsByNumber } from '@cobbletale/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { ListRow, showToast } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
@@ -24,12 +25,15 @@ export function SortByNumberRow({ draft: { id, content } }: DraftScreenProps): R
   }
 
   return (
-    <ListRow
-      icon="list"
-      iconTone="accent"
-      label={t('stops.sort')}
-      description={t('stops.sortHint')}
-      onPress={sortStops}
-    />
+    <View className="pt-2">
+      <ListRow
+        icon="list"
+        tone="accent"
+        label={t('stops.sort')}
+        description={t('stops.sortHint')}
+        trailing={null}
+        onPress={sortStops}
+      />
+    </View>
   );
 }

@@ -74,7 +74,7 @@ export function SortableStopList({ draft, header, footer }: SortableStopListProp
     const translateY = drag ? getRowShift(drag, stopIndex) * rowHeight : 0;
     return (
       <View
-        className={`flex-row items-center pl-gutter pr-1 ${stop.id === editedStopId ? 'bg-raised' : ''}`}
+        className={`flex-row items-center pl-gutter pr-1.5 ${stop.id === editedStopId ? 'bg-raised' : ''}`}
         style={{
           height: rowHeight,
           opacity: row === draggedRow ? 0 : 1,
@@ -102,7 +102,7 @@ export function SortableStopList({ draft, header, footer }: SortableStopListProp
   return (
     <>
       {(isFiltered || stops.length >= FILTER_MIN_STOP_COUNT) && (
-        <View className="px-gutter pb-2">
+        <View className="px-gutter pb-3">
           <SearchField label={t('stops.filter')} value={query} onChangeText={changeQuery} />
         </View>
       )}

@@ -12,7 +12,7 @@ import type { StopRow } from './stopRows';
 
 export const MAX_ROW_FONT_SCALE = 1.6;
 
-const TILE_CLASSES = 'h-[48px] w-[48px] rounded-thumbnail';
+export const TILE_CLASSES = 'h-[48px] w-[48px] rounded-thumbnail';
 
 type StopSummaryProps = { draft: LocalDraft; row: StopRow };
 type StopStatus = { icon: IconName; tone: Tone; parts: string[] };
