@@ -110,6 +110,15 @@ test('acceptance 4: the error names the stop that has no audio', async ({ page }
   await expect(getField(page, 'Title')).toHaveValue('The Jam Factory');
 });
 
+test('the hint above Publish counts the failed checks', async ({ page }) => {
+  const account = await createAccount({ isVerified: false });
+  const { id } = await saveDraft(account, [{ title: 'The Crane' }]);
+
+  await openApp(page, `/create/${id}/preview`, { account });
+
+  await expect(getText(page, 'Fix 2 things above to publish.')).toBeVisible();
+});
+
 test('acceptance 10: publishing an edit makes a listener’s download outdated', async ({
   page,
   browser,

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isUntouched, type LocalDraft } from '@/authoring/localDraft';
+import { useIsNarrow } from '@/components/library/useIsNarrow';
 import { Banner, Button, Icon, Text, TitleBar } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
@@ -15,6 +16,7 @@ type EditorTitleBarProps = { title: string; draft: LocalDraft };
 export function EditorTitleBar({ title, draft }: EditorTitleBarProps): ReactElement {
   const { t } = useTranslation(['create', 'common', 'errors']);
   const navigateBack = useEditorBack();
+  const isNarrow = useIsNarrow();
   const { drafts } = useRuntime().authoring;
   const hasWriteFailed = useStore(drafts.writeStates, (states) => states[draft.id] === 'failed');
   const isSaved = !hasWriteFailed && !isUntouched(draft);
@@ -28,7 +30,7 @@ export function EditorTitleBar({ title, draft }: EditorTitleBarProps): ReactElem
             <View className="flex-row items-center gap-1">
               <Icon name="check" size={14} tone="success" />
               <Text variant="caption" tone="success" maxFontSizeMultiplier={1.2}>
-                {t('saved')}
+                {t(isNarrow ? 'savedShort' : 'saved')}
               </Text>
             </View>
           )

@@ -12,7 +12,7 @@ import { GuardedButton } from '@/components/common/GuardedButton';
 import { FormError } from '@/components/forms/FormError';
 import { getPrintKitHref } from '@/components/share/printKitHref';
 import { StaleLabelsSheet } from '@/components/share/StaleLabelsSheet';
-import { showToast, Text } from '@/design-system';
+import { showToast, Text, useIsCompact } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 import { describeError } from '@/i18n/errorMessages';
 
@@ -52,6 +52,7 @@ export function PublishButton({
   const { t } = useTranslation(['create', 'share']);
   const { api, authoring } = useRuntime();
   const navigation = useNavigation();
+  const isCompact = useIsCompact();
   const [staleLabels, setStaleLabels] = useState<StaleLabel[]>([]);
 
   function openPrintKit(selection?: 'changed'): void {
@@ -115,6 +116,13 @@ export function PublishButton({
     );
   }
 
+  function getHint(): string | null {
+    // On a short screen the hint would cover the first fault.
+    if (blockerCount > 0 && !isCompact) return t('publish.blockedHint', { count: blockerCount });
+    return isLive ? t('publish.liveHint') : null;
+  }
+
+  const hint = getHint();
   return (
     <>
       {error && !isRefusal(error, 'email_unverified') && (
@@ -123,9 +131,9 @@ export function PublishButton({
           className="text-center"
         />
       )}
-      {isLive && !error && (
+      {hint !== null && !error && (
         <Text variant="small" tone="secondary" className="text-center">
-          {t('publish.liveHint')}
+          {hint}
         </Text>
       )}
       <GuardedButton

@@ -46,7 +46,6 @@ function describeAdvice(
     distance: 'distanceM' in advice ? formatDistance(advice.distanceM) : '',
     radius: 'radiusM' in advice ? formatDistance(advice.radiusM) : '',
     accuracy: 'accuracyM' in advice ? formatDistance(advice.accuracyM) : '',
-    smallest: formatDistance(LIMITS.triggerRadiusM.min),
     recommended: formatDistance(LIMITS.triggerRadiusM.default),
   };
   return {

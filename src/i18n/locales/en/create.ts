@@ -1,5 +1,6 @@
 export const create = {
   saved: 'Draft saved',
+  savedShort: 'Saved',
   notSaved: 'Draft not saved',
   untitled: 'Untitled',
   added: 'Added',
@@ -105,7 +106,7 @@ export const create = {
     filter: 'Number or title',
     noMatch: 'No stop has that number or title.',
     sort: 'Sort by number',
-    sortHint: 'Visitors see the stops in the order below',
+    sortHint: 'Visitors see the stops in this order',
     sorted: 'Sorted by number',
     noTranscript: 'No transcript',
   },
@@ -143,7 +144,7 @@ export const create = {
     placeHint: 'Tap the map to place the pin',
     moveHint: 'Tap the map to move the pin',
     coordinates: 'Coordinates',
-    coordinatesPlaceholder: 'Paste them, or a map link',
+    coordinatesPlaceholder: 'Paste coordinates or a map link',
     radius: '{{radius}} radius',
     radiusHint: 'The story is offered inside it',
     radiusSmall: 'Phones often miss one this small',
@@ -419,7 +420,7 @@ export const create = {
     },
     radius_small: {
       title: '{{name}} has a radius of only {{radius}}',
-      body: 'At {{smallest}}, real phones missed about 4 stops in 10. Use {{recommended}} or more.',
+      body: 'Phones can miss one this small. Use {{recommended}} or more.',
     },
     pin_remote: {
       title: '{{name}} is far from the rest',
@@ -467,6 +468,8 @@ export const create = {
     changes: 'Publish changes',
     changesDone: 'Your changes are published.',
     liveHint: 'Listeners see your edits only once you publish.',
+    blockedHint_one: 'Fix {{count, number}} thing above to publish.',
+    blockedHint_other: 'Fix {{count, number}} things above to publish.',
     blocked: 'Can’t publish yet. {{fault}}.',
     needsReview:
       'Not published: the draft changed while it was uploading. Check it, then publish again.',

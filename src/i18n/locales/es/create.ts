@@ -2,6 +2,7 @@ import type { create as english } from '../en/create';
 
 export const create: typeof english = {
   saved: 'Guardado',
+  savedShort: 'Guardado',
   notSaved: 'Borrador sin guardar',
   untitled: 'Sin título',
   added: 'Hecho',
@@ -11,7 +12,7 @@ export const create: typeof english = {
   notChecked: 'Aún sin comprobar',
   fraction: '{{part, number}} de {{total, number}}',
   undo: 'Deshacer',
-  remove: 'Quitter',
+  remove: 'Quitar',
   pickerFailed: 'No se pudo abrir. Inténtalo de nuevo o elige otro archivo.',
   guest: {
     title: 'Cuenta la historia de un lugar que conoces',
@@ -26,7 +27,7 @@ export const create: typeof english = {
   },
   typeHints: {
     route: 'Un paseo de punto en punto. Cada historia se ofrece al llegar.',
-    guided_tour: 'Tú guías por un lugar o un tema, con un punto en el mapa por parada.',
+    guided_tour: 'Muestras un lugar o un tema, con cada parada en el mapa.',
     museum_guide: 'Para interiores. El visitante marca el número de cada pieza.',
   },
   steps: {
@@ -102,8 +103,9 @@ export const create: typeof english = {
       text_invalid: 'Texto no válido',
     },
     addOrImport: 'Añadir o importar paradas',
-    importRouteHint: '«3 - Mercado viejo.mp3» crea una parada. «3.jpg» y «3.txt» se le unen.',
-    importMuseumHint: '«12 - Astrolabio.mp3» crea una parada. «12.jpg» y «12.txt» se le unen.',
+    importRouteHint: '«3 - Mercado viejo.mp3» crea una parada. «3.jpg» y «3.txt» se añaden a ella.',
+    importMuseumHint:
+      '«12 - Astrolabio.mp3» crea una parada. «12.jpg» y «12.txt» se añaden a ella.',
     filter: 'Número o título',
     noMatch: 'Ninguna parada tiene ese número o título.',
     sort: 'Ordenar por número',
@@ -145,10 +147,10 @@ export const create: typeof english = {
     placeHint: 'Toca el mapa para marcar el punto',
     moveHint: 'Toca el mapa para mover el punto',
     coordinates: 'Coordenadas',
-    coordinatesPlaceholder: 'Pégalas, o un enlace de mapa',
+    coordinatesPlaceholder: 'Coordenadas o enlace de mapa',
     radius: 'Radio de {{radius}}',
     radiusHint: 'Dentro se ofrece la historia',
-    radiusSmall: 'Tan pequeño, suele fallar',
+    radiusSmall: 'Puede no detectarse',
     smaller: 'Reducir el radio',
     larger: 'Ampliar el radio',
     venueHint: 'Marca la entrada. Ahí aparecerá tu guía en el mapa.',
@@ -167,7 +169,7 @@ export const create: typeof english = {
     title: 'Buscando tu posición',
     waiting: 'Esperando a que el teléfono te sitúe a menos de {{target}}.',
     accuracy: 'La señal es débil: el punto podría desviarse {{accuracy}}. Esperando a que mejore.',
-    hint: 'No te muevas, lejos de muros y a cielo abierto.',
+    hint: 'Ponte a cielo abierto, lejos de muros, y no te muevas.',
     useAnyway: 'Usar esta posición igualmente',
     useMap: 'Elegir en el mapa',
     unavailable: 'Tu posición no está disponible',
@@ -181,7 +183,7 @@ export const create: typeof english = {
   },
   directions: {
     label: 'Cómo llegar a esta parada',
-    introduction: 'Se lee de camino a esta parada. Menciona cosas que se vean.',
+    introduction: 'Estas indicaciones se leen por el camino. Menciona cosas fáciles de ver.',
     routePlaceholder: 'Cruza la plaza y gira a la izquierda en la fuente.',
     museumPlaceholder: 'Sala 3, en la vitrina junto a la ventana.',
   },
@@ -195,7 +197,7 @@ export const create: typeof english = {
     edit: 'Editar la foto {{position}}',
     caption: 'Pie de foto {{position}}',
     notChecked: 'Su formato aún está sin comprobar. Se comprueba al subirla.',
-    moveEarlier: 'Subir la foto {{position}}',
+    moveEarlier: 'Mover la foto {{position}} hacia arriba',
     remove: 'Quitar la foto {{position}}',
     removeQuestion: '¿Quitar esta foto?',
     removeBody: 'También se quita su pie de foto.',
@@ -422,7 +424,7 @@ export const create: typeof english = {
     },
     radius_small: {
       title: '{{name}} tiene un radio de solo {{radius}}',
-      body: 'Con {{smallest}}, teléfonos reales fallaron unas 4 paradas de cada 10. Usa {{recommended}} o más.',
+      body: 'El teléfono puede no detectar un radio tan pequeño. Usa {{recommended}} o más.',
     },
     pin_remote: {
       title: '{{name}} está lejos del resto',
@@ -470,6 +472,8 @@ export const create: typeof english = {
     changes: 'Publicar cambios',
     changesDone: 'Tus cambios están publicados.',
     liveHint: 'Nadie verá tus cambios hasta que publiques.',
+    blockedHint_one: 'Corrige {{count, number}} cosa para poder publicar.',
+    blockedHint_other: 'Corrige {{count, number}} cosas para poder publicar.',
     blocked: 'Aún no se puede publicar. {{fault}}.',
     needsReview:
       'No se publicó: el borrador cambió mientras se subía. Revísalo y publica de nuevo.',

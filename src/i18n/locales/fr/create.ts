@@ -2,6 +2,7 @@ import type { create as english } from '../en/create';
 
 export const create: typeof english = {
   saved: 'Sauvegardé',
+  savedShort: 'Sauvegardé',
   notSaved: 'Brouillon non sauvegardé',
   untitled: 'Sans titre',
   added: 'Ajouté',
@@ -26,7 +27,7 @@ export const create: typeof english = {
   },
   typeHints: {
     route: 'Une balade de repère en repère. Chaque récit est proposé à l’arrivée.',
-    guided_tour: 'Vous guidez dans un lieu ou sur un thème, avec un repère par étape.',
+    guided_tour: 'Vous présentez un lieu ou un thème, avec un repère par étape.',
     museum_guide: 'En intérieur. Le visiteur saisit le numéro de chaque œuvre.',
   },
   steps: {
@@ -103,9 +104,9 @@ export const create: typeof english = {
     },
     addOrImport: 'Ajouter ou importer des étapes',
     importRouteHint:
-      '« 3 - Vieux marché.mp3 » devient une étape. « 3.jpg » et « 3.txt » la rejoignent.',
+      '« 3 - Vieux marché.mp3 » devient une étape. « 3.jpg » et « 3.txt » s’y ajoutent.',
     importMuseumHint:
-      '« 12 - Astrolabe.mp3 » devient une étape. « 12.jpg » et « 12.txt » la rejoignent.',
+      '« 12 - Astrolabe.mp3 » devient une étape. « 12.jpg » et « 12.txt » s’y ajoutent.',
     filter: 'Numéro ou titre',
     noMatch: 'Aucune étape n’a ce numéro ou ce titre.',
     sort: 'Trier par numéro',
@@ -147,13 +148,13 @@ export const create: typeof english = {
     placeHint: 'Touchez la carte pour poser le repère',
     moveHint: 'Touchez la carte pour déplacer le repère',
     coordinates: 'Coordonnées',
-    coordinatesPlaceholder: 'Collez-les, ou un lien de carte',
+    coordinatesPlaceholder: 'Coordonnées ou lien de carte',
     radius: 'Rayon de {{radius}}',
     radiusHint: 'Le récit y est proposé',
-    radiusSmall: 'Si petit, il est souvent manqué',
+    radiusSmall: 'Détection peu fiable',
     smaller: 'Réduire le rayon',
     larger: 'Agrandir le rayon',
-    venueHint: 'Indiquez l’entrée. Votre guide apparaîtra là sur la carte.',
+    venueHint: 'Indiquez l’entrée. C’est là que votre guide apparaîtra sur la carte.',
     faults: {
       unreadable: 'Écrivez la latitude puis la longitude, par exemple 41.9009, 12.4833.',
       out_of_range: 'La latitude va jusqu’à 90 et la longitude jusqu’à 180. Sont-elles inversées ?',
@@ -186,7 +187,7 @@ export const create: typeof english = {
   },
   directions: {
     label: 'Pour rejoindre cette étape',
-    introduction: 'On le lit en chemin vers cette étape. Citez des repères visibles.',
+    introduction: 'Ces indications se lisent en chemin. Citez des éléments bien visibles.',
     routePlaceholder: 'Traversez la place et tournez à gauche à la fontaine.',
     museumPlaceholder: 'Salle 3, dans la vitrine près de la fenêtre.',
   },
@@ -209,7 +210,7 @@ export const create: typeof english = {
     introduction: 'De courts apartés qui accompagnent le récit.',
     heading: 'Encadré {{position}}',
     text: 'Texte',
-    add: 'En ajouter un',
+    add: 'Ajouter un encadré',
     remove: 'Retirer l’encadré {{position}}',
     removeQuestion: 'Retirer cet encadré ?',
     removeBody: 'Son texte sera supprimé.',
@@ -428,7 +429,7 @@ export const create: typeof english = {
     },
     radius_small: {
       title: '{{name}} a un rayon de {{radius}} seulement',
-      body: 'À {{smallest}}, de vrais téléphones ont manqué environ 4 étapes sur 10. Prenez {{recommended}} ou plus.',
+      body: 'Le téléphone peut ne pas détecter un si petit rayon. Prenez {{recommended}} ou plus.',
     },
     pin_remote: {
       title: '{{name}} est loin des autres',
@@ -455,11 +456,11 @@ export const create: typeof english = {
       body: 'Le signal était faible. Déplacez son repère à l’endroit exact.',
     },
     city_missing: {
-      title: 'La ville manque',
+      title: 'Il manque la ville',
       body: 'Ajoutez-la pour apparaître dans les recherches sur cette ville.',
     },
     description_missing: {
-      title: 'La description manque',
+      title: 'Il manque la description',
       body: 'Une phrase ou deux aident à la choisir.',
     },
     not_official: {
@@ -476,6 +477,8 @@ export const create: typeof english = {
     changes: 'Publier les modifications',
     changesDone: 'Vos modifications sont publiées.',
     liveHint: 'Vos modifications ne sont visibles qu’une fois publiées.',
+    blockedHint_one: 'Corrigez {{count, number}} point pour pouvoir publier.',
+    blockedHint_other: 'Corrigez {{count, number}} points pour pouvoir publier.',
     blocked: 'Publication impossible. {{fault}}.',
     needsReview:
       'Non publié : le brouillon a changé pendant l’envoi. Vérifiez-le, puis publiez à nouveau.',
