@@ -1,4 +1,5 @@
-import { saveDraft } from './create.support';
+import { PHOTO_PATH, saveDraft } from './create.support';
+import { getMarker } from './explore.support';
 import { openApp } from './support/app';
 import { createAccount } from './support/backend';
 import { test } from './support/fixtures';
@@ -7,7 +8,11 @@ import { captureScreen } from './support/screenAudit';
 for (const language of ['es', 'fr'] as const) {
   test(`the screens that no feature captures in ${language}`, async ({ page }) => {
     const account = await createAccount();
-    const { id, stops } = await saveDraft(account);
+    const photo = await account.api.upload(PHOTO_PATH);
+    const { id, stops } = await saveDraft(account, [
+      { title: 'The Crane', photoUrls: [photo.url] },
+      { title: 'The Jam Factory' },
+    ]);
     const stopPath = `/create/${id}/stop/${stops[0]!.id}`;
     const pathsByName = {
       'create-start': '/create',
@@ -29,6 +34,7 @@ for (const language of ['es', 'fr'] as const) {
     for (const [name, path] of Object.entries(pathsByName)) {
       await openApp(page, path, { account, settings: { language } });
       await page.getByRole('button').first().waitFor();
+      if (name === 'map') await getMarker(page, /./).first().waitFor();
       await captureScreen(page, `language-${language}-${name}`);
     }
   });
