@@ -48,7 +48,7 @@ export function CaseActions({ moderationCase, stage }: CaseActionsProps): ReactE
     if (decision !== 'hide' || targetType === 'review') return mutation.mutate(decision);
     router.push({
       pathname: '/experience/[id]/hide',
-      params: { id: experienceId, reportId: id, reason: reports[0]?.reason },
+      params: { id: experienceId, reportId: id, reason: reports[0]?.reason, stage },
     });
   }
 

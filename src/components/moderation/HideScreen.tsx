@@ -29,9 +29,10 @@ type HideScreenProps = {
   experienceId: string;
   /** The report or appeal being decided. Without one, the moderator chooses the reason. */
   report: { id: string; reason: ReportReason } | undefined;
+  isAppealed: boolean;
 };
 
-function HideForm({ experienceId, report }: HideScreenProps): ReactElement {
+function HideForm({ experienceId, report, isAppealed }: HideScreenProps): ReactElement {
   const { t } = useTranslation('moderation');
   const { api, queryClient } = useRuntime();
   const form = useValidatedForm({
@@ -71,7 +72,7 @@ function HideForm({ experienceId, report }: HideScreenProps): ReactElement {
       </PageBody>
       <FormFooter
         form={form}
-        label={t('actions.hide')}
+        label={t(isAppealed ? 'actions.keepHidden' : 'actions.hide')}
         variant="danger"
         choiceError={reason.fieldState.error && t('report.reasonRequired')}
       />
@@ -83,7 +84,7 @@ function HideForm({ experienceId, report }: HideScreenProps): ReactElement {
 export function HideScreen(props: HideScreenProps): ReactElement {
   const { t } = useTranslation('moderation');
   return (
-    <ModeratorPage title={t('tools.hide')}>
+    <ModeratorPage title={t(props.isAppealed ? 'actions.keepHidden' : 'tools.hide')}>
       <HideForm {...props} />
     </ModeratorPage>
   );
