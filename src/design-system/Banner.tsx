@@ -36,7 +36,7 @@ export function Banner({
 
   return (
     <View
-      className={`flex-row flex-wrap items-center justify-end gap-x-3.5 gap-y-2 py-3 ${isFullWidth ? 'px-gutter' : 'rounded-field px-4'}`}
+      className={`flex-row flex-wrap justify-end gap-x-3.5 gap-y-2 py-3 ${isLong ? 'items-start' : 'items-center'} ${isFullWidth ? 'px-gutter' : 'rounded-field px-4'}`}
       style={{ backgroundColor: applyOpacity(palette[tone], 0.14) }}
     >
       <Icon name={icon} size={22} tone={tone} />

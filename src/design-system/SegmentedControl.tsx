@@ -12,14 +12,31 @@ const SCROLL_LEAD = 80;
 
 const FADE_WIDTH = 36;
 
-type EdgeFadeProps = { edge: 'left' | 'right' };
+const VARIANTS = {
+  pill: {
+    background: palette.chip,
+    container: 'rounded-full',
+    selectedSegment: 'rounded-full bg-accent',
+    otherSegment: 'rounded-full',
+    selectedTone: 'accent-ink',
+  },
+  underline: {
+    background: palette.ground,
+    container: '',
+    selectedSegment: 'border-b-2 border-accent',
+    otherSegment: 'border-b-2 border-line',
+    selectedTone: 'accent',
+  },
+} as const;
+
+type EdgeFadeProps = { edge: 'left' | 'right'; color: string };
 
 /** Shows that more segments lie beyond `edge`. */
-function EdgeFade({ edge }: EdgeFadeProps): ReactElement {
-  const clear = applyOpacity(palette.chip, 0);
+function EdgeFade({ edge, color }: EdgeFadeProps): ReactElement {
+  const clear = applyOpacity(color, 0);
   return (
     <LinearGradient
-      colors={edge === 'left' ? [palette.chip, clear] : [clear, palette.chip]}
+      colors={edge === 'left' ? [color, clear] : [clear, color]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 0 }}
       style={{
@@ -39,13 +56,15 @@ type Segment<Value> = { value: Value; label: string; icon?: IconName };
 type SegmentedControlProps<Value> = {
   segments: readonly Segment<Value>[];
   value: Value;
+  variant?: keyof typeof VARIANTS;
   onChange: (value: Value) => void;
 };
 
-/** Tabs in one pill. It scrolls sideways when the labels do not fit. */
+/** A row of tabs. It scrolls sideways when the labels do not fit. */
 export function SegmentedControl<Value extends string>({
   segments,
   value,
+  variant = 'pill',
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
@@ -54,13 +73,17 @@ export function SegmentedControl<Value extends string>({
   const [contentWidth, setContentWidth] = useState(0);
   const [scrollOffset, setScrollOffset] = useState(0);
   const selectedOffset = offsetsByValue[value] ?? 0;
+  const styles = VARIANTS[variant];
 
   useEffect(() => {
     scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_LEAD), animated: false });
   }, [selectedOffset]);
 
   return (
-    <View className="overflow-hidden rounded-full bg-chip">
+    <View
+      className={`overflow-hidden ${styles.container}`}
+      style={{ backgroundColor: styles.background }}
+    >
       <ScrollView
         ref={scrollRef}
         horizontal
@@ -74,7 +97,7 @@ export function SegmentedControl<Value extends string>({
         <View role="tablist" className="grow flex-row">
           {segments.map((segment) => {
             const isSelected = segment.value === value;
-            const tone = isSelected ? 'accent-ink' : 'secondary';
+            const tone = isSelected ? styles.selectedTone : 'secondary';
             return (
               <Touchable
                 key={segment.value}
@@ -85,7 +108,7 @@ export function SegmentedControl<Value extends string>({
                   setOffsetsByValue((offsets) => ({ ...offsets, [segment.value]: layout.x }))
                 }
                 onPress={() => onChange(segment.value)}
-                className={`min-h-target grow flex-row items-center justify-center gap-1.5 rounded-full ${segment.icon ? 'px-3.5' : 'px-1.5'} ${isSelected ? 'bg-accent' : ''}`}
+                className={`min-h-target grow flex-row items-center justify-center gap-1.5 ${segment.icon ? 'px-3.5' : 'px-1.5'} ${isSelected ? styles.selectedSegment : styles.otherSegment}`}
               >
                 {segment.icon && <Icon name={segment.icon} size={16} tone={tone} />}
                 <Text variant={segments.length > 3 ? 'caption' : 'smallStrong'} tone={tone}>
@@ -96,8 +119,10 @@ export function SegmentedControl<Value extends string>({
           })}
         </View>
       </ScrollView>
-      {scrollOffset > 1 && <EdgeFade edge="left" />}
-      {contentWidth - viewportWidth - scrollOffset > 1 && <EdgeFade edge="right" />}
+      {scrollOffset > 1 && <EdgeFade edge="left" color={styles.background} />}
+      {contentWidth - viewportWidth - scrollOffset > 1 && (
+        <EdgeFade edge="right" color={styles.background} />
+      )}
     </View>
   );
 }

@@ -39,3 +39,4 @@ export { Touchable } from './Touchable';
 export { useBackButton } from './useBackButton';
 export { ignoreSecondTap, useDoubleTapGuard } from './useDoubleTapGuard';
 export { useIsCompact } from './useIsCompact';
+export { useIsNarrow } from './useIsNarrow';

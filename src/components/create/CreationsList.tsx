@@ -55,10 +55,9 @@ function OwnCreations(): ReactElement {
           row={row}
           trailing={
             <RoundButton
-              icon="more-vertical"
+              icon="more-horizontal"
               variant="plain"
               label={menuLabel}
-              className="-mr-2.5"
               onPress={() => setMenuRowId(row.id)}
             />
           }

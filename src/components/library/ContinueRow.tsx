@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MediaPicture } from '@/components/common/MediaPicture';
-import { Icon, ProgressBar, showToast, Text, Touchable } from '@/design-system';
+import { Icon, ProgressBar, showToast, Text, Touchable, useIsNarrow } from '@/design-system';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLocalExperience } from '@/hooks/useLocalExperience';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useTourLauncher } from '@/hooks/useTourLauncher';
 import type { UnfinishedTour } from '@/hooks/useUnfinishedTours';
 import { describeError } from '@/i18n/errorMessages';
-
-import { useIsNarrow } from './useIsNarrow';
 
 const SIZES = {
   compact: { cover: 'h-14 w-14', titleLineCount: 1 },

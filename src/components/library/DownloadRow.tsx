@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, RoundButton } from '@/design-system';
+import { Button, RoundButton, useIsNarrow } from '@/design-system';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRuntime } from '@/hooks/useRuntime';
 import { isTransferring, type Download } from '@/store/downloadStore';
 
 import { DownloadStatus } from './DownloadStatus';
 import { SavedExperienceRow } from './SavedExperienceRow';
-import { useIsNarrow } from './useIsNarrow';
 
 type DownloadRowProps = { download: Download; onOpenMenu: () => void };
 

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon, ProgressBar, Text, type IconName, type Tone } from '@/design-system';
+import { Icon, ProgressBar, Text, type IconName, type Tone, useIsNarrow } from '@/design-system';
 import { useTransferProgress } from '@/hooks/useDownloads';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { Download } from '@/store/downloadStore';
-
-import { useIsNarrow } from './useIsNarrow';
 
 const STATUS_STYLES = {
   ready: { icon: 'check-circle', tone: 'success' },

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { CreationsList } from '@/components/create/CreationsList';
-import { Page, SegmentedControl, TitleBar } from '@/design-system';
+import { Page, SegmentedControl, TitleBar, useIsNarrow } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { DownloadList } from './DownloadList';
 import { FavouriteList } from './FavouriteList';
 import { OfflineBanner } from './OfflineBanner';
 import { UnfinishedTourList } from './UnfinishedTourList';
-import { useIsNarrow } from './useIsNarrow';
 
 const TABS = [
   { name: 'downloaded', Body: DownloadList },
@@ -37,9 +36,10 @@ export function LibraryTabsScreen({ tabName }: LibraryTabsScreenProps): ReactEle
     <Page>
       <TitleBar title={t('common:tabs.library')} />
       <View className="gap-3 px-gutter pb-2">
-        {/* On a narrow screen, four labels fit only by extending into the gutter. */}
-        <View className={isNarrow ? '-mx-4' : ''}>
+        {/* On a narrow screen, four labels need the whole width. */}
+        <View className={isNarrow ? '-mx-gutter' : ''}>
           <SegmentedControl
+            variant={isNarrow ? 'underline' : 'pill'}
             segments={TABS.map(({ name }) => ({ value: name, label: t(`tabs.${name}`) }))}
             value={selectedTab.name}
             onChange={(tab) => router.setParams({ tab })}

@@ -5,10 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MediaPicture } from '@/components/common/MediaPicture';
-import { Badge, Text, Touchable } from '@/design-system';
+import { Badge, Text, Touchable, useIsNarrow } from '@/design-system';
 import { useIsFinished } from '@/hooks/useIsFinished';
-
-import { useIsNarrow } from './useIsNarrow';
 
 type SavedExperienceRowProps = {
   summary: ExperienceSummary;

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { isUntouched, type LocalDraft } from '@/authoring/localDraft';
-import { useIsNarrow } from '@/components/library/useIsNarrow';
-import { Banner, Button, Icon, Text, TitleBar } from '@/design-system';
+import { Banner, Button, Icon, Text, TitleBar, useIsNarrow } from '@/design-system';
 import { useRuntime } from '@/hooks/useRuntime';
 
 import { useEditorBack } from './useEditorBack';

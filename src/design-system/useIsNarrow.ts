@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const NARROW_WIDTH = 360;
 
-/** True on a small phone or with large text, where a row's cover and buttons give way to its text. */
+/** True on a small phone or with large text, where pictures and buttons give way to text. */
 export function useIsNarrow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < NARROW_WIDTH;
