@@ -34,6 +34,13 @@ export async function listAxeViolations(page: Page) {
   );
 }
 
+/** A toast that is fading out has low contrast, so a violation must outlast an animation. */
+async function listLastingAxeViolations(page: Page) {
+  if ((await listAxeViolations(page)).length === 0) return [];
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  return listAxeViolations(page);
+}
+
 /**
  * Saves `screenshots/NAME-WIDTH.png` at each phone size, and checks each for axe
  * violations and small targets. A finding fails the test without stopping it.
@@ -45,7 +52,7 @@ export async function captureScreen(page: Page, name: string) {
     await page.waitForTimeout(LAYOUT_SETTLE_MS);
     await page.screenshot({ path: `screenshots/${name}-${viewport.width}.png` });
     const label = `${name} at ${viewport.width} px`;
-    expect.soft(await listAxeViolations(page), `axe violations on ${label}`).toEqual([]);
+    expect.soft(await listLastingAxeViolations(page), `axe violations on ${label}`).toEqual([]);
     expect.soft(await listSmallTargets(page), `small targets on ${label}`).toEqual([]);
   }
   await page.setViewportSize(initialViewport);
