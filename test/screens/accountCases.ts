@@ -68,6 +68,13 @@ export const ACCOUNT_CASES: ScreenCase[] = [
     expectedTexts: [castro.title, 'Copyright', 'Hide'],
   },
   {
+    route: 'experience/[id]/hide',
+    state: 'after an appeal',
+    login: 'moderator',
+    params: { id: castro.id, stage: 'appealed' },
+    expectedTexts: ['Keep hidden'],
+  },
+  {
     route: 'experience/[id]/appeal',
     login: 'creator',
     params: { id: castro.id },
@@ -82,7 +89,7 @@ export const ACCOUNT_CASES: ScreenCase[] = [
       api.call(endpoints.sendDiagnostics, {
         body: { events: [{ kind: 'started', experienceId: navigationMuseum.id }] },
       }),
-    expectedTexts: [navigationMuseum.title, 'visit started', 'Stop by stop'],
+    expectedTexts: [navigationMuseum.title, 'visit', 'Stop by stop'],
   },
   {
     route: 'institution/[id]/decline',

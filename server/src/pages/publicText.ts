@@ -111,7 +111,7 @@ const es: typeof en = {
 const fr: typeof en = {
   types: { route: 'Parcours', guided_tour: 'Visite guidée', museum_guide: 'Guide de musée' },
   callouts: {
-    fun_fact: 'Le saviez-vous',
+    fun_fact: 'Le saviez-vous ?',
     history: 'Histoire',
     anecdote: 'Anecdote',
     hidden_story: 'Histoire cachée',

@@ -31,7 +31,7 @@ export const library: typeof english = {
     heading: 'Donde lo dejaste',
     emptyTitle: 'Nada en curso',
     emptyBody:
-      'Empieza una experiencia y para cuando quieras. Te espera aquí, en el mismo segundo.',
+      'Empieza una experiencia y haz una pausa cuando quieras. Te espera aquí, justo donde la dejaste.',
     continue: 'Continuar',
     stop: 'Parada {{number}}',
     heard: '{{heardCount, number}} de {{stopCount, number}} paradas hechas',

@@ -2,7 +2,7 @@ import type { library as english } from '../en/library';
 
 export const library: typeof english = {
   tabs: {
-    downloaded: 'Téléchargé',
+    downloaded: 'Téléchargées',
     favourites: 'Favoris',
     progress: 'En cours',
     creations: 'Créations',

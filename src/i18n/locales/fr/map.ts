@@ -17,7 +17,7 @@ export const map: typeof english = {
   noDownloadInArea: 'Aucun téléchargement dans cette zone',
   showNearest: 'Voir la plus proche',
   places: {
-    search: 'Rechercher une ville ou un lieu',
+    search: 'Chercher une ville ou un lieu',
     nearby: 'Dans cette zone',
     heading: 'Lieux',
     otherName: '{{area}} · sous un autre nom',

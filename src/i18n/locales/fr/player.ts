@@ -86,7 +86,7 @@ export const player: typeof english = {
     noText: 'Cette étape n’existe qu’en audio.',
   },
   callouts: {
-    fun_fact: 'Le saviez-vous',
+    fun_fact: 'Le saviez-vous ?',
     history: 'Histoire',
     anecdote: 'Anecdote',
     hidden_story: 'Histoire cachée',
