@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, mkdtemp, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import { getThumbnailUrl } from '@cobbletale/domain';
@@ -11,6 +11,7 @@ export function getStoredPath(fileName: string): string {
   return join(fileName.slice(0, 2), fileName);
 }
 
+/** Resolves once the file is on disk, so that a power cut cannot truncate an acknowledged upload. */
 export async function storeFile(
   mediaDir: string,
   sourcePath: string,
@@ -19,6 +20,8 @@ export async function storeFile(
   const storedPath = join(mediaDir, getStoredPath(fileName));
   await mkdir(dirname(storedPath), { recursive: true });
   await rename(sourcePath, storedPath);
+  const file = await open(storedPath, 'r+');
+  await file.sync().finally(() => file.close());
 }
 
 export async function deleteStoredFiles(mediaDir: string, key: string): Promise<void> {
